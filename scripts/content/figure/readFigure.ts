@@ -1,0 +1,55 @@
+import { existsSync } from 'node:fs';
+import { Comment, Text, XMLSerializer, type Element } from '@xmldom/xmldom';
+import type { Figure, Language } from '../../../src/modules/content/types';
+import { ContentError } from '../errors';
+import { readTextFile } from '../sourceFiles';
+import { getChildElements, getViewBox, parseXml } from '../xml';
+import { renderPlot } from './renderPlot';
+
+// A browser draws more than react-native-svg does on a phone, so the preview would hide these.
+const SUPPORTED_ELEMENTS = new Set(
+  'svg g path line polyline polygon rect circle ellipse text tspan defs marker clipPath pattern linearGradient radialGradient stop use'.split(' '),
+);
+const UNSUPPORTED_ATTRIBUTES = ['class', 'style', 'dominant-baseline', 'paint-order', 'font-family'];
+const DECIMAL_COMMA_PATTERN = /(?<![\d,])(\d+),(\d+)(?!\d|,\d)/g;
+
+function assertDrawable(element: Element): void {
+  if (!SUPPORTED_ELEMENTS.has(element.tagName)) {
+    throw new ContentError(`element <${element.tagName}> is not supported on phones`);
+  }
+  const attribute = UNSUPPORTED_ATTRIBUTES.find(name => element.hasAttribute(name));
+  if (attribute) {
+    throw new ContentError(`attribute "${attribute}" is not supported on phones`);
+  }
+  if (element.getAttribute('orient') === 'auto-start-reverse') {
+    throw new ContentError('orient="auto-start-reverse" is not supported on phones');
+  }
+}
+
+/** Validates the subtree, drops comments and indentation, and localises decimal separators. */
+function cleanElement(element: Element, language: Language): void {
+  assertDrawable(element);
+  const holdsText = element.tagName === 'text' || element.tagName === 'tspan';
+  for (const node of [...element.childNodes]) {
+    if (node instanceof Comment || (node instanceof Text && !holdsText)) {
+      element.removeChild(node);
+    } else if (node instanceof Text && language === 'en') {
+      node.textContent = node.data.replace(DECIMAL_COMMA_PATTERN, '$1.$2');
+    }
+  }
+  getChildElements(element).forEach(child => cleanElement(child, language));
+}
+
+export async function readFigure(filePath: string, language: Language): Promise<Figure> {
+  if (!/\.(svg|vl\.json)$/.test(filePath)) {
+    throw new ContentError('expected a .svg or .vl.json figure');
+  }
+  if (!existsSync(filePath)) {
+    throw new ContentError('figure file not found');
+  }
+  const source = readTextFile(filePath);
+  const svg = parseXml(filePath.endsWith('.svg') ? source : await renderPlot(source));
+  cleanElement(svg, language);
+  const { width, height } = getViewBox(svg);
+  return { xml: new XMLSerializer().serializeToString(svg), width, height };
+}
