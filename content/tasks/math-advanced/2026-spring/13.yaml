@@ -42,9 +42,9 @@ explanation: |
   Funktion $\sin(2\pi z^2)$ integraalifunktiota ei voi kirjoittaa tuttujen funktioiden avulla, joten funktion $f$ arvoja ei yritetä laskea. Sen kulku selviää derivaatasta. Vaikein vaihe on välin päätepisteiden vertailu, joka tehdään arvioimalla pinta-aloja.
 
   ### Funktion kulku
-  Kun jatkuvan funktion määrätty integraali derivoidaan ylärajansa suhteen, saadaan integroitava funktio:
+  Integroitava funktio on jatkuva, joten sillä on integraalifunktio $G$, vaikka sen lauseketta ei tunneta. Siis $f(x) = G(x) - G(0)$. Koska $G(0)$ on vakio, derivointi palauttaa integroitavan funktion:
 
-  $$f'(x) = \sin(2\pi x^2)$$
+  $$f'(x) = G'(x) = \sin(2\pi x^2)$$
 
   Kun $x$ kasvaa nollasta ykköseen, kulma $2\pi x^2$ kasvaa nollasta arvoon $2\pi$. Sini on nolla kulmilla $0$, $\pi$ ja $2\pi$, joten derivaatan nollakohdat ovat
 
@@ -96,7 +96,13 @@ explanation: |
 
   $$f(1) = \int_0^1 \frac{\sin(2\pi u)}{2\sqrt{u}}\,du.$$
 
-  Kun muuttujaan $u$ lisätään $1/2$, kulma kasvaa luvun $\pi$ verran ja sini vaihtuu vastaluvukseen. Välin jälkipuolisko voidaan siksi siirtää alkupuoliskon päälle:
+  Nimittäjä on alarajalla nolla, mutta se ei haittaa, sillä integroitavan raja-arvo on siinä 0.
+
+  Jaetaan väli kahtia kohdasta $1/2$. Kun muuttujaan $u$ lisätään $1/2$, kulma kasvaa luvun $\pi$ verran ja sini vaihtuu vastaluvukseen. Jälkipuoliskon integraalin voi siksi kirjoittaa integraalina alkupuoliskon yli:
+
+  $$\begin{aligned} &\int_{1/2}^1 \frac{\sin(2\pi u)}{2\sqrt{u}}\,du \\ &= -\int_0^{1/2} \frac{\sin(2\pi u)}{2\sqrt{u + 1/2}}\,du \end{aligned}$$
+
+  Nyt puoliskojen integraaleilla on samat rajat, joten ne voi yhdistää:
 
   $$f(1) = \int_0^{1/2} w(u)\sin(2\pi u)\,du,$$
 

@@ -71,7 +71,7 @@ explanation: |
 
   Koska $f'(0) = 12$, derivaatan kuvaaja **leikkaa y-akselin pisteessä (0, 12)**. Ainoa nollakohta on $x = 1$, eikä sitä ole listassa.
 
-  Derivaatta on ensimmäistä astetta, joten sen kuvaaja on suora. Kulmakerroin on $-12$, mutta tarjolla ovat vain $-1$ ja $-6$. Toisesta listasta **ei siis sovi mikään muista väitteistä**.
+  Derivaatta on ensimmäistä astetta, joten sen kuvaaja on suora. Kulmakerroin on $-12$, mutta tarjolla ovat vain $-1$ ja $-6$. Toisesta listasta valitaan siis vaihtoehto, jonka mukaan **mikään muista väitteistä ei pidä paikkaansa**.
 
   ### 2.2
 
