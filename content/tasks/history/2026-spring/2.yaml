@@ -50,7 +50,7 @@ explanation: |
   Tehtävässä on kaksi näkökulmaa, **väestö** ja **suurvaltasuhteet**, sekä aikaraja: kylmä sota päättyi vuosina 1989–1991. Teksti 2.A vihjaa moneen tapahtumaan nimeämättä niitä. Sinun työsi on tunnistaa ne ja selittää, mitä niistä seurasi.
 
   ### Tausta ja ensimmäinen sota
-  Sionismi eli juutalaisten kansallisuusaate sai juutalaisia muuttamaan Palestiinaan, jota Britannia hallitsi ensimmäisen maailmansodan jälkeen. Alueen arabienemmistö tavoitteli itsenäisyyttä samalle maalle. Holokausti lisäsi myötätuntoa juutalaisia kohtaan, ja vuonna 1947 YK suositti alueen jakamista kahdeksi valtioksi. Juutalaisten johto hyväksyi jaon, arabit torjuivat sen.
+  Sionismi eli juutalaisten kansallisuusaate sai juutalaisia muuttamaan Palestiinaan, jota Britannia hallitsi ensimmäisen maailmansodan jälkeen. Alueen arabienemmistö halusi samalle maalle oman valtionsa. Holokausti lisäsi myötätuntoa juutalaisia kohtaan, ja vuonna 1947 YK suositti alueen jakamista kahdeksi valtioksi. Juutalaisten johto hyväksyi jaon, arabit torjuivat sen.
 
   Israel julistautui itsenäiseksi **14.5.1948**. Arabimaat hyökkäsivät mutta hävisivät. Palestiinalaisvaltiota ei syntynyt: Israel laajeni, Jordania otti Länsirannan ja Egypti Gazan.
 
@@ -68,7 +68,7 @@ explanation: |
   ### Seuraukset suurvaltasuhteille
   1. **Supervallat valitsivat puolensa.** Vuonna 1948 sekä Yhdysvallat että Neuvostoliitto tunnustivat Israelin. 1950-luvun puolivälistä Neuvostoliitto aseisti Egyptiä ja Syyriaa, ja Yhdysvalloista tuli 1960-luvulla Israelin tärkein tukija. Öljy ja Suezin kanava tekivät alueesta niin tärkeän, ettei kumpikaan halunnut jättää sitä toiselle.
   2. **Suezin kriisi 1956.** Israel, Britannia ja Ranska hyökkäsivät Egyptiin, joka oli kansallistanut kanavan. Supervallat painostivat ne vetäytymään, mikä osoitti vanhojen siirtomaavaltojen ajan olevan ohi.
-  3. **Jom kippur -sota 1973.** Egypti ja Syyria hyökkäsivät, ja supervallat lennättivät aseita eri puolille. Kun Neuvostoliitto uhkasi puuttua sotaan, Yhdysvallat nosti ydinasejoukkojensakin valmiutta. Arabimaat supistivat öljyntuotantoa ja lopettivat viennin Israelin tukijoille. Hinta noin nelinkertaistui, ja länsi ajautui taantumaan.
+  3. **Jom kippur -sota 1973.** Egypti ja Syyria hyökkäsivät saadakseen menettämänsä alueet takaisin, ja kumpikin supervalta lennätti aseita omille suojateilleen. Kun Neuvostoliitto uhkasi puuttua sotaan, Yhdysvallat nosti ydinasejoukkojensakin valmiutta. Arabimaat supistivat öljyntuotantoa ja lopettivat viennin Israelin tukijoille. Seurasi öljykriisi: hinta noin nelinkertaistui, ja länsi ajautui taantumaan.
   4. **Camp David 1978.** Yhdysvallat välitti sopimuksen, joka johti Egyptin ja Israelin rauhaan 1979. Egypti sai Siinain takaisin ja vakiinnutti paikkansa lännen leirissä. Palestiinalaiset eivät olleet mukana, ja heidän asemansa oli kylmän sodan päättyessä yhä ratkaisematta.
 
   ### Teksti lähteenä

@@ -71,7 +71,7 @@ explanation: |
   Kysymys koskee Ruotsin **omaa väestöä**, johon myös suomalaiset kuuluivat. Selvitä ensin vaikutukset ryhmä kerrallaan. Sen jälkeen sinulla on tiedot, joihin laulua voi verrata.
 
   ### Aika ja vaiheet
-  Suurvalta-aika lasketaan tavallisesti Stolbovan rauhasta 1617 Uudenkaupungin rauhaan 1721. Noin vuoteen 1660 Ruotsi laajeni ja soti enimmäkseen vieraalla maalla, joten kotona sota tuntui veroina ja väenottoina. Vuosina 1680–1700 elettiin rauhassa ja uudistettiin valtiota. Suuressa Pohjan sodassa vihollinen tuli syvälle omalle alueelle.
+  Suurvalta-aika lasketaan tavallisesti Stolbovan rauhasta 1617 Uudenkaupungin rauhaan 1721. Noin vuoteen 1660 asti Ruotsi laajeni ja soti enimmäkseen vieraalla maalla, joten kotona sota tuntui veroina ja väenottoina. Vuosina 1680–1700 elettiin rauhassa ja uudistettiin valtiota. Suuressa Pohjan sodassa (1700–1721) vihollinen tuli syvälle omalle alueelle.
 
   ![Aikajana vuodesta 1611 vuoteen 1721. Kuusi punaista sotajaksoa kattaa yli puolet ajasta. Pisin rauhanjakso on vuosien 1679 ja 1700 välissä.](5-timeline.svg)
 
@@ -82,7 +82,7 @@ explanation: |
   2. **Verot.** Harvaan asuttu maa ylläpiti suurta armeijaa, joten talonpojille määrättiin uusia veroja sekä majoitus- ja kyyditysvelvollisuuksia. Moni tila jäi veronmaksukyvyttömäksi eli autioksi. Voittomaiden verot ja tullit hyödyttivät kruunua ja aatelia, eivät rahvasta.
   3. **Läänitykset.** Rahapulassa kruunu palkitsi upseereita, myös ulkomaisia palkkasotureita, luovuttamalla heille talonpoikien verot. 1650-luvulla yli puolet Suomen tiloista oli läänitetty, ja talonpojat pelkäsivät vapautensa puolesta.
   4. **Ruotujakolaitos.** Kaarle XI palautti 1680-luvun reduktiossa pääosan läänityksistä kruunulle. Väenottojen tilalle tuli järjestelmä, jossa muutama talo palkkasi yhdessä sotilaan ja antoi tälle torpan. Rasitus säilyi, mutta sen saattoi nyt ennakoida.
-  5. **Isoviha.** Vuosien 1695–1697 nälänhätä, joka johtui kadoista, oli jo heikentänyt Suomea, kun uusi sota alkoi. Venäjä miehitti maata 1713–1721. Kyliä poltettiin, tuhansia siviilejä surmattiin ja vietiin pakkotyöhön, ja suuri osa säätyläisistä pakeni Ruotsiin.
+  5. **Isoviha.** Kadoista johtuneet suuret kuolonvuodet 1695–1697 olivat jo heikentäneet Suomea, kun uusi sota alkoi. Venäjä miehitti maata 1713–1721. Kyliä poltettiin, tuhansia siviilejä surmattiin tai vietiin pakkotyöhön, ja suuri osa säätyläisistä pakeni Ruotsiin.
 
   ### Ketkä hyötyivät?
   **Aateli** sai virkoja, läänityksiä ja sotasaalista, joilla rakennettiin kartanoita ja linnoja. **Porvarit** ja ruukinomistajat ansaitsivat aseilla, raudalla ja tervalla. **Vauras talonpoika** sai verovapauden, jos hän varusti ratsumiehen hevosineen. Sota avasi myös tien **säätykiertoon**, sillä kunnostautunut mies saattoi yletä upseeriksi ja tulla aateloiduksi.

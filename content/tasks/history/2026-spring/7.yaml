@@ -19,7 +19,7 @@ material: |
 
   *Sovelluksen oma selostus. Konsistori oli professoreista koostuva yliopiston hallintoelin.*
 
-  Konsistori kehottaa jokaista professoria varomaan, ettei tämä esitä mitään uutta näyttääkseen tekevänsä enemmän tai paremmin kuin toiset. Sellaisesta seuraisi sen mukaan pahennusta ja eripuraa. Opetuksessa tulee pysyä siinä, mikä on vanhastaan hyväksytty.
+  Konsistori kehottaa jokaista professoria varomaan, ettei tämä esitä mitään uutta näyttääkseen tekevänsä enemmän tai paremmin kuin toiset. Sellaisesta seuraisi sen mukaan pahennusta ja eripuraa.
 
   ### 7.C Thomas Sprat (1667)
 
@@ -87,7 +87,7 @@ explanation: |
   **Bacon ja Sprat edustavat uutta tieteenkäsitystä, Turun akatemia vanhaa.**
 
   1. **Bacon horjuttaa auktoriteetteja.** Uusi maailma tarkoittaa Amerikkaa. Jos antiikin viisaat eivät tienneet kokonaisesta mantereesta, he saattoivat erehtyä muussakin. Siksi tiedon on perustuttava havaintoihin. Kantaa kutsutaan *empirismiksi*, ja sen menetelmä on induktio eli yleistäminen yksittäisistä havainnoista. Kun totuus on ajan tytär, tieto karttuu ja myöhemmät polvet tietävät enemmän kuin aiemmat.
-  2. **Turussa uutuus on uhka.** Konsistori pitää uuden esittämistä turhamaisuutena ja riidan lähteenä. Taustalla on aristoteelinen oppiperinne, jonka mukaan oikea maailmankuva tunnetaan jo. Professorin työ on opettaa se virheettömästi.
+  2. **Turussa uutuus on uhka.** Konsistori pitää uuden esittämistä turhamaisuutena ja riidan lähteenä. Ohjeesta voi päätellä, että opetuksen oli määrä pysyä vanhastaan hyväksytyssä. Taustalla on aristoteelinen oppiperinne, jonka mukaan oikea maailmankuva tunnetaan jo. Professorin työ on opettaa se virheettömästi.
   3. **Turun kanta oli omassa ympäristössään järkevä.** Akatemia perustettiin 1640 Euroopan laidalle kouluttamaan pappeja ja virkamiehiä. Ruotsissa elettiin luterilaisen puhdasoppisuuden aikaa, ja yhtenäistä uskoa pidettiin valtakunnan koossa pitävänä voimana. Kruunu ja kirkko valvoivat opetusta, joten oppiriita oli myös poliittinen vaara.
   4. **Sprat tekee tieteestä yhteistyötä.** Käsi tarkoittaa kokeiden tekemistä ja mieli päättelyä, ja molempia tarvitaan. Tiede on yleismaailmallista, koska kokeen tulos ei riipu tekijän uskosta eikä kotimaasta. Uskonsotien ja Englannin sisällissodan jälkeen ajatus oli rohkea. Seuran ei tarvinnut kouluttaa pappeja, joten se saattoi irtautua antiikin teksteistä helpommin kuin yliopistot.
   5. **Myös uudistajat eroavat toisistaan.** Bacon on yksittäinen filosofi, joka perustelee, miksi vanhasta on luovuttava. Sprat kuvaa lähes 50 vuotta myöhemmin yhteisöä, joka toteuttaa Baconin ohjelmaa, ja lisää siihen tieteen riippumattomuuden. Turun konsistorin kanssa Spratia yhdistää halu välttää oppiriitoja, mutta keino on päinvastainen: Turussa vaietaan uudesta, Lontoossa asia ratkaistaan kokeella.

@@ -87,8 +87,8 @@ explanation: |
 
   1. **Rauhaa oli etsitty pitkään.** Suomen johto päätteli Stalingradin taistelun aikaan talvella 1942–1943, että Saksa häviää. Irtautuminen oli silti vaikeaa, koska vilja ja aseet tulivat Saksasta ja Pohjois-Suomessa oli noin 200 000 saksalaista sotilasta. Keväällä 1944 Neuvostoliiton ehdot torjuttiin liian raskaina.
   2. **Suurhyökkäys muutti tilanteen.** Puna-armeija aloitti 9.6.1944 hyökkäyksen Karjalankannaksella, ja kaksi ja puoli vuotta jatkunut asemasota päättyi. Viipuri menetettiin 20. kesäkuuta, Itä-Karjalasta vetäydyttiin, ja Neuvostoliitto vaati antautumista.
-  3. **Saksan avulla oli hinta.** Presidentti Risto Ryti lupasi omissa nimissään, ettei Suomi tee erillisrauhaa. Näin varmistettiin saksalaisten panssarintorjunta-aseiden ja lentotuen saanti.
-  4. **Torjuntavoitot avasivat tien neuvotteluihin.** Hyökkäys pysäytettiin Tali-Ihantalassa kesä–heinäkuun vaihteessa ja Ilomantsissa elokuun alussa. Tappiot olivat kuitenkin niin suuret, ettei uutta suurhyökkäystä olisi todennäköisesti kestetty.
+  3. **Saksan avulla oli hinta.** Presidentti Risto Ryti lupasi kesäkuun lopulla omissa nimissään, ettei Suomi tee erillisrauhaa (niin sanottu Ryti–Ribbentrop-sopimus). Näin varmistettiin saksalaisten panssarintorjunta-aseiden ja lentotuen saanti.
+  4. **Torjuntavoitot avasivat tien neuvotteluihin.** Hyökkäys pysäytettiin Tali-Ihantalassa kesä–heinäkuun vaihteessa ja Ilomantsissa elokuun alussa. Neuvostoliitolle kävi selväksi, että Suomen valtaaminen vaatisi paljon aikaa ja joukkoja. Suomen tappiot olivat kuitenkin niin suuret, ettei uutta suurhyökkäystä olisi todennäköisesti kestetty.
   5. **Stalinilla oli tärkeämpi päämäärä.** Länsiliittoutuneet olivat nousseet maihin Normandiassa 6. kesäkuuta. Neuvostoliitto halusi ehtiä Berliiniin ensin, joten se siirsi joukkojaan etelämmäs ja luopui antautumisvaatimuksesta.
   6. **Saksan ote heltisi.** Saksa perääntyi kaikilla rintamilla. Ryti erosi, ja elokuussa presidentiksi tullut Mannerheim ilmoitti, ettei edeltäjän lupaus sitonut häntä. Aseet vaikenivat 4.–5. syyskuuta.
 
@@ -99,18 +99,18 @@ explanation: |
 
   ![Suomen kartta, jossa luovutetut alueet on merkitty punaisella kaakkoon, itärajan pohjoisosaan ja Jäämeren rannalle. Porkkala on merkitty etelärannikolle ja kaksi taistelupaikkaa kaakkoon ja itään.](9-map.svg)
 
-  *Pelkistetty kartta: 1 Karjala, 2 Sallan ja Kuusamon itäosat, 3 Petsamo, 4 Porkkalan vuokra-alue. A on Tali-Ihantala ja B Ilomantsi.*
+  *Pelkistetty kartta: 1 Karjala, 2 Sallan ja Kuusamon itäosat, 3 Petsamo, 4 Porkkalan vuokra-alue. Alueet 1 ja 2 oli luovutettu ensimmäisen kerran jo 1940. A on Tali-Ihantala, B Ilomantsi ja sininen alue Laatokka.*
 
   ### Miksi Mannerheim ja Rainio suhtautuvat eri tavoin?
   Ero johtuu siitä, kuka puhuu, kenelle, milloin ja missä tarkoituksessa.
 
   **Mannerheim vastasi koko maasta**, ja hänen sanoillaan oli välittömiä seurauksia. Kiittämällä sotilaita, naisia ja kotirintamaa hän vakuutti, etteivät uhrit olleet menneet hukkaan. Pettynyt kansa oli saatava hyväksymään ehdot ilman levottomuuksia. Päiväkäskyä luettiin myös Moskovassa, ja miehitystä pelättiin tosissaan. Puhe luottamuksesta naapureihin ja urhoollisesta vastustajasta viesti, että Suomi täyttää ehdot ja kääntää aseensa saksalaisia vastaan. Teksti ei kerro, pitikö hän ehtoja oikeudenmukaisina.
 
-  **Rainio puhuu vain omasta puolestaan.** Vuosikymmeniä myöhemmin hänen ei tarvinnut varoa Neuvostoliittoa, mutta aika ja myöhemmät poliittiset kannat ovat voineet muokata muistoa. Hän näkee sodat yhtenä ketjuna, joka alkoi talvisodasta, kuten moni rintamamies näki. Samalla hän sivuuttaa sen, että Suomi hyökkäsi 1941 Saksan rinnalla, ylitti vanhan rajan ja miehitti Itä-Karjalan. Voittajien silmissä Suomi oli Saksan liittolainen. Kaikki suomalaisetkaan eivät ajatelleet Rainion tavoin: osa vasemmistosta oli arvostellut rajan ylittämistä, ja monelle rauha oli ennen kaikkea helpotus.
+  **Rainio puhuu vain omasta puolestaan.** Vuosikymmeniä myöhemmin hänen ei tarvinnut varoa Neuvostoliittoa, mutta aika ja myöhemmät poliittiset kannat ovat voineet muokata muistoa. Hän näkee sodat yhtenä ketjuna, joka alkoi talvisodasta, kuten moni rintamamies näki. Tässä muistelmiensa kohdassa hän sivuuttaa sen, että Suomi hyökkäsi 1941 Saksan rinnalla, ylitti vanhan rajan ja miehitti suuren osan Itä-Karjalaa. Voittajien silmissä Suomi oli Saksan liittolainen. Kaikki suomalaisetkaan eivät ajatelleet Rainion tavoin: osa vasemmistosta oli arvostellut rajan ylittämistä, ja monelle rauha oli ennen kaikkea helpotus.
 
   ### Mitä taulukko kertoo?
-  1. **Avioliittoja** solmittiin taulukon mukaan kolmannes enemmän kuin 1938. Sota oli lykännyt häitä, ja nyt haluttiin kiinni tavalliseen elämään. Seurauksena syntyivät suuret ikäluokat.
-  2. **Avioerot** kasvoivat 3,5-kertaisiksi, vaikka eroamista paheksuttiin. Lomilla solmitut pikaliitot eivät aina kestäneet arkea, ja vuosien ero oli vieraannuttanut puolisoita.
+  1. **Avioliittoja** solmittiin taulukon mukaan kolmannes enemmän kuin 1938. Sota oli lykännyt häitä, ja nyt haluttiin palata tavalliseen elämään. Seurauksena syntyivät suuret ikäluokat.
+  2. **Avioerojen** määrä kasvaa taulukossa 3,5-kertaiseksi, vaikka eroamista paheksuttiin. Lomilla solmitut pikaliitot eivät aina kestäneet arkea, ja vuosien erossaolo oli vieraannuttanut puolisoita.
   3. **Rikollisuus** kasvoi: taulukossa varkaudet nelinkertaistuvat, ryöstöt viisinkertaistuvat ja henkirikokset lisääntyvät 50 %. Sadattuhannet miehet kotiutettiin nopeasti, eikä henkisiä vammoja juuri hoidettu. Osa oireili juomalla ja väkivallalla. Omaisuusrikoksia selittää myös tavarapula.
 
   Kahden vuoden vertailu ei paljasta, mikä johtui sodasta ja mikä sen päättymisestä, eikä sitä, jäikö muutos pysyväksi. Rikosaalto laantui muutamassa vuodessa, ja useimmat veteraanit sopeutuivat työhön ja perhe-elämään.
