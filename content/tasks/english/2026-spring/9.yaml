@@ -14,7 +14,7 @@ material: |
 
   Nor has the centre of the trade moved. India owes its lead to a landscape that is (9.3) ____. Pepper and cardamom revel in the dripping hills of Kerala, cumin prefers the near-desert of Rajasthan, and saffron needs the cold winters of Kashmir.
 
-  (9.4) ____. "Every January I tell my staff that we can't possibly beat last year's orders, and every December I am proved wrong," says Leela Varghese, an exporter in Kochi. Adventurous home cooks are one reason; another is the hope of a longer life, which has turned one humble yellow root into a celebrity. (9.5) ____. The list runs from stiff joints and indigestion to low spirits and failing memory, although sceptics point out that many of these trials were tiny, or were carried out on mice.
+  (9.4) ____. "Every January I tell my staff that we can't possibly beat last year's orders, and every December I am proved wrong," says Leela Varghese, an exporter in Kochi. Adventurous home cooks are one reason; another is the hope of a longer life, which has turned one humble yellow root into a celebrity. (9.5) ____. The list runs from stiff joints and indigestion to low spirits and failing memory, although anyone tempted to throw away their pills should know that many of these trials were tiny, or were carried out on mice.
 
   Shoppers have not waited for the verdict, and Varghese has seen a single viral video double her enquiries overnight. (9.6) ____, she says. "Farmers tear up their ginger to plant turmeric, traders hoard it, the mills run night shifts and I can't find a container for love or money."
 
@@ -43,17 +43,17 @@ parts:
       c: "Yet in certain respects the centuries have changed nothing"
     correct: c
     why: |
-      Seuraavassa virkkeessä toistuu kolmesti *still* (yhä), joten aukon on kerrottava, että jokin on ennallaan. Käsin poimiminen kumoaa tilojen mullistumisen ja välikädet (*middlemen*) suoran kaupan.
+      Seuraavassa virkkeessä toistuu kolmesti *still* (yhä), joten aukon on kerrottava, että jokin on ennallaan. Elämä tiloilla ei ole mullistunut, koska sato poimitaan yhä käsin. Kauppaakaan ei käydä suoraan vaan välikäsien (*middlemen*) kautta.
   - number: "9.3"
     points: 2
     text: India owes its lead to a landscape that is ____.
     options:
       a: "diverse enough to suit spices of almost every kind"
-      b: "warm and humid in every corner of the country"
+      b: "blessed with warmth and rain throughout the year"
       c: "flat and fertile enough for farming on a vast scale"
     correct: a
     why: |
-      Sateiset kukkulat, puoliaavikko ja kylmät talvet ovat esimerkkejä vaihtelevista oloista. Kauttaaltaan lämmin ja kostea maa ei sovi aavikkoon eikä Kashmiriin, tasainen ja viljava taas ei kukkuloihin.
+      Sateiset kukkulat, puoliaavikko ja kylmät talvet ovat esimerkkejä vaihtelevista oloista. Ympärivuotinen lämpö ja sade eivät kuvaa puoliaavikkoa eivätkä Kashmiria, ja kukkulat sulkevat pois tasaisen maaston.
   - number: "9.4"
     points: 2
     text: |
@@ -74,7 +74,7 @@ parts:
       c: "Several studies blame turmeric for a host of side effects"
     correct: b
     why: |
-      Aukon jälkeen tulevat vaivojen luettelo ja sanat *these trials*, joten aukossa on mainittava sekä vaivat että tutkimukset. Juomiin luettelo ei sovi. Haittavaikutukset eivät selittäisi, miksi kurkumalta toivotaan pitkää ikää ja miksi sitä ostetaan yhä enemmän.
+      Aukon jälkeen tulevat vaivojen luettelo ja sanat *these trials*, joten aukossa on mainittava sekä vaivat että tutkimukset. Juomiin luettelo ei sovi. Haittavaikutukset eivät selittäisi, miksi kurkumalta toivotaan pitkää ikää ja miksi jonkun tekisi mieli luopua lääkkeistään (*throw away their pills*).
   - number: "9.6"
     points: 3
     text: Shoppers have not waited for the verdict, and Varghese has seen a single viral video double her enquiries overnight. ____, she says.
@@ -89,12 +89,12 @@ parts:
     points: 3
     text: Their trickery ____.
     options:
-      a: "follows a single pattern"
+      a: "follows one age-old pattern"
       b: "comes in several guises"
-      c: "puts nobody's health at risk"
+      c: "hurts wallets rather than health"
     correct: b
     why: |
-      *Some*, *Others* ja *The boldest* esittelevät kolme erilaista huijausta, joten petoksella on monta muotoa (*guise*) eikä yhtä kaavaa. Vaarattomuuden kumoaa kappaleen lopun myrkyllinen väriaine.
+      *Some*, *Others* ja *The boldest* esittelevät kolme erilaista huijausta, joten petoksella on monta muotoa (*guise*) eikä yhtä kaavaa. Vahinko ei ole vain rahallinen, sillä kappaleen lopussa mainitaan myrkyllinen väriaine.
   - number: "9.8"
     points: 3
     text: The boldest ____, so that eighty kilos leave the warehouse as a hundred.
@@ -104,7 +104,7 @@ parts:
       c: "print false figures on the export papers"
     correct: a
     why: |
-      Seuraavan virkkeen oliivinlehdet, tiilipöly ja väriaine ovat mausteeseen lisättyjä aineita, ja *bulk out* tarkoittaa jatkamista. Vaa’an peukalointi tai väärät paperit selittäisivät kilot mutta eivät näitä esimerkkejä.
+      Seuraavan virkkeen oliivinlehdet, tiilipöly ja väriaine ovat mausteeseen lisättyjä aineita, ja *bulk out* tarkoittaa tuotteen jatkamista täyteaineella. Vaa’an peukalointi tai väärät paperit selittäisivät kilot mutta eivät näitä esimerkkejä.
   - number: "9.9"
     points: 3
     text: For most of history such crimes were almost risk-free, since one powder looks much like another. ____.
@@ -141,13 +141,13 @@ explanation: |
   **Kysyntä kasvaa edelleen.** Sitaatissa on kaksi askelta: *we can't possibly beat last year's orders* ennustaa kasvun loppuvan, ja *I am proved wrong* kumoaa ennusteen. Myös jatkon *one reason; another* edellyttää, että aukossa on ilmiö, jota kotikokit ja terveystoiveet selittävät.
 
   ### 9.5
-  **Joidenkin tutkimusten mukaan kurkuma auttaa monenlaisiin vaivoihin.** Määräinen *The list* ja pronomini ilmauksessa *these trials* (nämä kokeet) viittaavat taaksepäin aukkoon. Sävyn on oltava myönteinen, koska edellä puhutaan pitkän iän toivosta. *Credit something with* tarkoittaa ansioksi lukemista.
+  **Joidenkin tutkimusten mukaan kurkuma auttaa monenlaisiin vaivoihin.** Määräinen *The list* ja pronomini ilmauksessa *these trials* (nämä kokeet) viittaavat taaksepäin aukkoon. Sävyn on oltava myönteinen, koska edellä puhutaan pitkän iän toivosta ja jäljessä varoitetaan heittämästä lääkkeitä pois näin heikon näytön perusteella. *Credit something with* tarkoittaa ansioksi lukemista.
 
   ### 9.6
   **Kysyntäpiikki tuntuu koko toimitusketjussa.** *From field to port* vastaa luetteloa, joka alkaa viljelijöistä ja päättyy kontteihin. *Hoard* on hamstraamista ja *not for love or money* ”ei millään”.
 
   ### 9.7
-  **Huijauksella on monta muotoa.** Aukko avaa luettelon: yhdet valehtelevat alkuperän, toiset myyvät tuoreena erän, josta öljyt on jo uutettu, ja röyhkeimmät menevät vielä pidemmälle. *Swindler* on huijari.
+  **Huijauksella on monta muotoa.** Aukko avaa luettelon: yhdet valehtelevat alkuperästä, toiset myyvät tuoreena erän, josta öljyt on jo uutettu, ja röyhkeimmät menevät vielä pidemmälle. *Swindler* on huijari.
 
   ### 9.8
   **Röyhkeimmät jatkavat maustetta muilla aineilla.** Oma virke kertoo vain, että paino kasvaa. Keinon paljastaa vasta seuraava virke, jossa mausteista on löytynyt (*have turned up*) niihin kuulumattomia aineita.
