@@ -97,16 +97,23 @@ function collectShapes(element: Element, parentTransform: string): Shape[] {
   }
 }
 
-/** Returns `M x y#ID;` and adds the scaled outline, relative to that point, to `glyphs`. */
-function referenceGlyph({ outline, transform }: Shape, glyphs: GlyphTable): string {
-  const origin = svgPath('M0 0').transform(transform).round(3).toString();
-  const [x = 0, y = 0] = origin.match(/-?[\d.]+/g)?.map(Number) ?? [];
-  const scaleOnly = transform.replace(/translate\([^)]*\)/g, '');
-  const scaled = svgPath(outline).transform(scaleOnly).round(0).rel().toString();
+const glyphCache = new Map<string, { id: string; relativeOutline: string }>();
+
+function scaleGlyph(outline: string, scaleTransform: string): { id: string; relativeOutline: string } {
+  const scaled = svgPath(outline).transform(scaleTransform).round(0).rel().toString();
   const relativeOutline = scaled.replace(/^M/, 'm');
   const id = createHash('sha256').update(relativeOutline).digest('base64url').slice(0, 7);
-  glyphs[id] = relativeOutline;
-  return `M${Math.round(x)} ${Math.round(y)}#${id};`;
+  return { id, relativeOutline };
+}
+
+/** Returns `M x y#ID;` and adds the scaled outline, relative to that point, to `glyphs`. */
+function referenceGlyph({ outline, transform }: Shape, glyphs: GlyphTable): string {
+  const scaleTransform = transform.replace(/translate\([^)]*\)|\s/g, '');
+  const cacheKey = scaleTransform + outline;
+  const glyph = glyphCache.get(cacheKey) ?? scaleGlyph(outline, scaleTransform);
+  glyphCache.set(cacheKey, glyph);
+  glyphs[glyph.id] = glyph.relativeOutline;
+  return `${svgPath('M0 0').transform(transform).round(0).toString()}#${glyph.id};`;
 }
 
 /** Flattens one MathJax `svg` into a single path that starts `offsetX` from the left edge. */

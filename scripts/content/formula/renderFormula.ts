@@ -68,12 +68,13 @@ function joinPieces(container: Element, glyphs: GlyphTable): FormulaImage[] {
   return images;
 }
 
-/** Renders `source` (TeX with its `$` delimiters) and adds the glyphs it uses to `glyphs`. */
-export async function renderFormula(
-  source: string,
-  language: Language,
-  glyphs: GlyphTable,
-): Promise<Formula> {
+interface RenderedFormula {
+  images: FormulaImage[];
+  glyphs: GlyphTable;
+  spokenTexts: Record<Language, string>;
+}
+
+async function typesetFormula(source: string): Promise<RenderedFormula> {
   const display = isBlockFormula(source);
   const tex = display ? source.slice(2, -2) : source.slice(1, -1);
   if (/(?<!\\)%/.test(tex)) {
@@ -81,8 +82,28 @@ export async function renderFormula(
   }
   const container = (await mathDocument.convertPromise(tex, { display })) as LiteElement;
   const mathMl = mathDocument.convert(tex, { display, end: STATE.CONVERT }) as MmlNode;
+  const glyphs: GlyphTable = {};
   return {
     images: joinPieces(parseXml(adaptor.serializeXML(container)), glyphs),
-    spokenText: getSpokenText(mathMl, language),
+    glyphs,
+    spokenTexts: {
+      fi: getSpokenText(mathMl, 'fi'),
+      sv: getSpokenText(mathMl, 'sv'),
+      en: getSpokenText(mathMl, 'en'),
+    },
   };
+}
+
+const formulaCache = new Map<string, RenderedFormula>();
+
+/** Renders `source` (TeX with its `$` delimiters) and adds the glyphs it uses to `glyphs`. */
+export async function renderFormula(
+  source: string,
+  language: Language,
+  glyphs: GlyphTable,
+): Promise<Formula> {
+  const formula = formulaCache.get(source) ?? (await typesetFormula(source));
+  formulaCache.set(source, formula);
+  Object.assign(glyphs, formula.glyphs);
+  return { images: formula.images, spokenText: formula.spokenTexts[language] };
 }
