@@ -3,8 +3,7 @@ import type { ComponentType } from 'react';
 export type AdLoadResult = 'loaded' | 'failed' | 'offline';
 
 export type BannerResult =
-  | { status: 'loaded'; Banner: ComponentType }
-  | { status: Exclude<AdLoadResult, 'loaded'> };
+  { status: 'loaded'; Banner: ComponentType } | { status: Exclude<AdLoadResult, 'loaded'> };
 
 /** The app calls none of these once ads are removed, or while the device is offline. */
 export interface AdService {

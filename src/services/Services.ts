@@ -4,7 +4,10 @@ import type { BillingService } from './BillingService';
 import type { Clock } from './Clock';
 import type { ContentSource } from './ContentSource';
 
-export type KeyValueStorage = Pick<AsyncStorage, 'getAllKeys' | 'getMany' | 'setItem' | 'removeMany'>;
+export type KeyValueStorage = Pick<
+  AsyncStorage,
+  'getAllKeys' | 'getMany' | 'setItem' | 'removeMany'
+>;
 
 /** Everything that the entry point hands to the app. */
 export interface Services {

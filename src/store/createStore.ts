@@ -1,4 +1,11 @@
-import { combineSlices, configureStore, type Store, type ThunkAction, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type Persistor } from 'redux-persist';
 import type { Catalog } from '../modules/content/Catalog';
 import type { Language } from '../modules/content/types';
@@ -11,8 +18,15 @@ import { sessionSlice } from './slices/session';
 import { DEFAULT_SETTINGS, settingsSlice } from './slices/settings';
 import { storageStatusSlice } from './slices/storageStatus';
 import { workSlice } from './slices/work';
+import { submitExpiredRuns } from './thunks/simulation';
 
-const rootReducer = combineSlices(settingsSlice, historySlice, workSlice, sessionSlice, storageStatusSlice);
+const rootReducer = combineSlices(
+  settingsSlice,
+  historySlice,
+  workSlice,
+  sessionSlice,
+  storageStatusSlice,
+);
 
 interface ThunkDependencies {
   catalog: Catalog;
@@ -22,8 +36,18 @@ interface ThunkDependencies {
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkDependencies, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkDependencies,
+  UnknownAction
+>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export interface PersistedStore {
+  store: AppStore;
+  persistor: Persistor;
+}
 
 interface StoreOptions {
   catalog: Catalog;
@@ -33,10 +57,12 @@ interface StoreOptions {
   deviceLanguage: Language;
 }
 
-export function createStore({ catalog, clock, storage, deviceLanguage }: StoreOptions): {
-  store: AppStore;
-  persistor: Persistor;
-} {
+export function createStore({
+  catalog,
+  clock,
+  storage,
+  deviceLanguage,
+}: StoreOptions): PersistedStore {
   const rowStore = new RowStore(storage);
   const persistConfig = createPersistConfig<RootState>({
     rowStore,
@@ -54,5 +80,5 @@ export function createStore({ catalog, clock, storage, deviceLanguage }: StoreOp
         serializableCheck: false,
       }),
   });
-  return { store, persistor: persistStore(store) };
+  return { store, persistor: persistStore(store, null, () => store.dispatch(submitExpiredRuns())) };
 }

@@ -1,6 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { SubjectId } from '../modules/content/types';
-import type { Attempt, Draft, FinishedSimulation, LatestAttempts, Run } from '../modules/records/schemas';
+import type {
+  Attempt,
+  Draft,
+  FinishedSimulation,
+  LatestAttempts,
+  Run,
+} from '../modules/records/schemas';
 import { BLANK_ANSWERS, isBlank, type Answers } from '../modules/scoring/answers';
 import type { RootState } from './createStore';
 import type { Segment } from './slices/history';
@@ -8,7 +14,8 @@ import { findDraft, type DraftKey } from './slices/work';
 
 export const selectSubjectIds = (state: RootState): SubjectId[] => state.settings.subjectIds;
 
-export const selectLatestAttempts = (state: RootState): LatestAttempts => state.history.latestAttempts;
+export const selectLatestAttempts = (state: RootState): LatestAttempts =>
+  state.history.latestAttempts;
 
 const selectSegments = (state: RootState): Segment[] => state.history.segments;
 
@@ -16,7 +23,9 @@ const selectSegments = (state: RootState): Segment[] => state.history.segments;
 export const selectTaskAttempts = createSelector(
   [selectSegments, (_: RootState, taskId: string): string => taskId],
   (segments, taskId): Attempt[] =>
-    segments.flatMap(({ attempts }) => attempts.filter(attempt => attempt.taskId === taskId)).reverse(),
+    segments
+      .flatMap(({ attempts }) => attempts.filter(attempt => attempt.taskId === taskId))
+      .reverse(),
 );
 
 /** Oldest first. */
@@ -69,7 +78,12 @@ export function selectIsTextSaved(state: RootState, key: DraftKey, partId: strin
   return savedDraft !== undefined && savedDraft.texts[partId] === draft?.texts[partId];
 }
 
-export function selectIsEverythingSaved({ settings, history, work, storageStatus }: RootState): boolean {
+export function selectIsEverythingSaved({
+  settings,
+  history,
+  work,
+  storageStatus,
+}: RootState): boolean {
   const saved = storageStatus.savedState;
   return saved?.settings === settings && saved.history === history && saved.work === work;
 }

@@ -18,7 +18,19 @@ export const brand = {
   limeGradient: ['#DFFFA0', '#94C23C'],
 } as const;
 
-export type Tone = 'neutral' | 'blue' | 'teal' | 'green' | 'lime' | 'amber' | 'orange' | 'red' | 'pink' | 'orchid' | 'violet' | 'indigo';
+export type Tone =
+  | 'neutral'
+  | 'blue'
+  | 'teal'
+  | 'green'
+  | 'lime'
+  | 'amber'
+  | 'orange'
+  | 'red'
+  | 'pink'
+  | 'orchid'
+  | 'violet'
+  | 'indigo';
 
 export interface Palette {
   page: string;

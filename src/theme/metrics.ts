@@ -11,6 +11,7 @@ export const BAR_MAX_FONT_SCALE = 1.3;
 export const shadows = {
   card: '0 2px 8px rgba(0, 0, 0, 0.04)',
   glow: `0 6px 24px ${brand.limeGlow}`,
+  softGlow: '0 8px 20px rgba(148, 194, 60, 0.16)',
 } as const;
 
 /** Arrangements that many components share. */
@@ -28,6 +29,7 @@ export const layout = StyleSheet.create({
     columnGap: spacing.sm,
   },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  baseline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   stackTight: { gap: spacing.sm },
   stack: { gap: spacing.ms },
 });

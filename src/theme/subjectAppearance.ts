@@ -1,6 +1,17 @@
 import type { SubjectId } from '../modules/content/types';
 import type { Tone } from './colors';
-import { AtomIcon, BrainIcon, CalculatorIcon, DnaIcon, FeatherIcon, LandmarkIcon, LanguagesIcon, ScaleIcon, SigmaIcon, type Icon } from './icons';
+import {
+  AtomIcon,
+  BrainIcon,
+  CalculatorIcon,
+  DnaIcon,
+  FeatherIcon,
+  LandmarkIcon,
+  LanguagesIcon,
+  ScaleIcon,
+  SigmaIcon,
+  type Icon,
+} from './icons';
 
 export const SUBJECT_APPEARANCE: Record<SubjectId, { icon: Icon; tone: Tone }> = {
   'math-advanced': { icon: SigmaIcon, tone: 'blue' },

@@ -19,7 +19,9 @@ function getGradeAbove(grade: Grade): Grade | undefined {
 }
 
 /** The next grade and the fewest whole points that would reach it. Undefined at the top. */
-export function getNextGrade(score: GradedScore): { grade: Grade; missingPoints: number } | undefined {
+export function getNextGrade(
+  score: GradedScore,
+): { grade: Grade; missingPoints: number } | undefined {
   const grade = getGradeAbove(estimateGrade(score));
   if (!grade) {
     return undefined;

@@ -21,5 +21,21 @@ export interface Completion {
 
 export function getCompletion(tasks: TaskSummary[], latestAttempts: LatestAttempts): Completion {
   const doneCount = tasks.filter(task => task.id in latestAttempts).length;
-  return { doneCount, totalCount: tasks.length, percentage: getPercentage(doneCount, tasks.length) };
+  return {
+    doneCount,
+    totalCount: tasks.length,
+    percentage: getPercentage(doneCount, tasks.length),
+  };
+}
+
+/** The tasks not yet done in the least complete subject that has any. */
+export function suggestNewTasks(
+  tasksBySubject: TaskSummary[][],
+  latestAttempts: LatestAttempts,
+): TaskSummary[] {
+  const [leastComplete] = tasksBySubject
+    .map(tasks => ({ tasks, ...getCompletion(tasks, latestAttempts) }))
+    .filter(({ doneCount, totalCount }) => doneCount < totalCount)
+    .sort((first, second) => first.percentage - second.percentage);
+  return leastComplete?.tasks.filter(task => !(task.id in latestAttempts)) ?? [];
 }

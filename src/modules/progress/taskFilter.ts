@@ -23,7 +23,10 @@ export function isFilterActive({ query, status, year, session }: TaskFilter): bo
 }
 
 function normalizeForSearch(text: string): string {
-  return text.normalize('NFC').toLowerCase().replace(/[\s'’\-–]/g, '');
+  return text
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[\s'’\-–]/g, '');
 }
 
 /** Lists each task under each of its topics. Leaves out the topics that have no match. */
@@ -35,7 +38,8 @@ export function groupTasksByTopic(
   language: Language,
 ): TopicGroup[] {
   const query = normalizeForSearch(filter.query);
-  const matchesQuery = (text: string): boolean => !query || normalizeForSearch(text).includes(query);
+  const matchesQuery = (text: string): boolean =>
+    !query || normalizeForSearch(text).includes(query);
   const matchesFields = (task: TaskSummary): boolean =>
     (!filter.year || task.year === filter.year) &&
     (!filter.session || task.session === filter.session) &&
@@ -46,7 +50,8 @@ export function groupTasksByTopic(
       const topicMatches = matchesQuery(topic.id) || matchesQuery(topic.names[language]);
       const allTasks = tasks.filter(task => task.topicIds.includes(topic.id));
       const matchingTasks = allTasks.filter(
-        task => matchesFields(task) && (topicMatches || matchesQuery(getTaskTitle(task, language).text)),
+        task =>
+          matchesFields(task) && (topicMatches || matchesQuery(getTaskTitle(task, language).text)),
       );
       return { topic, allTasks, matchingTasks };
     })

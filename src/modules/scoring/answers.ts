@@ -46,7 +46,11 @@ export function getAnswerState(task: Task, answers: Answers): AnswerState {
 
 /** True for the remaining parts of a `chooseCount` task once enough parts have an answer. */
 export function isPartExcluded(task: Task, part: Part, answers: Answers): boolean {
-  return !isPartAnswered(part, answers) && getAnswerState(task, answers) === 'complete';
+  return (
+    task.chooseCount !== undefined &&
+    !isPartAnswered(part, answers) &&
+    getAnswerState(task, answers) === 'complete'
+  );
 }
 
 /** Joins the texts under their part numbers. Keeps a text whose part has left the pack. */
@@ -71,5 +75,7 @@ export function serializeAnswers(
 /** Returns the ids of the choices that `attempt` selected in one part. */
 export function getAttemptChoiceIds(attempt: Attempt, partId: string): string[] {
   const prefix = `${partId}:`;
-  return (attempt.choiceIds ?? []).filter(id => id.startsWith(prefix)).map(id => id.slice(prefix.length));
+  return (attempt.choiceIds ?? [])
+    .filter(id => id.startsWith(prefix))
+    .map(id => id.slice(prefix.length));
 }

@@ -23,7 +23,20 @@ export function scoreChoicePart(part: ChoicePart, selectedIds: string[]): number
     return part.points;
   }
   if (selectedIds.every(id => id in partialPoints)) {
-    return Math.min(part.points, sumBy(selectedIds, id => partialPoints[id] ?? 0));
+    return Math.min(
+      part.points,
+      sumBy(selectedIds, id => partialPoints[id] ?? 0),
+    );
   }
   return part.wrongPoints;
+}
+
+export function getChoiceVerdict(
+  part: ChoicePart,
+  choiceId: string,
+): 'correct' | 'partial' | 'wrong' {
+  if (part.correctChoiceIds.includes(choiceId) || part.partialPoints[choiceId] === part.points) {
+    return 'correct';
+  }
+  return choiceId in part.partialPoints ? 'partial' : 'wrong';
 }

@@ -35,7 +35,10 @@ function getCountedParts(task: Task, answers: Answers): Part[] {
 
 function getChoicePoints(task: Task, answers: Answers): number {
   const parts = getCountedParts(task, answers).filter(part => part.kind === 'choice');
-  return Math.max(0, sumBy(parts, part => scorePart(part, answers)));
+  return Math.max(
+    0,
+    sumBy(parts, part => scorePart(part, answers)),
+  );
 }
 
 /** Returns undefined while the task has an open part and the student has scored nothing. */

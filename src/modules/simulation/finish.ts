@@ -1,13 +1,12 @@
-import type { BoundaryTable, Task } from '../content/types';
+import type { BoundaryTable, TaskSummary } from '../content/types';
 import { estimateGrade } from '../grades/estimate';
 import type { Attempt, FinishedSimulation, LatestAttempts, Run } from '../records/schemas';
 import { isBelowHalf, scheduleCard } from '../review/scheduler';
-import { serializeAnswers, type Answers } from '../scoring/answers';
 import { sumBy } from '../shared/math';
 
 export interface ScoredTask {
-  task: Task;
-  answers: Answers;
+  task: Pick<TaskSummary, 'id' | 'topicIds' | 'maxPoints'>;
+  answer: Pick<Attempt, 'answerText' | 'choiceIds'>;
   points: number;
   attemptId: string;
 }
@@ -25,13 +24,13 @@ export function createSimulationOutcome(
   latestAttempts: LatestAttempts,
   now: Date,
 ): SimulationOutcome {
-  const attempts = scoredTasks.map(({ task, answers, points, attemptId }): Attempt => {
+  const attempts = scoredTasks.map(({ task, answer, points, attemptId }): Attempt => {
     const score = { points, maxPoints: task.maxPoints };
     const card = latestAttempts[task.id]?.card;
     return {
       id: attemptId,
       taskId: task.id,
-      ...serializeAnswers(task, answers),
+      ...answer,
       ...score,
       createdAt: now.toISOString(),
       simulationId: run.id,

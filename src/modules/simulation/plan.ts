@@ -25,10 +25,17 @@ function createGroup(pool: TaskSummary[], count: number): DrawGroup {
 }
 
 /** Decides how many tasks a run has and which of the subject's `tasks` may be drawn. */
-export function planSimulation(subject: Subject, tasks: TaskSummary[], minutes: number): SimulationPlan {
+export function planSimulation(
+  subject: Subject,
+  tasks: TaskSummary[],
+  minutes: number,
+): SimulationPlan {
   if (minutes === subject.fullExamMinutes) {
     const groups = subject.fullPaper.map(({ section, taskCount }) =>
-      createGroup(tasks.filter(task => task.section === section), taskCount),
+      createGroup(
+        tasks.filter(task => task.section === section),
+        taskCount,
+      ),
     );
     return { groups, taskCount: sumBy(groups, group => group.count) };
   }
@@ -45,6 +52,8 @@ export function planSimulation(subject: Subject, tasks: TaskSummary[], minutes: 
   return {
     groups: [group],
     taskCount: group.count,
-    realMinutes: breaksPace ? Math.round(group.count * smallestPoints * minutesPerPoint) : undefined,
+    realMinutes: breaksPace
+      ? Math.round(group.count * smallestPoints * minutesPerPoint)
+      : undefined,
   };
 }

@@ -18,3 +18,12 @@ export function acceptsAnswers(run: Run, now: Date): boolean {
 export function hasExpired(run: Run, now: Date): boolean {
   return run.state === 'running' && getRemainingMs(run, now) === 0;
 }
+
+/** `H:MM:SS`, or `MM:SS` under an hour. */
+export function formatCountdown(totalSeconds: number): string {
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutesAndSeconds = [Math.floor(totalSeconds / 60) % 60, totalSeconds % 60]
+    .map(value => String(value).padStart(2, '0'))
+    .join(':');
+  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
+}

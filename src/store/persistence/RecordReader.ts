@@ -8,7 +8,10 @@ export class RecordReader {
 
   constructor(private readonly rowStore: RowStore) {}
 
-  async readRows<Data>(keys: string[], schema: z.ZodType<Data>): Promise<{ key: string; data: Data }[]> {
+  async readRows<Data>(
+    keys: string[],
+    schema: z.ZodType<Data>,
+  ): Promise<{ key: string; data: Data }[]> {
     const rows = await this.rowStore.read(keys);
     return [...rows].flatMap(([key, row]) => {
       if ('fault' in row) {
@@ -20,7 +23,9 @@ export class RecordReader {
   }
 
   validateRecords<Data>(key: string, records: unknown[], schema: z.ZodType<Data>): Data[] {
-    const validRecords = records.map(record => schema.safeParse(record).data).filter(data => data !== undefined);
+    const validRecords = records
+      .map(record => schema.safeParse(record).data)
+      .filter(data => data !== undefined);
     if (validRecords.length < records.length) {
       this.faults.push({ key, kind: 'invalid' });
     }

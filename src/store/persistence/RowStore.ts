@@ -30,7 +30,9 @@ function splitIntoChunks(text: string): string[] {
   if (text.length <= MAX_ROW_LENGTH) {
     return [text];
   }
-  const end = /[\uDC00-\uDFFF]/.test(text.charAt(MAX_ROW_LENGTH)) ? MAX_ROW_LENGTH - 1 : MAX_ROW_LENGTH;
+  const end = /[\uDC00-\uDFFF]/.test(text.charAt(MAX_ROW_LENGTH))
+    ? MAX_ROW_LENGTH - 1
+    : MAX_ROW_LENGTH;
   return [text.slice(0, end), ...splitIntoChunks(text.slice(end))];
 }
 
@@ -71,7 +73,10 @@ export class RowStore {
   async write(key: string, data: unknown): Promise<void> {
     const text = JSON.stringify({ format: STORAGE_FORMAT, data });
     const obsoleteChunkKeys = this.getChunkKeys([key]);
-    await this.storage.setItem(key, text.length > MAX_ROW_LENGTH ? await this.writeChunks(key, text) : text);
+    await this.storage.setItem(
+      key,
+      text.length > MAX_ROW_LENGTH ? await this.writeChunks(key, text) : text,
+    );
     await this.removeKeys(obsoleteChunkKeys);
   }
 

@@ -57,7 +57,9 @@ export class StateWriter {
     }
     const currentKeys = new Set(rows.map(row => row.key));
     // Sorted, so a run's drafts go before the run row that marks them as obsolete.
-    await this.removeRows([...this.storedObjects.keys()].filter(key => !currentKeys.has(key)).sort());
+    await this.removeRows(
+      [...this.storedObjects.keys()].filter(key => !currentKeys.has(key)).sort(),
+    );
   }
 
   /** The writable rows of `state`, in write order. */
@@ -68,7 +70,10 @@ export class StateWriter {
       write: () => this.rowStore.write(key, data),
     });
     return [
-      describeRow(this.settingsKey, settings, { settings, savedAt: this.clock.now().toISOString() }),
+      describeRow(this.settingsKey, settings, {
+        settings,
+        savedAt: this.clock.now().toISOString(),
+      }),
       ...Object.values(work.runs).map(run => describeRow(getRowKey('run', run.id), run)),
       ...Object.values(work.drafts).map(draft => describeRow(getRowKey('draft', draft.id), draft)),
       ...history.segments
@@ -86,7 +91,10 @@ export class StateWriter {
       getRowKey('answers', id),
       Object.fromEntries(
         // An undone attempt keeps its text until the history row has dropped it.
-        [...this.getStoredAttempts(id), ...attempts].map(attempt => [attempt.id, attempt.answerText]),
+        [...this.getStoredAttempts(id), ...attempts].map(attempt => [
+          attempt.id,
+          attempt.answerText,
+        ]),
       ),
     );
     await this.rowStore.write(getRowKey('history', id), {

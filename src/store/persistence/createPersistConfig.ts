@@ -42,7 +42,11 @@ export function createPersistConfig<State extends StoredState>({
           onSaved: state => dispatch(saveSucceeded(state)),
           onFailed: () => dispatch(saveFailed()),
         });
-        const storageStatus = { readFaults: loaded.faults, isWriteFailing: false, savedState: loaded.state };
+        const storageStatus = {
+          readFaults: loaded.faults,
+          isWriteFailing: false,
+          savedState: loaded.state,
+        };
         return { ...loaded.state, storageStatus };
       },
       async setItem(_key: string, { settings, history, work }: StoredState): Promise<void> {

@@ -25,7 +25,11 @@ function mergeSettings(rows: Settings[], defaults: Settings): Settings {
 }
 
 /** Adds the id of every attempt and simulation to `recordIds`, and skips a repeated one. */
-async function readSegments(reader: RecordReader, keys: string[], recordIds: Set<string>): Promise<Segment[]> {
+async function readSegments(
+  reader: RecordReader,
+  keys: string[],
+  recordIds: Set<string>,
+): Promise<Segment[]> {
   function isFirstOccurrence({ id }: { id: string }): boolean {
     const isFirst = !recordIds.has(id);
     recordIds.add(id);
@@ -40,17 +44,23 @@ async function readSegments(reader: RecordReader, keys: string[], recordIds: Set
 
   return rows.map(({ key, data }) => {
     const id = getRowId(key);
-    const attempts = reader.validateRecords(key, data.attempts, attemptSchema).filter(isFirstOccurrence);
+    const attempts = reader
+      .validateRecords(key, data.attempts, attemptSchema)
+      .filter(isFirstOccurrence);
     const simulations = reader
       .validateRecords(key, data.simulations, finishedSimulationSchema)
       .filter(isFirstOccurrence);
     // Only the last segment takes new records, and only if writing it again would drop nothing.
-    const isComplete = attempts.length === data.attempts.length && simulations.length === data.simulations.length;
-    const answers = isComplete && lastAnswers?.key === getRowKey('answers', id) ? lastAnswers.data : undefined;
+    const isComplete =
+      attempts.length === data.attempts.length && simulations.length === data.simulations.length;
+    const answers =
+      isComplete && lastAnswers?.key === getRowKey('answers', id) ? lastAnswers.data : undefined;
     // Frozen, so that Immer does not traverse the whole history on the first update.
     return Object.freeze({
       id,
-      attempts: answers ? attempts.map(attempt => ({ ...attempt, answerText: answers[attempt.id] })) : attempts,
+      attempts: answers
+        ? attempts.map(attempt => ({ ...attempt, answerText: answers[attempt.id] }))
+        : attempts,
       simulations,
       isSealed: !answers,
     });
@@ -61,7 +71,11 @@ function indexById<Item extends { id: string }>(rows: { data: Item }[]): Record<
   return Object.fromEntries(rows.map(({ data }) => [data.id, data]));
 }
 
-async function readState(rowStore: RowStore, allKeys: string[], defaults: Settings): Promise<LoadResult> {
+async function readState(
+  rowStore: RowStore,
+  allKeys: string[],
+  defaults: Settings,
+): Promise<LoadResult> {
   const isResetPending = allKeys.includes(RESET_MARKER_KEY);
   const keys = isResetPending ? allKeys.filter(key => !isProgressKey(key)) : allKeys;
   const reader = new RecordReader(rowStore);
@@ -73,9 +87,13 @@ async function readState(rowStore: RowStore, allKeys: string[], defaults: Settin
     reader.readRows(filterKeys(keys, 'draft'), draftSchema),
   ]);
 
-  settingsRows.sort((first, second) => Date.parse(second.data.savedAt) - Date.parse(first.data.savedAt));
+  settingsRows.sort(
+    (first, second) => Date.parse(second.data.savedAt) - Date.parse(first.data.savedAt),
+  );
   const settingsKey = settingsRows.length === 1 ? settingsRows[0]?.key : undefined;
-  runRows.filter(({ data }) => data.state === 'abandoned').forEach(({ data }) => closedIds.add(data.id));
+  runRows
+    .filter(({ data }) => data.state === 'abandoned')
+    .forEach(({ data }) => closedIds.add(data.id));
   const obsoleteKeys = [
     ...draftRows.filter(({ data }) => closedIds.has(data.id) || closedIds.has(data.scope)),
     ...runRows.filter(({ data }) => closedIds.has(data.id)),
@@ -85,9 +103,15 @@ async function readState(rowStore: RowStore, allKeys: string[], defaults: Settin
 
   return {
     state: {
-      settings: mergeSettings(settingsRows.map(row => row.data.settings), defaults),
+      settings: mergeSettings(
+        settingsRows.map(row => row.data.settings),
+        defaults,
+      ),
       history: { segments, latestAttempts: indexLatestAttempts(segments), resetCount: 0 },
-      work: { drafts: indexById(draftRows.filter(isCurrent)), runs: indexById(runRows.filter(isCurrent)) },
+      work: {
+        drafts: indexById(draftRows.filter(isCurrent)),
+        runs: indexById(runRows.filter(isCurrent)),
+      },
     },
     faults: reader.faults,
     settingsKey,
@@ -100,10 +124,16 @@ async function readState(rowStore: RowStore, allKeys: string[], defaults: Settin
 export async function loadState(rowStore: RowStore, defaults: Settings): Promise<LoadResult> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<never>((_, reject) => {
-    timer = setTimeout(() => reject(new Error(`Load exceeded ${LOAD_TIMEOUT_MS} ms`)), LOAD_TIMEOUT_MS);
+    timer = setTimeout(
+      () => reject(new Error(`Load exceeded ${LOAD_TIMEOUT_MS} ms`)),
+      LOAD_TIMEOUT_MS,
+    );
   });
   try {
-    return await Promise.race([rowStore.listKeys().then(keys => readState(rowStore, keys, defaults)), timeout]);
+    return await Promise.race([
+      rowStore.listKeys().then(keys => readState(rowStore, keys, defaults)),
+      timeout,
+    ]);
   } catch {
     const empty = await readState(rowStore, [], defaults);
     return { ...empty, faults: [{ key: '*', kind: 'unreadable' }], isResetPending: undefined };

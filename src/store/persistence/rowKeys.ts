@@ -19,5 +19,9 @@ export function filterKeys(keys: string[], kind: RowKind): string[] {
 }
 
 export function isProgressKey(key: string): boolean {
-  return key.startsWith(KEY_PREFIX) && key !== RESET_MARKER_KEY && !key.startsWith(getRowKey('settings', ''));
+  return (
+    key.startsWith(KEY_PREFIX) &&
+    key !== RESET_MARKER_KEY &&
+    !key.startsWith(getRowKey('settings', ''))
+  );
 }

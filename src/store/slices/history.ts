@@ -53,7 +53,11 @@ function createSegment(firstAttempt: Attempt, previous: Segment | undefined): Se
 }
 
 /** Appends to a single segment, so the records are stored by one atomic write. */
-function appendRecords(history: HistoryState, attempts: Attempt[], simulations: FinishedSimulation[]): void {
+function appendRecords(
+  history: HistoryState,
+  attempts: Attempt[],
+  simulations: FinishedSimulation[],
+): void {
   const [firstAttempt] = attempts;
   if (!firstAttempt) {
     return;
@@ -93,6 +97,9 @@ export const historySlice = createSlice({
           delete history.latestAttempts[payload.attempt.taskId];
         }
       })
-      .addCase(progressReset, ({ resetCount }) => ({ ...initialState, resetCount: resetCount + 1 }));
+      .addCase(progressReset, ({ resetCount }) => ({
+        ...initialState,
+        resetCount: resetCount + 1,
+      }));
   },
 });

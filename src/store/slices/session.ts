@@ -1,5 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { progressReset, ratingUndone, simulationFinished, taskRated, type RatedDraft } from '../actions';
+import {
+  progressReset,
+  ratingUndone,
+  simulationFinished,
+  taskRated,
+  type RatedDraft,
+} from '../actions';
 import { draftEdited } from './work';
 
 /** State that lasts until the app is closed. */

@@ -11,6 +11,11 @@ export const DEFAULT_SETTINGS: Settings = {
   dismissedFaultKeys: [],
 };
 
+/** After onboarding, the last subject cannot be dropped. */
+export function isLastSubject({ onboarded, subjectIds }: Settings, subjectId: SubjectId): boolean {
+  return onboarded && subjectIds.length === 1 && subjectIds[0] === subjectId;
+}
+
 export const settingsSlice = createSlice({
   name: 'settings',
   initialState: DEFAULT_SETTINGS,
@@ -20,9 +25,10 @@ export const settingsSlice = createSlice({
     },
     subjectToggled(settings, { payload }: PayloadAction<SubjectId>): void {
       const isSelected = (id: SubjectId): boolean => settings.subjectIds.includes(id);
-      const subjectIds = SUBJECT_IDS.filter(id => (id === payload ? !isSelected(id) : isSelected(id)));
-      if (subjectIds.length > 0 || !settings.onboarded) {
-        settings.subjectIds = subjectIds;
+      if (!isLastSubject(settings, payload)) {
+        settings.subjectIds = SUBJECT_IDS.filter(id =>
+          id === payload ? !isSelected(id) : isSelected(id),
+        );
       }
     },
     onboardingCompleted(settings): void {

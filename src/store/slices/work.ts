@@ -147,5 +147,11 @@ export const workSlice = createSlice({
   },
 });
 
-export const { draftEdited, draftDiscarded, runStarted, runTaskSelected, runSubmitted, runAbandoned } =
-  workSlice.actions;
+export const {
+  draftEdited,
+  draftDiscarded,
+  runStarted,
+  runTaskSelected,
+  runSubmitted,
+  runAbandoned,
+} = workSlice.actions;

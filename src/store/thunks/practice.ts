@@ -57,6 +57,8 @@ export function undoRating(): AppThunk {
 export function fetchAnswerText(attempt: Attempt): AppThunk<Promise<string | undefined>> {
   return async (_dispatch, getState, { rowStore }) => {
     const segment = getState().history.segments.find(({ attempts }) => attempts.includes(attempt));
-    return segment?.isSealed ? loadAnswerText(rowStore, segment.id, attempt.id) : attempt.answerText;
+    return segment?.isSealed
+      ? loadAnswerText(rowStore, segment.id, attempt.id)
+      : attempt.answerText;
   };
 }

@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { v4 as createUuid } from 'uuid';
 import type { SubjectId, Task } from '../../modules/content/types';
 import type { SimulationLength } from '../../modules/records/schemas';
-import { BLANK_ANSWERS } from '../../modules/scoring/answers';
+import { BLANK_ANSWERS, serializeAnswers } from '../../modules/scoring/answers';
 import { scoreTask } from '../../modules/scoring/taskScore';
 import { drawTasks } from '../../modules/simulation/draw';
 import { createSimulationOutcome, type ScoredTask } from '../../modules/simulation/finish';
@@ -16,7 +16,11 @@ import { runStarted, runSubmitted } from '../slices/work';
 export function startSimulation(subjectId: SubjectId, minutes: SimulationLength): AppThunk {
   return (dispatch, getState, { catalog, clock }) => {
     const latestAttempts = selectLatestAttempts(getState());
-    const plan = planSimulation(catalog.getSubject(subjectId), catalog.getSubjectTasks(subjectId), minutes);
+    const plan = planSimulation(
+      catalog.getSubject(subjectId),
+      catalog.getSubjectTasks(subjectId),
+      minutes,
+    );
     const tasks = drawTasks(plan, taskId => taskId in latestAttempts, Math.random);
     if (tasks.length === 0) {
       return;
@@ -61,7 +65,16 @@ export function finishSimulation(runId: string, tasks: Task[]): AppThunk<boolean
       const draft = selectDraft(state, { taskId: task.id, scope: runId });
       const answers = draft ?? BLANK_ANSWERS;
       const points = scoreTask(task, answers);
-      return points === undefined ? [] : [{ task, answers, points, attemptId: draft?.id ?? createUuid() }];
+      return points === undefined
+        ? []
+        : [
+            {
+              task,
+              answer: serializeAnswers(task, answers),
+              points,
+              attemptId: draft?.id ?? createUuid(),
+            },
+          ];
     });
     if (run?.state !== 'scoring' || tasks.length === 0 || scoredTasks.length < tasks.length) {
       return false;
@@ -71,7 +84,11 @@ export function finishSimulation(runId: string, tasks: Task[]): AppThunk<boolean
       throw new Error(`The pack has no grade boundaries for subject "${run.subjectId}"`);
     }
     const latestAttempts = selectLatestAttempts(state);
-    dispatch(simulationFinished(createSimulationOutcome(run, scoredTasks, newestTable, latestAttempts, clock.now())));
+    dispatch(
+      simulationFinished(
+        createSimulationOutcome(run, scoredTasks, newestTable, latestAttempts, clock.now()),
+      ),
+    );
     return true;
   };
 }

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { TabScreen } from '../../../components/templates/TabScreen';
+import { useLocale } from '../../../i18n/useLocale';
+import { useAppSelector } from '../../../store/hooks';
+import { selectActiveRun } from '../../../store/selectors';
+import { PastResults } from './components/PastResults';
+import { SetupForm } from './components/SetupForm';
+import { UnfinishedRun } from './components/UnfinishedRun';
+
+export function SimulationSetupScreen(): ReactElement {
+  const { t } = useLocale();
+  const run = useAppSelector(selectActiveRun);
+  return (
+    <TabScreen title={t('simulation.title')}>
+      {run ? <UnfinishedRun key={run.id} run={run} /> : <SetupForm />}
+      <PastResults />
+    </TabScreen>
+  );
+}
