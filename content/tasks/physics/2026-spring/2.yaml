@@ -8,11 +8,11 @@ substitutionNote: Kokeen mittauskuvaajan tilalla on sovelluksen oma piirros ja k
 material: |
   ![Teho tuulen nopeuden funktiona. Pistejoukko lähtee nollatasolta, nousee jyrkkenevänä vyönä ja kääntyy vaakasuoraksi noin 1 100 kW:n korkeudella. Viimeiset pisteet ovat kohdassa 15 m/s.](2-power.svg)
 
-  **Suurennos nopeuksilta 1–4 m/s**
+  **Suurennos nopeusväliltä 1–4 m/s**
 
   ![Kohtaan 2,0 m/s asti kaikki pisteet ovat nollatasolla. Välillä 2,1–3,4 m/s pisteitä on sekä nollatasolla että sen yläpuolella, sen jälkeen vain yläpuolella.](2-power-low.svg)
 
-  **Suurennos nopeuksilta 7–11 m/s**
+  **Suurennos nopeusväliltä 7–11 m/s**
 
   ![Tiheä pistevyö on kohdassa 7 m/s noin välillä 460–620 kW, kohdassa 8 m/s välillä 700–900 kW, kohdassa 9 m/s välillä 1 010–1 110 kW ja kohdassa 10 m/s lähellä arvoa 1 100 kW. Vyön ulkopuolella on muutama yksittäinen piste.](2-power-high.svg)
 parts:
@@ -65,6 +65,8 @@ explanation: |
 
   ![Nuoli osoittaa ensimmäisiä nollatason yläpuolella olevia pisteitä kohdassa 2,1 m/s.](2-cut-in.svg)
 
+  Kysymyksen voi tulkita myös toisin: mistä nopeudesta alkaen sähköä syntyy aina? Viimeinen nollatason piste on noin kohdassa 3,4 m/s, joten näin perusteltuna hyväksytään myös vastaus 3,5 m/s.
+
   ### 2.2
   Suurin teho, noin 1 100 kW, näkyy kuvaajan vaakasuorana osana. Pisteet yltävät tälle tasolle nopeudella 9 m/s ja pysyvät sillä aineiston loppuun asti. Teho on siis suurimmillaan nopeuksilla **9–15 m/s**.
 
@@ -90,7 +92,7 @@ explanation: |
 
   1. **Nopeus vaihtelee paikasta toiseen.** Mittari mittaa yhtä pistettä, mutta lapojen kärjet käyvät sekä 19 että 99 metrin korkeudella.
   2. **Suunta vaihtelee hetkittäin.** Voimala kääntyy tuulta kohti hitaasti. Nopeiden heilahdusten aikana tuuli osuu roottoriin vinosti ja teho pienenee.
-  3. **Keskinopeus ei määrää keskitehoa**, koska riippuvuus ei ole lineaarinen. Tasainen 10 m/s antaa 1 100 kW. Jos tuulee puolet ajasta 8 m/s (800 kW) ja puolet 12 m/s (1 100 kW), keskinopeus on sama mutta keskiteho vain 950 kW.
+  3. **Keskinopeus ei määrää keskitehoa**, koska riippuvuus ei ole lineaarinen. Tasainen 10 m/s antaa 1 100 kW. Jos tuulee puolet ajasta 8 m/s (800 kW) ja puolet 12 m/s (1 100 kW), keskinopeus on sama mutta keskiteho vain 950 kW. (YTL:n vastaavassa esimerkissä tehoiksi on merkitty 11 kW ja 9,5 kW, jotka ovat vain sadasosa kuvaajan mukaisista arvoista.)
   4. **Ilman tiheys vaihtelee.** Kylmä ilma on tiheämpää kuin lämmin, joten samalla nopeudella sillä on enemmän liike-energiaa. Myös paine ja kosteus vaikuttavat.
   5. **Lapoihin kertyy jäätä.** Jää muuttaa lavan muotoa, jolloin virtaus pyörittää roottoria huonommin.
   6. **Lavat kastuvat.** Vesi tekee sileästä pinnasta epätasaisen ja häiritsee virtausta.

@@ -30,7 +30,7 @@ parts:
         text: Kerroit, että liian suuri sähkövirta rikkoo LEDin.
   - number: "6.3"
     points: 5
-    text: Selitä, mikä on LEDin kynnysjännite, ja määritä sen arvo kuvaajasta. Luonnostele kuvaaja paperille ja merkitse siihen lukutapasi tai kuvaile lukutapa sanoin.
+    text: Selitä, mitä LEDin kynnysjännite tarkoittaa, ja määritä sen arvo kuvaajasta. Luonnostele kuvaaja paperille ja merkitse siihen lukutapasi tai kuvaile lukutapa sanoin.
     criteria:
       - points: 3
         text: Määrittelit kynnysjännitteen joko johtavan LEDin jännitehäviöksi (nousevan suoran ja jänniteakselin leikkauskohta) tai jännitteeksi, jolla LED alkaa johtaa. Esitit myös lukutavan, ja se sopii määritelmääsi ja lukuarvoosi.

@@ -34,7 +34,7 @@ parts:
     text: Piirrä paperille taulukon arvoista kuvaaja, josta näkyy magneettivuon tiheyden riippuvuus ajasta.
     criteria:
       - points: 4
-        text: Piirsit kaikki mittauspisteet koordinaatistoon, jossa aika on vaaka-akselilla. Vähennä neljästä pisteestä yksi kustakin akselien puutteesta (lukuarvot, suureet, yksiköt) ja kaksi kustakin suuresta virheestä (akselit väärin päin, sovite, pelkkä murtoviiva ilman pisteitä).
+        text: Esitit koordinaatistossa kaikki taulukon arvot (et pylväinä). Vähennä neljästä pisteestä yksi kustakin akselien puutteesta (lukuarvot, suureet, yksiköt) ja kaksi kustakin suuresta virheestä (aika pystyakselilla, sovite, pelkkä murtoviiva ilman pisteitä).
         levels:
           - { points: 1, text: "Vähennyksiä kertyi kolme pistettä." }
           - { points: 2, text: "Kuvaajassa oli yksi suuri virhe tai kaksi akselien puutetta." }
@@ -56,7 +56,7 @@ parts:
       Kaaviokuva esittää Lontoon (1) ja Oxfordin (2) välistä lennätinverkkoa ylhäältä katsottuna. Asemat on merkitty pisteillä ja johtimet viivoilla. Kuva ei ole mittakaavassa.
 
       ![Asemien 1 ja 2 välillä on kaksi eri väliasemien kautta kulkevaa linjaa. Niiden rajaamaa aluetta on merkitty kirjaimella A ja johdinta kirjaimella L.](7-loop.svg)
-    text: Mallinna verkkoa yhtenä johdinsilmukkana. Sen pinta-ala on $A = 2\,800\ \text{km}^2$, johtimen kokonaispituus $L = 190\ \text{km}$ ja johtimen resistanssi pituutta kohti keskimäärin 8,6 µΩ/m. Määritä suurin sähkövirta, jonka häiriö synnytti johtimeen. Hyödynnä taulukon arvoista tehtyä sopivaa kuvaajaa.
+    text: Mallinna verkkoa yhtenä johdinsilmukkana. Sen pinta-ala on $A = 2\,800\ \text{km}^2$, johtimen kokonaispituus $L = 190\ \text{km}$ ja johtimen resistanssi pituutta kohti keskimäärin 8,6 µΩ/m. Määritä suurin sähkövirta, jonka häiriö synnytti johtimeen. Piirrä avuksi taulukon arvoista uusi, tähän kohtaan sopiva kuvaaja.
     criteria:
       - points: 2
         text: Sovitit suoran kuvaajan jyrkimpään osaan hetken 1 150 min ympäristöön.
