@@ -64,7 +64,13 @@ explanation: |
   ### Luottamusväli
   Otoksen keskiarvo on vain arvio kaikkien pakkausten keskipainosta. Luottamusväli kertoo arvion tarkkuuden: se ulottuu keskiarvosta virhemarginaalin verran kumpaankin suuntaan.
 
-  Kun normaalijakauman keskeltä otetaan 95 %, kumpaankin häntään jää 2,5 %. Ylärajan alapuolella on siis 97,5 % jakaumasta, ja taulukon mukaan $\Phi(1{,}96) = 0{,}975$. Virhemarginaali on siksi 1,96 keskivirhettä:
+  Kun normaalijakauman keskeltä otetaan 95 %, kumpaankin häntään jää 2,5 %. Ylärajan alapuolella on siis 97,5 % jakaumasta, ja taulukon mukaan $\Phi(1{,}96) = 0{,}975$.
+
+  ![Normitetun normaalijakauman käyrä. Arvojen −1,96 ja 1,96 väliin jää 95 % pinta-alasta ja kumpaankin häntään 2,5 %.](6-normal.svg)
+
+  Taulukon arvo 1,645 ei käy, vaikka sen kohdalla lukee 0,950. Se jättäisi kumpaankin häntään 5 %, joten tuloksena olisi 90 prosentin luottamusväli.
+
+  Virhemarginaali on siis 1,96 kertaa keskivirhe:
 
   $$1{,}96 \cdot 0{,}10\ \text{g} = 0{,}196\ \text{g}$$
 

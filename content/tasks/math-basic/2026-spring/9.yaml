@@ -3,11 +3,11 @@ section: "B"
 points: 12
 topics: [MAB8]
 prompt: |
-  Tehtävässä tutkitaan polynomifunktioiden derivaattoja. Kohdat eivät riipu toisistaan. Perustele kumpikin vastaus.
+  Tehtävässä tutkitaan polynomifunktioiden derivaattoja. Osatehtävät eivät riipu toisistaan. Perustele kumpikin vastaus.
 parts:
   - number: "9.1"
     points: 6
-    text: Anna esimerkki sellaisesta polynomifunktiosta, että sen derivaatan arvo on yhdessä kohdassa $-1$ ja toisessa kohdassa $1$.
+    text: Polynomifunktion derivaatan halutaan saavan sekä arvon $-1$ että arvon $1$. Anna esimerkki tällaisesta polynomifunktiosta.
     criteria:
       - { points: 1, text: 'Annoit polynomifunktion, jonka aste on vähintään 2, esimerkiksi $p(x) = x^2$.' }
       - points: 1
