@@ -141,9 +141,9 @@ explanation: |
 
   $$f'(x) = 4x^3 - 18x + 4$$
 
-  Kokeessa yhtälön $f'(x) = 0$ voi antaa laskinohjelman ratkaisukomennolle, joka palauttaa kolme tarkkaa juurta. Käsin laskiessa avataan vihjeen sulkeet:
+  Kokeessa yhtälön $f'(x) = 0$ voi antaa laskinohjelman ratkaisukomennolle, joka palauttaa kolme tarkkaa juurta. Jos lasket käsin, avaa vihjeen sulkeet: kerro jälkimmäisen tekijän jokainen termi ensin $x$:llä ja sitten luvulla $-2$, ja yhdistä samanasteiset termit.
 
-  $$\begin{aligned} &(x - 2)(ax^2 + bx + c) \\ &= ax^3 + (b - 2a)x^2 \\ &\quad + (c - 2b)x - 2c \end{aligned}$$
+  $$\begin{aligned} &(x - 2)(ax^2 + bx + c) \\ &= ax^3 + bx^2 + cx \\ &\quad - 2ax^2 - 2bx - 2c \\ &= ax^3 + (b - 2a)x^2 \\ &\quad + (c - 2b)x - 2c \end{aligned}$$
 
   Kertoimien on oltava samat kuin derivaatassa. Kolmannen asteen termistä nähdään $a = 4$. Toisen asteen termiä ei ole, joten $b - 2a = 0$ ja $b = 8$. Vakiotermistä $-2c = 4$ saadaan $c = -2$. Viimeinenkin kerroin täsmää, sillä $c - 2b = -18$. Siis
 
@@ -206,13 +206,13 @@ goodAnswerFeatures: |
 
   **Kohta 11.7.1**
 
-  - Ohjelmallakin saa täydet pisteet: pisteet $(1, 8)$ ja $(3, 24)$ näkyvät, niiden kautta kulkeva suora $y = 8x$ on määritetty näkyvillä komennoilla, ja vastaukseksi annetaan sen kulmakerroin.
+  - Myös ohjelmalla tehty ratkaisu kelpaa, kun pisteet $(1, 8)$ ja $(3, 24)$ näkyvät, niiden kautta kulkeva suora $y = 8x$ on määritetty näkyvillä komennoilla ja vastaukseksi annetaan sen kulmakerroin.
   - Funktion arvojen keskiarvosta 16 saa vain arvojen laskemisen pisteen. Derivaatan arvojen keskiarvosta 24 ei saa pisteitä.
 
   **Kohta 11.7.2**
 
   - Jos nollakohdat on annettu vain likiarvoina tai ohjelman komento ei näy, saa enintään 2 pistettä.
-  - Tarkat arvot saa kirjoittaa myös muodossa $-1 \pm \sqrt{3/2}$. Nollakohdan ilmoittaminen pisteenä, kuten $(2, 0)$, ei vähennä pisteitä.
+  - Tarkat arvot saa kirjoittaa myös muodossa $-1 \pm \sqrt{3/2}$. Nollakohdan ilmoittaminen koordinaatteina, kuten $(2, 0)$, ei vähennä pisteitä.
 
   **Kohta 11.7.3**
 

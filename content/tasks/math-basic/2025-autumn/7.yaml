@@ -10,7 +10,7 @@ parts:
     text: |
       Erään suomalaisen muuttoyrityksen kalustoon tuli vuonna 2022 auto, jonka katolla on aurinkopaneeleja. Niiden sähköllä ei ajeta, vaan se käytetään auton muihin toimintoihin. Paneelien teho ja pinta-ala ovat suoraan verrannolliset, ja 20 m²:n alalta saadaan 2,7 kilowatin teho.
 
-      Rekan katolle asennetaan samanlaista paneelia 32 m². Laske sen teho.
+      Rekan katolle asennetaan samantyyppinen paneeli, jonka pinta-ala on 32 m². Laske tämän paneelin teho.
     criteria:
       - points: 2
         text: Muodostit oikean suhteen, kuten $32/20$ tai $2{,}7/20$, tai oikean verrannon (2 tai 0 p.).
