@@ -66,7 +66,7 @@ explanation: |
   Viimeinen nollasta poikkeava jakojäännös on 3, joten **suurin yhteinen tekijä on 3**.
 
   ### Tarkistus matkan varrella
-  Kummankin alkuperäisen luvun numeroiden summa on 51, joten molemmat ovat jaollisia kolmella. Silloin jokaisen jakojäännöksenkin on oltava jaollinen kolmella. Jos jonkin jakojäännöksesi numeroiden summa ei ole, virhe on sattunut viimeistään sillä rivillä.
+  Kummankin alkuperäisen luvun numeroiden summa on 51, joten molemmat ovat jaollisia kolmella. Silloin jokaisen jakojäännöksenkin on oltava jaollinen kolmella. Jos jonkin jakojäännöksesi numeroiden summa ei ole jaollinen kolmella, virhe on sattunut viimeistään sillä rivillä.
 
   ### Sama ohjelmalla
   Kokeessa nopein tapa on lyhyt Python-ohjelma. Funktio `divmod` palauttaa osamäärän ja jakojäännöksen, ja silmukka toistaa vaihetta, kunnes jakojäännös on nolla.

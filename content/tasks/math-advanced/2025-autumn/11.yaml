@@ -81,7 +81,7 @@ explanation: |
 
   Ensimmäinen juuri on $|PZ|$ ja toinen $|QZ|$. Juurista pääsee eroon yksi kerrallaan. Siirrä $|QZ|$ oikealle puolelle ja korota neliöön:
 
-  $$|PZ|^2 = 4a^2 - 4a\,|QZ| + |QZ|^2$$
+  $$\begin{aligned} |PZ|^2 &= (2a - |QZ|)^2 \\ &= 4a^2 - 4a\,|QZ| + |QZ|^2 \end{aligned}$$
 
   Etäisyyksien neliöiden erotuksessa melkein kaikki termit kumoutuvat:
 
@@ -104,9 +104,9 @@ explanation: |
   $$\frac{x^2}{a^2} + y^2 = 1.$$
 
   ### Yhtälön toteuttava piste on ellipsillä
-  Neliöön korottaminen voi tuoda ylimääräisiä ratkaisuja, joten täydellinen todistus tarkistaa myös toisen suunnan. Jos piste $Z = (x, y)$ toteuttaa yhtälön, niin $y^2 = 1 - x^2/a^2$ ja $|x| \le a$. Silloin
+  Neliöön korottaminen voi tuoda ylimääräisiä ratkaisuja, joten täydellinen todistus tarkistaa myös toisen suunnan. Jos piste $Z = (x, y)$ toteuttaa yhtälön, niin $y^2 = 1 - x^2/a^2$ ja $|x| \le a$. Sijoita $y^2$ etäisyyden neliöön ja avaa sulkeet. Käytä sitten yhtälöitä $a^2 - 1 = c^2$ ja $c^2 + 1 = a^2$, jolloin lausekkeesta tulee binomin neliö:
 
-  $$\begin{aligned} |PZ|^2 &= (x + c)^2 + 1 - \frac{x^2}{a^2} \\ &= \frac{c^2x^2}{a^2} + 2cx + a^2 \\ &= \left(a + \frac{cx}{a}\right)^2. \end{aligned}$$
+  $$\begin{aligned} &|PZ|^2 = (x + c)^2 + 1 - \frac{x^2}{a^2} \\ &= \frac{a^2 - 1}{a^2}\,x^2 + 2cx + c^2 + 1 \\ &= \frac{c^2x^2}{a^2} + 2cx + a^2 \\ &= \left(a + \frac{cx}{a}\right)^2. \end{aligned}$$
 
   Samalla tavalla $|QZ|^2 = (a - cx/a)^2$. Kumpikin sulkulauseke on positiivinen, koska $|cx/a| \le c < a$. Etäisyyksien summa on siten
 

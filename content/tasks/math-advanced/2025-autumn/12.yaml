@@ -18,7 +18,7 @@ parts:
       - points: 1
         text: Valitsemasi funktio vaihtaa sopivalla parametrin arvolla merkkiään välillä $[1, 2]$, kuten $g(x) = x - c$.
       - points: 2
-        text: Laskit tulon $f(x)g(x)$ integraalin välillä $[1, 2]$. Funktiolla $g(x) = x - c$ se on $10 - 13c/2$.
+        text: Laskit tulon $f(x)g(x)$ integraalin välillä $[1, 2]$. Funktiolla $g(x) = x - c$ se on $10 - 13c/2$. Saat pisteet myös, jos ratkaisit parametrin ohjelmistolla suoraan ehdosta, että tämä integraali on nolla.
       - points: 2
         text: Ratkaisit parametrin arvon, jolla integraali on nolla. Funktiolla $g(x) = x - c$ se on $c = 20/13$.
   - number: "12.2"
@@ -62,7 +62,7 @@ explanation: |
   Oikeita vastauksia on äärettömän monta. Esimerkiksi vakiolla 13 kerrottu funktio $13x - 20$ käy yhtä hyvin.
 
   ### 12.2
-  **Ei seuraa.** Yleisen väitteen kumoamiseen riittää yksi vastaesimerkki. Sen keksimisessä auttaa vertaus vektoreihin: ortogonaalisuus vastaa kohtisuoruutta, ja kaksi samaa vektoria vastaan kohtisuoraa vektoria voivat olla keskenään yhdensuuntaiset tai jopa samat.
+  **Ei seuraa.** Yleisen väitteen kumoamiseen riittää yksi vastaesimerkki. Sen keksimisessä auttaa vertaus vektoreihin: ortogonaalisuus vastaa kohtisuoruutta. Vaikka kaksi vektoria olisi kohtisuorassa kolmatta vastaan, ne voivat olla keskenään yhdensuuntaiset tai jopa samat.
 
   Mikään ei vaadi, että $f$ ja $h$ olisivat eri funktioita. Valitse välillä $[1, 2]$
 

@@ -64,7 +64,7 @@ explanation: |
 
   ![Kaksi nousevaa puolisuoraa. Vasen päättyy avoimeen ympyrään pisteessä (0, 1), ja oikea alkaa täytetystä pisteestä (0, −1).](13-drop.svg)
 
-  Nytkin $f'(x) = 1 > 0$, kun $x \ne 0$. Kuitenkin $f(-1) = 0$ ja $f(0) = -1$. Suuremmassa kohdassa on pienempi arvo, joten funktio ei ole kasvava.
+  Nytkin $f'(x) = 1 > 0$, kun $x \ne 0$. Kuitenkin $f(-1) = 0$ ja $f(0) = -1$. Siis $f(-1) > f(0)$, vaikka $-1 < 0$, joten funktio ei ole kasvava.
 
   ### Väite (iii) pätee
   Jatkuvuus estää hypyn, joten palat liittyvät toisiinsa pisteessä $(0, f(0))$. Tästä ajatuksesta on tehtävä todistus, joka koskee kaikkia ehdot täyttäviä funktioita. Derivaattaa $f'(0)$ ei voi käyttää, koska sitä ei välttämättä ole olemassa.

@@ -8,7 +8,7 @@ parts:
   - number: "9.1"
     points: 6
     text: |
-      Gizan suuri pyramidi on 146,6 metriä korkea. Sen pohja on neliö, jonka sivu on 230,3 metriä.
+      Gizan suuri pyramidi on 146,6 metriä korkea. Sen pohja on neliö, jonka sivu on 230,3 metriä. Siriuksen pitää laskea pyramidin tilavuus.
 
       **Siriuksen ratkaisu**
 
@@ -58,7 +58,7 @@ parts:
       - points: 1
         text: Totesit päättelyn olevan muilta osin oikein tai teit derivaattatarkastelun itse kokonaan.
       - points: 1
-        text: Totesit, että suurin arvo saadaan päätepisteessä tai derivaatan nollakohdassa. Saat pisteen myös, jos seuraava rivi on oikein.
+        text: Totesit, että suurin arvo saadaan päätepisteessä tai derivaatan nollakohdassa. Saat pisteen myös, jos vertasit näiden kohtien arvoja oikein.
       - points: 2
         text: Laskit arvot $g(-1) = 2$ ja $g(1) = 0$ ja vertasit niitä Vegan arvoihin, tai teit kulkukaavion ja vertasit sen osoittamia ehdokkaita.
       - points: 1
