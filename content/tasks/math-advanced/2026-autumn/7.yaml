@@ -66,6 +66,10 @@ explanation: |
 
   $$64{,}44 - 0{,}246 \cdot 200 = 15{,}24.$$
 
+  Jos sovitat suoran viivaimella, lue kaksi kaukana toisistaan olevaa pistettä piirtämältäsi suoralta, ei taulukosta. Esimerkiksi pisteistä $(100, 40)$ ja $(300, 89)$ saat kulmakertoimen $k$ ja vakiotermin $b$:
+
+  $$\begin{aligned} k &= \frac{89 - 40}{300 - 100} = 0{,}245 \\[4pt] b &= 40 - 0{,}245 \cdot 100 = 15{,}5 \end{aligned}$$
+
   ### Ennusteet
   Mallin muuttuja on kello 12.00:sta kulunut aika. Kello 14.58 sitä on kertynyt $2 \cdot 60 + 58 = 178$ minuuttia ja kello 20.30 jo $8 \cdot 60 + 30 = 510$ minuuttia.
 
