@@ -6,7 +6,7 @@ secondHand: true
 prompt: |
   Herkästi rullaava vaunu, jonka massa on 520 g, asetetaan kahdelle pitkälle kiskolle. Kiskojen kaltevuuskulma on $\alpha = 10^\circ$ ja niiden väli $L = 320\ \text{mm}$. Kiskojen alapäiden väliin on kytketty vastus $R$. Koko rata on homogeenisessa magneettikentässä, joka on kohtisuorassa kiskojen tasoa vastaan. Magneettivuon tiheys on $B = 0{,}35\ \text{T}$.
 
-  Kiskot sekä vaunun etupyörät ja etuakseli johtavat sähköä niin hyvin, ettei niiden resistanssia tarvitse ottaa huomioon. Vaunun muut osat ovat eristettä. Vierimisvastus ja ilmanvastus ovat merkityksettömän pieniä.
+  Kiskot sekä vaunun etupyörät ja etuakseli johtavat sähköä niin hyvin, ettei niiden resistanssia tarvitse ottaa huomioon. Vaunun muut osat ovat eristettä. Vierimisvastus ja ilmanvastus ovat merkityksettömän pieniä. Putoamiskiihtyvyys on 9,81 m/s².
 substitutionNote: Kokeen kuvan tilalla on sovelluksen oma piirros, joka perustuu kokeesta tehtyyn tiivistelmään. Kentän suunnaksi on valittu kiskojen tasosta ylöspäin, mikä ei vaikuta tuloksiin.
 material: |
   Ylempi kuva esittää radan sivulta ja alempi kohtisuoraan kiskojen tason yläpuolelta. Etupyörät ja etuakseli on väritetty oransseiksi.

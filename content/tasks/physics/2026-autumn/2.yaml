@@ -80,6 +80,8 @@ explanation: |
 
   ![Keskiarvot erillisinä pisteinä. Korkeus nousee 1,426 metristä 1,461 metriin päivään 20 mennessä ja laskee sitten 1,373 metriin päivään 71 mennessä.](2-means.svg)
 
+  Keskiarvo nousee aluksi hieman ja kääntyy sitten laskuun. Ylipaineen pieneneminen ei selitä nousua, joten ponnahdukseen vaikuttaa jokin muukin, esimerkiksi mittausolosuhteiden vaihtelu. Yksi suora ei siis kuvaa koko mittausjaksoa.
+
   ### 2.2
   Suurinkin keskiarvo, 1,461 m, jää ylärajan alle. Pelikelpoisuus päättyy siis vasta, kun korkeus laskee alarajalle 1,35 m.
 

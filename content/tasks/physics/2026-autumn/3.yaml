@@ -33,7 +33,7 @@ parts:
     text: Onko sisäenergia tilanmuuttuja?
     options: *yesNo
     correct: a
-    why: Sisäenergia on rakenneosien energiaa kyseisessä tilassa. Se ei riipu reitistä, vaikka sitä muuttavat työ ja lämpömäärä riippuvat.
+    why: Sisäenergia on rakenneosien energiaa kyseisessä tilassa. Toisin kuin työ ja lämpömäärä, se ei riipu reitistä, jota pitkin tilaan on tultu.
   - number: "3.1.5"
     points: 1
     text: Onko työ tilanmuuttuja?
@@ -95,7 +95,7 @@ parts:
     text: Millainen on kaasuun siirtynyt lämpömäärä vaiheessa BC?
     options: *sign
     correct: a
-    why: Kaasu luovuttaa energiaa työnä mutta ei jäähdy, joten se saa saman verran energiaa lämpönä. Nolla lämpömäärä olisi adiabaattisessa prosessissa.
+    why: Kaasu luovuttaa energiaa työnä mutta ei jäähdy, joten se saa saman verran energiaa lämpönä. Adiabaattisessa prosessissa lämpömäärä olisi nolla, mutta silloin laajeneva kaasu jäähtyisi.
   - number: "3.3.4"
     points: 1
     text: Miten kaasun sisäenergialle käy vaiheessa BC?
