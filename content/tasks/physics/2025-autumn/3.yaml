@@ -8,7 +8,7 @@ substitutionNote: Kokeen kuvan tilalla on sovelluksen oma piirros. Veden taulukk
 material: |
   ![Talossa on sähköverkkoon kytketty laite 2. Siitä lähtee yksi putkisilmukka maan alle alueelle 1 ja toinen säiliöön 3. Kummankin silmukan vieressä on kaksi vastakkaissuuntaista mustaa nuolta.](3-system.svg)
 
-  Kuvassa 1 on kallioperä, 2 lämpöpumppu ja 3 kuumavesisäiliö. Mustat nuolet näyttävät nesteiden kiertosuunnat.
+  Kuvaan on merkitty kallioperä (1), lämpöpumppu (2) ja kuumavesisäiliö (3). Mustat nuolet näyttävät nesteiden kiertosuunnat.
 
   | Veden ominaisuus | Arvo |
   | --- | --- |
@@ -44,6 +44,8 @@ explanation: |
 
   ### 3.1
   Energia on pääosin peräisin **Auringosta**. Maanpinnalle tulee Auringosta neliömetriä kohti yli tuhat kertaa niin paljon energiaa kuin Maan sisuksista. Vuodenajat tuntuvat noin 15 metrin syvyyteen, ja sen alapuolellakin kallion lämpötila on satojen metrien matkalla lähellä Auringon ylläpitämää maanpinnan keskilämpötilaa. Maan sisäinen eli geoterminen lämpö nostaa lämpötilaa syvemmälle mentäessä hitaasti, ja hallitsevaksi se tulee vasta kilometrien syvyydessä. Omakotitalon lämpökaivo on paljon tätä matalampi.
+
+  Lämpökaivon energiaa sanotaan joskus geotermiseksi, ja osa siitä onkin peräisin Maan sisältä. YTL hyväksyi päälähteeksi kuitenkin vain Auringon. Ilman Aurinkoa kallion yläosa olisi paljon kylmempi, sillä maanpinta säteilee koko ajan energiaa avaruuteen.
 
   ### 3.2
   Laske ensin veden vastaanottama lämpömäärä, sillä tarvitset sitä molempiin tuloksiin. Veden massa on $m = \rho V = 350\ \text{kg}$. Lämpötila nousee 60 °C − 7,0 °C = 53 °C eli 53 K. Jätetään säiliön oma lämpeneminen ja lämpöhäviöt huomiotta:

@@ -7,7 +7,7 @@ prompt: |
 parts:
   - number: "8.1"
     points: 6
-    text: Säteilyllä on aaltoluonne, eli siinä havaitaan muistakin aalloista tuttuja ilmiöitä. Anna tästä esimerkiksi kaksi koetta tai tilannetta. Kerro kummastakin, miten aaltoluonne selittää havainnot.
+    text: Säteilyllä on aaltoluonne, eli siinä havaitaan muistakin aalloista tuttuja ilmiöitä. Millaisissa kokeissa tai tilanteissa tämä näkyy? Anna kaksi esimerkkiä. Kerro kummastakin, miten aaltoluonne selittää havainnot.
     criteria:
       - points: 1
         text: Kuvasit kokeen tai tilanteen, jossa aaltoluonne näkyy (esimerkiksi kaksoisrako tai hila, ohut kalvo, polarisaatiosuodattimet tai taittuminen rajapinnassa).
@@ -19,11 +19,11 @@ parts:
       - points: 1
         text: Kuvasit toisenkin kokeen tai tilanteen, jossa aaltoluonne näkyy.
       - points: 2
-        text: Selitit toisen esimerkkisi havainnon aaltomallilla, esimerkiksi suodattimien pimenemisen sähkökentän värähtelysuunnalla.
+        text: Selitit toisen esimerkkisi havainnon aaltomallilla, esimerkiksi valon sammumisen ristikkäisissä suodattimissa sähkökentän värähtelysuunnalla.
         levels: *explanationLevels
   - number: "8.2"
     points: 3
-    text: Säteilyllä on hiukkasluonne, eli se vaikuttaa aineeseen kuin erilliset osumat, joilla on oma paikkansa tai hetkensä. Joskus osumat nähdään suoraan. Joskus taas havainto selittyy vain mallilla, jossa säteily luovuttaa aineelle energiaa ja liikemäärää törmäävän hiukkasen tavoin. Anna tästä esimerkiksi yksi koe tai tilanne ja kerro, miten hiukkasluonne selittää havainnot.
+    text: Säteilyllä on hiukkasluonne, eli se vaikuttaa aineeseen kuin erilliset osumat, joilla on oma paikkansa tai hetkensä. Joskus osumat nähdään suoraan. Joskus taas havainto selittyy vain mallilla, jossa säteily luovuttaa aineelle energiaa ja liikemäärää törmäävän hiukkasen tavoin. Millaisessa kokeessa tai tilanteessa tämä näkyy? Anna yksi esimerkki ja kerro, miten hiukkasluonne selittää havainnot.
     criteria:
       - points: 1
         text: Kuvasit kokeen tai tilanteen, jossa hiukkasluonne näkyy (esimerkiksi hyvin heikko valo ilmaisimella, valosähköinen koe tai Comptonin koe).
@@ -32,7 +32,7 @@ parts:
         levels: *explanationLevels
   - number: "8.3"
     points: 6
-    text: Säteilyn energia on kvantittunut, eli aine voi ottaa sitä vastaan vain taajuuden määrääminä annoksina. Anna tästä esimerkiksi kaksi koetta tai tilannetta. Kerro kummastakin, miten kvantittuminen selittää havainnot.
+    text: Säteilyn energia on kvantittunut, eli aine voi ottaa sitä vastaan vain taajuuden määrääminä annoksina. Millaisissa kokeissa tai tilanteissa tämä näkyy? Anna kaksi esimerkkiä. Kerro kummastakin, miten kvantittuminen selittää havainnot.
     criteria:
       - points: 1
         text: Kuvasit kokeen tai tilanteen, jossa kvantittuminen näkyy (esimerkiksi valosähköinen koe, Comptonin koe, parinmuodostus sumukammiossa, loisteaineen valaiseminen tai viivaspektrin mittaus).
@@ -50,7 +50,7 @@ explanation: |
   ### 8.1
   **Kaksoisrakokoe.** Laservalo suunnataan kahteen kapeaan, lähekkäiseen rakoon. Varjostimella ei näy kahta valojuovaa vaan rivi vuorottelevia kirkkaita ja pimeitä kohtia.
 
-  Valo taipuu raoissa, joten kumpikin rako toimii uutena aaltolähteenä. Varjostimella aallot summautuvat eli interferoivat. Jos niiden matkaero on kokonainen määrä aallonpituuksia, ne ovat samassa vaiheessa ja vahvistavat toisiaan. Jos matkaero on $\lambda/2$, $3\lambda/2$ ja niin edelleen, vaiheet ovat vastakkaiset ja aallot sammuttavat toisensa. Kaksi tavallisten hiukkasten suihkua ei voisi yhdessä tuottaa pimeää kohtaa.
+  Valo taipuu raoissa, joten kumpikin rako toimii uutena aaltolähteenä. Varjostimella aallot summautuvat eli interferoivat. Jos niiden matkaero on nolla tai aallonpituuden monikerta, ne ovat samassa vaiheessa ja vahvistavat toisiaan. Jos matkaero on $\lambda/2$, $3\lambda/2$ ja niin edelleen, vaiheet ovat vastakkaiset ja aallot sammuttavat toisensa. Kaksi tavallisten hiukkasten suihkua ei voisi yhdessä tuottaa pimeää kohtaa.
 
   ![Aaltorintamat tulevat vasemmalta kahteen rakoon ja leviävät niiden takana. Punainen käyrä näyttää kirkkauden varjostimella: huiput ovat matkaeroilla 0 ja λ, pimeät kohdat matkaerolla λ/2.](8-double-slit.svg)
 
@@ -64,7 +64,7 @@ explanation: |
   - **Valon taittuminen ilmasta veteen.** Säde kääntyy kohti pinnan normaalia. Huygensin periaatteen mukaan aaltorintama kääntyy, koska sen veteen ensin ehtinyt osa etenee hitaammin.
 
   ### 8.2
-  **Hyvin heikko valo kuva-anturilla.** Valoa himmennetään äärimmilleen ja se ohjataan herkälle anturille. Anturi ei valotu tasaisen himmeästi, vaan siihen ilmestyy yksittäisiä pisteitä eri paikkoihin eri hetkillä.
+  **Hyvin heikko valo kuva-anturilla.** Valo himmennetään äärimmäisen heikoksi ja ohjataan herkälle anturille. Anturi ei valotu tasaisen himmeästi, vaan siihen ilmestyy yksittäisiä pisteitä eri paikkoihin eri hetkillä.
 
   Aallon energia jakautuisi yhtä aikaa koko pinnalle. Pisteet selittyvät sillä, että valo vuorovaikuttaa anturin kanssa fotoneina, joista kukin luovuttaa koko energiansa yhteen kohtaan. Jos edessä on kaksoisrako, pisteistä kertyy vähitellen interferenssikuvio, ja valon molemmat puolet näkyvät samassa kokeessa.
 
