@@ -3,7 +3,7 @@ section: "B-long"
 points: 18
 topics: [MAB4, MAB2]
 prompt: |
-  Kestävän kehityksen tavoite 4.1 tähtää siihen, että mahdollisimman moni saisi riittävän koulutuksen. Edistymistä voi seurata funktiolla $p(t)$. Se kertoo, kuinka monta prosenttia 25–29-vuotiaista on vuonna $t$ koulutettuja eli opiskellut ainakin 12 vuotta. Kuva 10.A esittää tämän osuuden kehitystä.
+  Kestävän kehityksen tavoite 4.1 tähtää siihen, että mahdollisimman moni saisi riittävän koulutuksen. Edistymistä voi seurata funktiolla $p(t)$. Se kertoo, kuinka monta prosenttia 25–29-vuotiaista on vuonna $t$ sellaisia, jotka ovat opiskelleet ainakin 12 vuotta. Kuva 10.A esittää tämän koulutettujen osuuden kehitystä.
 
   Osuutta voi ennustaa logistisella mallilla. Kun vuoden $t_1$ osuus tunnetaan, malli antaa vuoden $t_2$ osuudeksi
 
@@ -134,7 +134,7 @@ goodAnswerFeatures: |
 
   **Kohta 10.3**
 
-  - Kolme taulukointitapaa hyväksytään: vuoden askel edellisestä tuloksesta (2045), kiinteä lähtövuosi 2018 (2042) ja kiinteä lähtövuosi 1970 (2056). Kustakin kelpaa myös edeltävä vuosi, koska mallin arvon voi ajatella kuvaavan vuoden alkua tai loppua.
+  - Kolme taulukointitapaa hyväksytään: vuoden askel edellisestä tuloksesta (2045), kiinteä lähtövuosi 2018 (2042) ja kiinteä lähtövuosi 1970 alkuarvolla 20 (2056). Kustakin kelpaa myös edeltävä vuosi, koska mallin arvon voi ajatella kuvaavan vuoden alkua tai loppua.
   - Oikealta näyttävästä taulukosta ilman laskutavan selitystä saa enintään 5 pistettä.
   - Jos vuosi 2042 ratkaistaan yhtälöstä taulukoimatta mitään, saa 4 pistettä.
   - Kohdasta ei saa pisteitä, jos käyttää jotakin muuta kuin annettua mallia tai sijoittaa osuuksia vuosilukujen paikalle.
