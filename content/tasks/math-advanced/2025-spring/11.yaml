@@ -48,7 +48,7 @@ parts:
       - points: 1
         text: Totesit päättelyn vääräksi ja perustelit tämän löytämälläsi virheellä tai kertoman oikealla nollamäärällä.
       - points: 1
-        text: Totesit, että kun luvuilla on eri määrä loppunollia, erotuksella niitä on määristä pienempi.
+        text: Totesit, että erotuksessa on yhtä monta loppunollaa kuin siinä luvussa, jossa niitä on vähemmän.
       - points: 2
         text: Osoitit, että luvun $2000!$ lopussa on yli 300 nollaa.
         levels:
@@ -97,7 +97,7 @@ explanation: |
 
   Viitosia on yhteensä 499. Parillisia lukuja on 1000, joten jokainen viitonen saa parikseen kakkosen. Luku $2000!$ päättyy siis 499 nollaan. Jatkon kannalta olennaista on vain, että nollia on yli 300.
 
-  Kun luvuilla on eri määrä loppunollia, erotukseen jää määristä pienempi. Tämän näkee ottamalla yhteisen tekijän. Kirjoitetaan $2000! = k \cdot 10^{499}$, jossa $k$ on positiivinen kokonaisluku. Silloin
+  Kun kahdessa luvussa on eri määrä loppunollia, erotuksessa niitä on yhtä monta kuin siinä luvussa, jossa niitä on vähemmän. Tämän näkee ottamalla yhteisen tekijän. Kirjoitetaan $2000! = k \cdot 10^{499}$, jossa $k$ on positiivinen kokonaisluku. Silloin
 
   $$\begin{aligned} &2000! - 10^{300} \\ &= 10^{300}\left(k \cdot 10^{199} - 1\right). \end{aligned}$$
 

@@ -52,7 +52,7 @@ explanation: |
 
   $$\begin{aligned} g\left(\frac{1}{\sqrt{3}}\right) &= \frac{1}{\sqrt{3}}\left(1 - \frac{1}{3}\right) \\ &= \frac{2}{3\sqrt{3}}. \end{aligned}$$
 
-  Arvaus osui oikeaan. Merkitään tätä suurinta arvoa kirjaimella $M$. Pienin arvo on nolla, joten koko välillä pätee
+  Tämä on kolmesta lasketusta arvosta suurin, joten $x = 1/\sqrt{3}$ on maksimikohta. Arvaus osui siis oikeaan: väitteen vakio on polynomin suurin arvo tällä välillä. Merkitään sitä kirjaimella $M$. Pienin arvo on nolla, joten koko välillä pätee
 
   $$0 \le g(x) \le M.$$
 
@@ -65,7 +65,7 @@ explanation: |
 
   Tässä tarvittiin tietoa $g(x) \ge 0$. Negatiivisilla luvuilla päättely voisi pettää: $-3 < 1$, mutta $(-3)^2 > 1^2$.
 
-  Kun $n = 0$, kumpikin potenssi on vakio 1, ja arvio pätee yhtälönä. Välin päätepisteissä syntyvä $0^0$ tulkitaan tällöin ykköseksi, eivätkä yksittäiset pisteet muutenkaan vaikuta integraaliin.
+  Kun $n = 0$, kumpikin potenssi on vakio 1, joten arviossa on voimassa yhtäsuuruus. Välin päätepisteissä syntyvä $0^0$ tulkitaan tällöin ykköseksi, eivätkä yksittäiset pisteet muutenkaan vaikuta integraaliin.
 
   ### 3. Kertominen sinillä
   Kun $0 \le x \le 1$, kulma $\pi x$ on välillä $[0, \pi]$, joten $\sin(\pi x) \ge 0$. Epäyhtälön suunta ei siis käänny, kun se kerrotaan tällä sinillä:

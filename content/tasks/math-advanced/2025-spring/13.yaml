@@ -51,7 +51,11 @@ explanation: |
 
   $$\begin{aligned} &\overline{a} \cdot (\overline{a} \times \overline{b}) \\ &= a_x(a_yb_z - a_zb_y) \\ &\quad + a_y(a_zb_x - a_xb_z) \\ &\quad + a_z(a_xb_y - a_yb_x) \end{aligned}$$
 
-  Kun sulut avataan, saadaan kuusi termiä. Järjestetään ne pareiksi sen mukaan, mikä vektorin $\overline{b}$ komponentti niissä on:
+  Kun sulut avataan ja kunkin tulon tekijät kirjoitetaan samaan järjestykseen, saadaan kuusi termiä:
+
+  $$\begin{aligned} &a_xa_yb_z - a_xa_zb_y \\ &+ a_ya_zb_x - a_xa_yb_z \\ &+ a_xa_zb_y - a_ya_zb_x \end{aligned}$$
+
+  Ryhmitellään termit pareiksi sen mukaan, mikä vektorin $\overline{b}$ komponentti niissä on:
 
   $$\begin{aligned} &(a_xa_yb_z - a_xa_yb_z) \\ &+ (a_xa_zb_y - a_xa_zb_y) \\ &+ (a_ya_zb_x - a_ya_zb_x) = 0 \end{aligned}$$
 
@@ -63,7 +67,7 @@ explanation: |
   Jos $\overline{a}$ tai $\overline{b}$ on nollavektori, sekä ala että ristitulon kaikki komponentit ovat nollia, ja väite pätee. Muulloin vektorien välillä on kulma $\alpha$, jolle $0^\circ \le \alpha \le 180^\circ$.
 
   ### Alan neliö
-  Suunnikkaan kanta on $\lvert \overline{a} \rvert$ ja korkeus $h = \lvert \overline{b} \rvert \sin\alpha$.
+  Suunnikkaan kanta on $\lvert \overline{a} \rvert$ ja korkeus $h$. Korkeusjana on kateetti suorakulmaisessa kolmiossa, jonka hypotenuusa on $\lvert \overline{b} \rvert$, joten $h = \lvert \overline{b} \rvert \sin\alpha$. Sama kaava pätee tylpällekin kulmalle, koska $\sin(180^\circ - \alpha) = \sin\alpha$.
 
   ![Suunnikas, jonka kantana on vektori a ja vinona sivuna vektori b. Vektorien välinen kulma on α, ja vektorin b kärjestä on piirretty kannalle korkeusjana h.](13-parallelogram.svg)
 

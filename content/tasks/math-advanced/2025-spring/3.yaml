@@ -41,7 +41,7 @@ explanation: |
   ### Miksi kolmiot ovat yhdenmuotoiset?
   Merkitään ison kolmion kulmaa $C$ kirjaimella $\alpha$ ja kulmaa $B$ kirjaimella $\beta$. Suorakulmaisen kolmion terävien kulmien summa on $90^\circ$, joten $\beta = 90^\circ - \alpha$.
 
-  Myös kolmio $ADC$ on suorakulmainen, ja sen toinen terävä kulma on sama $\alpha$. Kärkeen $A$ jää siinä siis kulma $90^\circ - \alpha = \beta$. Tämä on samalla pienen kolmion kulma $A$.
+  Myös kolmio $ADC$ on suorakulmainen, ja sen toinen terävä kulma on sama $\alpha$. Kärkeen $A$ jää siinä siis kulma $90^\circ - \alpha = \beta$. Tämä on samalla pienen kolmion kulma $A$. Koska pienen kolmion kulma $E$ on suora, sen kärkeen $D$ jää kulma $90^\circ - \beta = \alpha$.
 
   ![Sama kuvio, johon on merkitty yhtä suuret kulmat. Kulma α on ison kolmion kärjessä C ja pienen kolmion kärjessä D. Kulma β on ison kolmion kärjessä B ja pienen kolmion kärjessä A.](3-angles.svg)
 
