@@ -66,8 +66,12 @@ explanation: |
 
   Koska ympyräliikkeeseen tarvittava voima puuttuu, ilma pyrkii jatkamaan suoraan ja ajautuu yhä kauemmas keskipisteestä. Se virtaa siis **soittajasta poispäin** ja poistuu vapaasta päästä. Käden puoleisesta päästä tulee tilalle uutta ilmaa. Ääniaallon edestakainen värähtely on vain pieni lisä tähän virtaukseen.
 
+  Kuvassa putki kiertyy käden O ympäri asennosta 1 asentoon 2. Seinämän kohta pysyy katkoviivalla merkityllä ympyrällä, mutta sen vieressä ollut ilma (punainen piste) siirtyy kohti vapaata päätä.
+
+  ![Pyörivä putki kahdessa asennossa. Asennossa 1 punainen piste on ympyränkaarella, jonka keskipiste on O. Asennossa 2 piste on kaaren ulkopuolella, lähempänä putken vapaata päätä.](10-rotation.svg)
+
   ### 10.2
-  Putken ilmapatsaaseen syntyy seisova aalto. Avoimessa päässä ilma pääsee värähtelemään vapaasti, joten kummassakin päässä on liikkeen kupu. Vierekkäisten kupujen väli on puoli aallonpituutta, ja putken pituuteen $L$ on mahduttava kokonaismäärä $n$ tällaisia välejä.
+  Putken ilmapatsaaseen syntyy seisova aalto. Avoimessa päässä ilma pääsee värähtelemään vapaasti, joten kummassakin päässä on liikkeen kupu. Vierekkäisten kupujen väli on puoli aallonpituutta, joten putken pituuteen $L$ on mahduttava tasan $n$ aallonpituuden puolikasta. Kokonaisluku $n$ on kysytty kertaluku.
 
   ![Seisovat aallot avoimessa putkessa kertaluvuilla 1, 2 ja 4. Molemmissa päissä on aina kupu, ja solmuja on yksi, kaksi ja neljä.](10-modes.svg)
 
@@ -90,7 +94,7 @@ explanation: |
   Kertaluvut ovat **4, 8 ja 12**. Spektrin matalin huippu ei siis ole putken perustaajuus.
 
   ### 10.3
-  Kun spektrin (2) taajuudet jaetaan samalla perustaajuudella, saadaan 5,86, 11,72 ja 17,56. Luvut eivät ole kokonaisia, koska putki on venynyt ja sen perustaajuus on pienentynyt. Oikeat kertaluvut ovat siksi hieman näitä suurempia. Lisäksi niiden suhteen on oltava sama kuin taajuuksien eli 1 : 2 : 3. Kertaluvut ovat **6, 12 ja 18**. Seuraava mahdollisuus 7, 14 ja 21 vaatisi epäuskottavan suuren, 17 cm:n venymän.
+  Kun spektrin (2) taajuudet jaetaan samalla perustaajuudella, saadaan 5,86, 11,72 ja 17,56. Tulokset poikkeavat nyt selvästi kokonaisluvuista, koska putki on venynyt ja sen perustaajuus on pienentynyt. Oikeat kertaluvut ovat siksi hieman näitä suurempia. Lisäksi niiden suhteen on oltava sama kuin taajuuksien eli 1 : 2 : 3. Kertaluvut ovat **6, 12 ja 18**. Seuraava mahdollisuus 7, 14 ja 21 vaatisi epäuskottavan suuren, 17 cm:n venymän.
 
   Ratkaise ominaistaajuuden yhtälöstä venyneen putken pituus:
 
@@ -109,7 +113,7 @@ explanation: |
   Putki on venynyt **2,1 cm**.
 
   ### 10.4
-  Mitä nopeammin putki pyörii, sitä suurempi voima tarvittaisiin pitämään ilma ympyräradalla. Koska voimaa ei ole, **ilma virtaa putken läpi nopeammin**. Matka poimulta seuraavalle vie silloin vähemmän aikaa, eli **ilma törmää poimuihin useammin**. Syntyvän värähtelyn taajuus kasvaa, ja se on resonanssissa korkeamman kertaluvun ominaistaajuuden kanssa. Matalin soiva kertaluku vaihtuu näin neljästä kuuteen.
+  Mitä nopeammin putki pyörii, sitä suurempi voima tarvittaisiin pitämään ilma ympyräradalla. Koska voimaa ei ole, **ilma virtaa putken läpi nopeammin**. Matka poimulta seuraavalle vie silloin vähemmän aikaa, eli **ilma törmää poimuihin useammin**. Syntyvän värähtelyn taajuus kasvaa, ja se on resonanssissa korkeamman kertaluvun ominaistaajuuden kanssa. Matalin soiva kertaluku vaihtuu näin neljästä kuuteen. Spektrin kaksi muuta huippua ovat tämän matalimman taajuuden monikertoja, joten ne siirtyvät sen mukana.
 
   ### 10.5
   Olkoon $d$ peräkkäisten poimujen väli, $L$ putken pituus ja $v$ äänen nopeus.

@@ -8,7 +8,7 @@ prompt: |
   Aluksi sylinterissä on sama paine ja lämpötila kuin sen ulkopuolella. Kokeessa on neljä vaihetta:
 
   1. Mäntä työnnetään nopeasti ala-asentoon.
-  2. Mäntä pidetään hetken ala-asennossa.
+  2. Mäntää pidetään hetken ala-asennossa.
   3. Mäntä vapautetaan, ja se ponnahtaa ylös.
   4. Mäntä on liikkumatta yläasennossa.
 
@@ -38,7 +38,7 @@ parts:
       - { points: 1, text: "Nimesit ensimmäisen pääsäännön ja päättelit sillä sekä työn että lämmön perusteella, että sisäenergia kasvaa." }
   - number: "9.2.1"
     points: 3
-    intro: "**Vaihe 2.** Mäntä pidetään ala-asennossa."
+    intro: "**Vaihe 2.** Mäntää pidetään ala-asennossa."
     text: Mitä ilman lämpötilalle tapahtuu mittauksen mukaan vaiheessa 2, ja mistä se johtuu?
     criteria:
       - { points: 1, text: "Totesit lämpötilan laskevan." }
