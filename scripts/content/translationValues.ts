@@ -1,39 +1,33 @@
 const FORMULA_PATTERN = /(?<!\\)\$+(?:\\[^]|[^\\$])+\$+/g;
+const WORDS_IN_FORMULA_PATTERN = /\\(?:text[a-z]*|mathrm|operatorname)\{((?:[^{}]|\{[^{}]*\})*)\}/g;
+const FORMULA_LAYOUT_PATTERN = /\\(begin|end)\{(aligned|gathered)\}|\\q?quad|\\[\\ ,;:!]|[\s{}&,;$€]|\.(?!\d)/g;
+const NUMBER_PATTERN = /\d+(?:[.,]\d+|[ \u00A0\u202F]\d{3}(?!\d))*/g;
+/** Dates, ordinals and centuries ("6.12.1917", "3. luokka", "1800-luku"), which are reworded. */
+const FINNISH_DATE_PATTERN = /(?<![\d.,])\d{1,2}\.(\d{1,2}\.)?(?!\d{1,3}\b)|\b\d{1,2}00(?=(–\d+)?[-‑])/g;
 
-/** Formulas without their words, spacing and separators, which a translation may change. */
+/** Formulas without the words, layout and punctuation that a translation may change. */
 function extractFormulas(text: string): string[] {
   return (text.match(FORMULA_PATTERN) ?? []).map(formula =>
     formula
-      .replace(/\\(?:text[a-z]*|mathrm|operatorname)\{((?:[^{}]|\{[^{}]*\})*)\}/g, (_, words: string) =>
-        words.replace(/\D/g, ''),
-      )
-      .replace(/\\(begin|end)\{(aligned|gathered)\}|\\q?quad|\\[\\ ,;:!]|[\s{}&.,;$€]/g, ''),
+      .replaceAll('{,}', '.')
+      .replace(WORDS_IN_FORMULA_PATTERN, (_, words: string) => words.replace(/\D/g, ''))
+      .replace(FORMULA_LAYOUT_PATTERN, ''),
   );
 }
 
-/** Numbers outside formulas and figure names, without decimal or thousands separators. */
+/** Numbers outside formulas and figure names, with a decimal point and no thousands spaces. */
 function extractNumbers(text: string): string[] {
   const prose = text.replace(FORMULA_PATTERN, ';').replace(/\]\([^)]*\)/g, ';');
-  const numbers = prose.match(/\d+(?:[.,]\d+|[ \u00A0\u202F]\d{3}(?!\d))*/g) ?? [];
-  return numbers.map(number => number.replace(/\D/g, ''));
-}
-
-/** Removes the numbers that other languages spell differently: dates, ordinals and centuries. */
-function removeFinnishDates(text: string): string {
-  return text.replace(/\b\d{1,2}\.(\d{1,2}\.)?(?!\d{1,3}\b)|\b\d{1,2}00(?=(–\d+)?-)/g, ';');
+  return (prose.match(NUMBER_PATTERN) ?? []).map(number => number.replace(/\s/g, '').replaceAll(',', '.'));
 }
 
 /** Describes the formulas and numbers of `finnishText` that `translatedText` lacks. */
 export function findValueDifferences(finnishText: string, translatedText: string): string[] {
   const formulas = new Set(extractFormulas(translatedText));
-  const numbers = new Set([...extractNumbers(translatedText), ...(translatedText.match(/\d+/g) ?? [])]);
-  const differences = [
-    ...extractFormulas(finnishText)
-      .filter(formula => !formulas.has(formula))
-      .map(formula => `formula ${formula} differs from the Finnish or is missing`),
-    ...extractNumbers(removeFinnishDates(finnishText))
-      .filter(number => !numbers.has(number))
-      .map(number => `number with digits ${number} differs from the Finnish or is missing`),
+  const numbers = new Set(extractNumbers(translatedText));
+  const missingValues = [
+    ...extractFormulas(finnishText).filter(formula => !formulas.has(formula)).map(formula => `formula ${formula}`),
+    ...extractNumbers(finnishText.replace(FINNISH_DATE_PATTERN, ';')).filter(number => !numbers.has(number)).map(number => `number ${number}`),
   ];
-  return [...new Set(differences)];
+  return [...new Set(missingValues)].map(value => `${value} of the Finnish is changed or missing`);
 }

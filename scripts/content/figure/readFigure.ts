@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { Comment, Text, XMLSerializer, type Element } from '@xmldom/xmldom';
 import type { Figure, Language } from '../../../src/modules/content/types';
@@ -40,6 +41,12 @@ function cleanElement(element: Element, language: Language): void {
   getChildElements(element).forEach(child => cleanElement(child, language));
 }
 
+/** Makes ids unique to the figure: in a browser, the figures of a page share one id space. */
+function scopeIds(xml: string): string {
+  const prefix = createHash('sha256').update(xml).digest('hex').slice(0, 6);
+  return xml.replace(/ id="|url\(#|href="#/g, match => `${match}f${prefix}-`);
+}
+
 export async function readFigure(filePath: string, language: Language): Promise<Figure> {
   if (!/\.(svg|vl\.json)$/.test(filePath)) {
     throw new ContentError('expected a .svg or .vl.json figure');
@@ -51,5 +58,5 @@ export async function readFigure(filePath: string, language: Language): Promise<
   const svg = parseXml(filePath.endsWith('.svg') ? source : await renderPlot(source));
   cleanElement(svg, language);
   const { width, height } = getViewBox(svg);
-  return { xml: new XMLSerializer().serializeToString(svg), width, height };
+  return { xml: scopeIds(new XMLSerializer().serializeToString(svg)), width, height };
 }

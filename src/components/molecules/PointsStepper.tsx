@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import { useLocale } from '../../i18n/useLocale';
 import { parsePoints, type PointsRange } from '../../modules/scoring/marks';
@@ -16,14 +16,23 @@ interface PointsStepperProps {
   value: number | undefined;
   range: PointsRange;
   onChange(points: number): void;
+  /** Called instead of `onChange` when typing into an unset stepper is refused. */
+  onUnset?(): void;
 }
 
-export function PointsStepper({ label, value, range, onChange }: PointsStepperProps): ReactElement {
+export function PointsStepper({
+  label,
+  value,
+  range,
+  onChange,
+  onUnset,
+}: PointsStepperProps): ReactElement {
   const { t } = useLocale();
   const styles = useStyles();
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
   const [typedText, setTypedText] = useState<string>();
+  const valueBeforeTypingRef = useRef(value);
   const isInvalid = Boolean(typedText?.trim()) && parsePoints(typedText ?? '', range) === undefined;
 
   function stepBy(change: number): void {
@@ -32,9 +41,15 @@ export function PointsStepper({ label, value, range, onChange }: PointsStepperPr
   }
 
   function handleTyping(text: string): void {
+    if (typedText === undefined) {
+      valueBeforeTypingRef.current = value;
+    }
     setTypedText(text);
-    const points = parsePoints(text, range);
-    if (points !== undefined) {
+    // A refused "16" must not leave behind the 1 that its first digit gave.
+    const points = parsePoints(text, range) ?? valueBeforeTypingRef.current;
+    if (points === undefined) {
+      onUnset?.();
+    } else {
       onChange(points);
     }
   }

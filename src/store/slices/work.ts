@@ -17,7 +17,7 @@ export type DraftEdit =
   | { kind: 'choices'; partId: string; choiceIds: string[] }
   | { kind: 'reveal' }
   | { kind: 'mark'; markKey: string; mark: Mark }
-  | { kind: 'points'; points: number };
+  | { kind: 'points'; points: number | undefined };
 
 interface DraftEditPayload {
   key: DraftKey;

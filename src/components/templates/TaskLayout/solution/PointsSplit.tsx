@@ -90,6 +90,7 @@ function TaskTotal(): ReactElement {
       value={total}
       range={getSelfScoreRange(task, answers)}
       onChange={points => applyEdit({ kind: 'points', points })}
+      onUnset={() => applyEdit({ kind: 'points', points: undefined })}
     />
   );
 }
