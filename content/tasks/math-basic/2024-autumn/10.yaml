@@ -42,7 +42,7 @@ material: |
   | 20.9. | 0,9 | 11.10. | −3,6 |
   | 21.9. | 1,2 | 12.10. | −7,7 |
 
-  Taulukon jälkeen eli 13.10. alkaen keskilämpötila pysyi pakkasen puolella koko loppuvuoden.
+  Oleta, että 13.10. alkaen keskilämpötila pysyi pakkasen puolella koko loppuvuoden.
 parts:
   - number: "10.1.1"
     points: 1
@@ -56,13 +56,13 @@ parts:
     text: Minä päivänä keskilämpötila oli korkeimmillaan?
     options: { a: "7.9.", b: "27.9.", c: "28.9.", d: "6.10.", e: "12.10." }
     correct: b
-    why: Arvo 6,8 °C on päivän 27.9. kohdalla. Päivät 7.9. ja 28.9. olivat hieman viileämpiä, ja 12.10. oli taulukon kylmin. Päivänä 6.10. suurimmillaan oli lämpösumma, ei lämpötila.
+    why: Arvo 6,8 °C on päivän 27.9. kohdalla. Päivät 7.9. ja 28.9. olivat hieman viileämpiä, ja 12.10. oli taulukon kylmin. Lokakuun 6. päivän keskilämpötila oli vain 0,7 °C. Kysymys koskee yhden päivän lämpötilaa, ei lämpösummaa.
   - number: "10.2"
     points: 2
     text: Mikä on syyskuun päivien keskilämpötilojen keskiarvo asteen tarkkuudella?
     options: { a: "−2 °C", b: "1 °C", c: "2 °C", d: "4 °C" }
     correct: b
-    why: Syyskuun 30 arvon summa on 36,0, joten keskiarvo on 1,2 °C. Kahteen asteeseen päätyy, jos unohtaa miinusmerkit tai käyttää vain suurinta ja pienintä arvoa. Arvo −2 °C on kuun puolivälin lämpötila, ja noin 4 °C on puolet vaihteluvälin pituudesta.
+    why: Syyskuun 30 arvon summa on 36,0, joten keskiarvo on 1,2 °C. Kahteen asteeseen päätyy, jos unohtaa miinusmerkit tai käyttää vain suurinta ja pienintä arvoa. Vastaus −2 °C syntyy, jos keskiarvon sijaan poimii kuun keskimmäisten päivien lämpötilan. Neljään asteeseen päätyy, jos laskee vain ääriarvojen 6,8 ja −2,0 keskiarvon ja unohtaa lisäksi miinusmerkin.
   - number: "10.3.1"
     points: 4
     text: Piirrä taulukon keskilämpötiloista pylväsdiagrammi, jossa jokaisella päivällä on oma pylväs. Voit käyttää ruutupaperia tai taulukkolaskentaohjelmaa.
@@ -77,7 +77,7 @@ parts:
         text: Merkitsit akseleille päivämäärät ja lämpötilat ja kerroit selvästi, mitä akselit esittävät.
   - number: "10.3.2"
     points: 10
-    text: Minä päivänä Saanan terminen talvi alkoi vuonna 2021? Määritä päivä lämpösummaa käyttäen.
+    text: Minä päivänä terminen talvi alkoi Saanalla vuonna 2021? Määritä päivä lämpösummaa käyttäen.
     criteria:
       - points: 4
         text: Laskit lämpösummat taulukkoon tai esitit ne kuvaajana.
@@ -146,7 +146,7 @@ explanation: |
   | 20.9. | 10,6 | 11.10. | 43,9 |
   | 21.9. | 11,8 | 12.10. | 36,2 |
 
-  ![Lämpösumman S kuvaaja. Summa nousee arvoon 16,3 päivänä 12.9., laskee arvoon 9,4, nousee suurimpaan arvoonsa 48,4 päivänä 6.10. ja on 12.10. laskenut arvoon 36,2.](10-sum.svg)
+  ![Lämpösumman S kuvaaja. Summa nousee arvoon 16,3 (12.9.), laskee arvoon 9,4 (18.9.), nousee suurimpaan arvoonsa 48,4 (6.10.) ja päätyy arvoon 36,2 (12.10.).](10-sum.svg)
 
   Taulukon suurin summa on **48,4, ja se saavutetaan 6.10.** Syyskuun pakkasjaksot eivät siis aloittaneet talvea, sillä summa nousi niiden jälkeen entistä korkeammalle. Lauhat päivät 9.–10.10. taas nostavat summan vain arvoon 47,5. Taulukon jälkeen tulee pelkkiä pakkaspäiviä, joten uutta huippua ei synny.
 

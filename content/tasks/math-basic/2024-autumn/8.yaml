@@ -5,7 +5,7 @@ topics: [MAB6, MAY1]
 prompt: |
   Haminan ja Vaalimaan välinen moottoritie valmistui vuonna 2018. Tie on 32 km pitkä, ja se maksoi 550 miljoonaa euroa. Helsingin ja Lahden välisen moottoritien hinnasta kerrotaan aineistossa.
 
-  Rahan arvon muutosta mitataan tässä ”Aku Ankka -indeksillä” eli Aku Ankka -lehden irtonumeron hinnalla. Vuonna 1972 lehden sai 0,80 markalla ja vuonna 2018 sen hinta oli 3,50 euroa.
+  Rahan arvon muutosta mitataan tässä ”Aku Ankka -indeksillä” eli Aku Ankka -lehden irtonumeron hinnalla. Vuonna 1972 lehden sai 0,80 markalla, ja vuonna 2018 sen hinta oli 3,50 euroa.
 
   Vastaa molempiin kysymyksiin.
 
@@ -32,7 +32,7 @@ parts:
       - points: 1
         text: Päättelit millimetrin hinnasta, että Helsinki–Lahti-tien kilometri maksoi 3 miljoonaa markkaa tai että tie oli noin 106,7 km pitkä.
       - points: 1
-        text: Ilmaisit kilometrihinnat samassa rahassa, esimerkiksi Helsinki–Lahti-tien hinnan 13 125 000 eurona.
+        text: Muunsit kilometrihinnat saman vuoden rahaksi. Vuoden 2018 rahassa Helsinki–Lahti-tien kilometri maksoi 13 125 000 euroa.
       - points: 1
         text: Laskit samassa yksikössä olevien kilometrihintojen eron prosentteina niin, että perusarvona oli Helsinki–Lahti-tie.
       - points: 1
