@@ -28,7 +28,7 @@ parts:
         text: Osoitit epäjatkuvuuden raja-arvojen avulla.
         levels:
           - { points: 1, text: Laskit funktion toispuoleisista raja-arvoista ainakin toisen. }
-          - { points: 2, text: 'Sait oikeanpuoleiseksi raja-arvoksi 0 ja vasemmanpuoleiseksi raja-arvoksi tai funktion arvoksi −2, ja päättelit epäjatkuvuuden.' }
+          - { points: 2, text: 'Sait oikeanpuoleiseksi raja-arvoksi 0 ja vasemmanpuoleiseksi raja-arvoksi tai funktion arvoksi −2 ja päättelit epäjatkuvuuden.' }
       - points: 2
         text: Selitit ristiriidan.
         levels:

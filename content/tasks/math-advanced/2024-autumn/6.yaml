@@ -19,9 +19,12 @@ parts:
           - { points: 1, text: 'Annoit yhden sopivan pisteen, esimerkiksi $(5, 0)$.' }
           - { points: 1, text: 'Annoit toisenkin sopivan pisteen, esimerkiksi $(-3, -4)$.' }
       - points: 2
-        text: Osoitit tarkoilla arvoilla laskemalla, että ensimmäisessä pisteessäsi arvo on $f(3, 4)$.
+        text: Osoitit laskemalla, että ensimmäisessä pisteessäsi arvo on $f(3, 4)$.
+        levels:
+          - { points: 1, text: Vertasit vain likiarvoja. }
+          - { points: 2, text: Vertasit tarkkoja arvoja. }
       - points: 1
-        text: Osoitit saman toisesta pisteestäsi.
+        text: Osoitit tarkoilla arvoilla, että toisessakin pisteessäsi arvo on $f(3, 4)$.
   - number: "6.2"
     points: 6
     text: Osoita, että valittiinpa $xy$-tasosta mikä suora tahansa, ainakin yksi sen pisteistä on funktion $f$ nollakohta.

@@ -71,7 +71,13 @@ explanation: |
   Funktion $f$ **perusjakso on 1**.
 
   ### 9.2
-  Termin $\sin(\pi x)$ perusjakso on 2 ja termin $\sin(2\pi x)$ perusjakso 1. Kahden yksikön siirto palauttaa molemmat ennalleen, joten 2 on myös funktion $g$ jakso. Itseisarvo voisi kuitenkin lyhentää perusjaksoa, joten katsotaan kuvaajaa.
+  Termin $\sin(\pi x)$ perusjakso on 2 ja termin $\sin(2\pi x)$ perusjakso 1. Kahden yksikön siirto palauttaa molemmat ennalleen, joten 2 on myös funktion $g$ jakso. Itseisarvo voisi kuitenkin lyhentää perusjaksoa, joten piirretään kuvaaja ensin välillä $0 \le x \le 2$.
+
+  Käsin piirtäminen kannattaa aloittaa nollakohdista, sillä itseisarvo peilaa $x$-akselin alapuoliset osat sen yläpuolelle ja kuvaaja jakautuu nollakohdissa kummuiksi. Kaksinkertaisen kulman sinin kaavalla summa muuttuu tuloksi:
+
+  $$\begin{aligned} &\sin(\pi x) + \sin(2\pi x) \\ &= \sin(\pi x) + 2\sin(\pi x)\cos(\pi x) \\ &= \sin(\pi x)\,(1 + 2\cos(\pi x)) \end{aligned}$$
+
+  Ensimmäinen tekijä on nolla kohdissa 0, 1 ja 2. Toinen on nolla, kun $\cos(\pi x) = -1/2$, eli kohdissa 2/3 ja 4/3. Kumpujen korkeudesta saa käsityksen laskemalla arvoja nollakohtien väleistä:
 
   | $x$ | $g(x)$ | $x$ | $g(x)$ |
   | --- | --- | --- | --- |
