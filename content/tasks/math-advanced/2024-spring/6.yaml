@@ -45,7 +45,7 @@ explanation: |
 
   $$\begin{cases} (x - 5)^2 + (y - 4)^2 = 20 \\ (x - 8)^2 + (y + 2)^2 = 65. \end{cases}$$
 
-  Kokeessa yhtälöparin sai ratkaista ohjelmiston solve-komennolla. Käsin laskiessa avataan ensin sulkeet:
+  Kokeessa yhtälöparin sai ratkaista ohjelmiston solve-komennolla. Käsin laskettaessa avataan ensin sulkeet:
 
   $$\begin{cases} x^2 + y^2 - 10x - 8y + 21 = 0 \\ x^2 + y^2 - 16x + 4y + 3 = 0 \end{cases}$$
 

@@ -37,7 +37,7 @@ parts:
 
           $$\frac{33}{42} \cdot \frac{32}{41} \cdot \frac{31}{40}$$
       - points: 2
-        text: Laskit kysytyn todennäköisyyden. Nämä pisteet edellyttävät vähintään kahta pistettä kahdesta edellisestä kohdasta.
+        text: Laskit kysytyn todennäköisyyden. Nämä pisteet edellyttävät vähintään kahta pistettä kahdelta edelliseltä riviltä.
         items:
           - { points: 1, text: Vähensit vastatapahtuman todennäköisyyden luvusta 1. }
           - { points: 1, text: 'Sait tulokseksi noin 0,52.' }
@@ -74,7 +74,7 @@ explanation: |
 
   eli **noin 0,52**.
 
-  Miksi muut neljä laattaa sai unohtaa? Lasketaan vertailun vuoksi, kuinka suuresta osasta kolme vokaalia sisältäviä seitsemän laatan joukkoja A puuttuu. Muut neljä laattaa valitaan 58 laatasta sekä osoittajassa että nimittäjässä, joten niiden vaikutus supistuu pois:
+  Miksi muut neljä laattaa sai unohtaa? Otetaan vertailun vuoksi perusjoukoksi kaikki seitsemän laatan joukot, joissa on täsmälleen kolme vokaalia, ja lasketaan, kuinka suuresta osasta niistä A puuttuu. Konsonantteja ja tyhjiä laattoja on yhteensä $56 + 2 = 58$. Muut neljä laattaa valitaan niistä sekä osoittajassa että nimittäjässä, joten tämä valinta supistuu pois:
 
   $$\frac{\binom{33}{3}\binom{58}{4}}{\binom{42}{3}\binom{58}{4}} = \frac{\binom{33}{3}}{\binom{42}{3}} = \frac{682}{1\,435}$$
 
