@@ -24,7 +24,7 @@ parts:
       - points: 2
         text: Muodostit tuloista ja kuluista yhtälön tai epäyhtälön.
         levels:
-          - { points: 1, text: "Yhtälösi tai epäyhtälösi ajatus oli lähes oikea." }
+          - { points: 1, text: "Yhtälösi tai epäyhtälösi ajatus oli lähes oikea: laskit esimerkiksi aterian jokaiselle osallistujalle." }
           - { points: 2, text: 'Ajatus oli täysin oikea, esimerkiksi $30x \ge 1\,000 + 5{,}75x$.' }
       - points: 2
         text: Ratkaisit tilannetta vastaavan, omilla luvuillasi oikein muodostetun yhtälön tai epäyhtälön. Oikea raja on noin 41,2.

@@ -34,7 +34,7 @@ parts:
         text: Annoit vastaukseksi noin 68,7 % tai 69 %. Taulukon avulla saatu 68,8 % kelpaa myös.
   - number: "8.2"
     points: 7
-    text: Valmistajan tavoite on, että ainakin luvattu 50 µg:n annos löytyy 95 prosentista kapseleita. Kuinka suureksi vitamiinimäärän odotusarvo on nostettava? Oleta, että keskihajonta pysyy ennallaan.
+    text: Valmistajan tavoite on, että 95 prosentissa kapseleista on vitamiinia ainakin luvatut 50 µg. Kuinka suureksi vitamiinimäärän odotusarvo on nostettava? Oleta, että keskihajonta pysyy ennallaan.
     criteria:
       - points: 2
         text: Muodostit yhtälön, jossa odotusarvo on tuntematon ja joka perustuu ehtoon $P(X \ge 50) = 0{,}95$.
@@ -78,6 +78,8 @@ explanation: |
   ![Samanmuotoinen käyrä siirrettynä niin, että huippu on kohdassa 63,8. Rajan 50 oikealle puolelle jäävän väritetyn alueen osuus on 95 %.](8-shifted.svg)
 
   **Etsi normitettu arvo.** Lue taulukkoa nyt toiseen suuntaan. Todennäköisyys 0,95 on lukujen 0,9495 ja 0,9505 puolivälissä, joten $\Phi(1{,}645) \approx 0{,}95$. Symmetrian vuoksi 95 % alasta on myös kohdan −1,645 oikealla puolella. Rajan 50 on siis oltava 1,645 keskihajontaa odotusarvon *alapuolella*.
+
+  Saman arvon antaa laskimen tai ohjelmiston käänteinen normaalijakaumatoiminto. Kun syötät odotusarvoksi 0, keskihajonnaksi 1 ja rajan vasemmalle puolelle jääväksi alaksi 0,05, se antaa rajaksi −1,6449.
 
   **Muodosta yhtälö.** Sijoita tunnetut luvut normituskaavaan ja ratkaise $\mu$:
 
