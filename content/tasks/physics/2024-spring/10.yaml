@@ -67,7 +67,7 @@ explanation: |
 
   $$\begin{aligned} v &= \sqrt{gr} \\ &= \sqrt{9{,}81\ \text{m/s}^2 \cdot 0{,}255\ \text{m}} \\ &\approx 1{,}58\ \text{m/s} \end{aligned}$$
 
-  Pienin mahdollinen nopeus on **1,6 m/s**.
+  Pienin mahdollinen nopeus on **1,6 m/s**. YTL:n ratkaisun liikeyhtälössä tukivoiman edessä on miinusmerkki, vaikka voimat ovat silmukan laella samansuuntaiset. Tulokseen merkki ei vaikuta, koska $N = 0$.
 
   ### 10.2
   Mekaniikan energiaperiaatteen mukaan vastusvoimien työ $W$ on yhtä suuri kuin mekaanisen energian muutos. Silmukoita ei siis tarvitse käsitellä, vaan riittää verrata lähtöä ja hypyn lakipistettä. Kun potentiaalienergian nollatasoksi valitaan radan taso,
@@ -89,7 +89,7 @@ explanation: |
   Vastusvoimien työ on **−0,055 J**. Se on negatiivinen, koska vastusvoimat pienentävät mekaanista energiaa.
 
   ### 10.3
-  Kahdesta ensimmäisestä silmukasta selviää vastusvoima. Sen avulla voi ennustaa auton energian kolmannen silmukan laella ja verrata sitä tarvittavaan. Lasketaan massalla 37 g. Johtopäätös ei riipu massasta, sillä kaikki seuraavat energiat ovat siihen verrannollisia.
+  Vastusvoiman saat selville siitä, paljonko energiaa auto menettää kahden ensimmäisen lakipisteen välillä. Voiman avulla voit ennustaa auton energian kolmannen silmukan laella ja verrata sitä tarvittavaan. Lasketaan massalla 37 g. Johtopäätös ei riipu massasta, sillä kaikki seuraavat energiat ovat siihen verrannollisia.
 
   **Energiat rajanopeudella.** Silmukan laki on halkaisijan $d$ korkeudella, ja kohdan 10.1 mukaan rajanopeudelle pätee $v^2 = gd/2$. Mekaaninen energia on silloin
 

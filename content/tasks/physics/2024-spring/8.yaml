@@ -5,7 +5,7 @@ topics: [FY8, FY2]
 prompt: |
   Länsirannikolla sijaitsevan Olkiluoto 3:n reaktorissa uraaniytimiä halkeaa kahdeksi keskiraskaaksi ytimeksi. Yksi tällainen fissio vapauttaa energiaa keskimäärin 0,20 GeV. Energialla höyrystetään vettä, ja höyry käyttää turbiinia, joka on kytketty generaattoriin.
 
-  Laitoksen sähköteho on 1 600 MW ja sähköntuotannon hyötysuhde 0,375. Sitä on tarkoitus ajaa joka vuosi 330 vuorokautta keskeytyksettä täydellä teholla. Vuodesta jäljelle jäävä noin kuukausi kuluu huoltoon, jossa reaktoriin vaihdetaan 32 tonnia uutta polttoainetta.
+  Laitoksen sähköteho on 1 600 MW ja sähköntuotannon hyötysuhde 0,375. Laitosta on tarkoitus käyttää joka vuosi 330 vuorokautta keskeytyksettä täydellä teholla. Muu aika, noin kuukausi, kuluu huoltoon, jossa reaktoriin vaihdetaan 32 tonnia uutta polttoainetta.
 
   Valonnopeus on 2,998 · 10⁸ m/s, ja 1 eV = 1,602 · 10⁻¹⁹ J.
 parts:
@@ -35,7 +35,7 @@ parts:
         text: Selitit, että yksi ydinreaktio vapauttaa paljon enemmän energiaa kuin yksi kemiallinen reaktio.
   - number: "8.4"
     points: 3
-    text: Käynnissä olevasta voimalasta koituu ympäristölle haittoja ja riskejä. Kuvaile kolme merkittävää tapaa, joilla hiilivoimala ja ydinvoimala eroavat tässä suhteessa toisistaan.
+    text: Käynnissä olevasta voimalasta koituu ympäristölle haittoja ja riskejä. Miten hiilivoimala ja ydinvoimala poikkeavat tässä suhteessa toisistaan? Kuvaile kolme merkittävää eroa.
     criteria:
       - points: 3
         text: Kuvailit käytön aikaisia eroja ja käsittelit jokaisessa kumpaakin voimalaa.
