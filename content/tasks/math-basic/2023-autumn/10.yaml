@@ -43,7 +43,7 @@ parts:
     why: Tulossa $x^n x^m$ kantaluku on sama. Potenssin potenssin ja tulon potenssin kaavat ovat tosia, mutta ne ovat eri sääntöjä. Potenssien summaa ei voi sieventää laskemalla eksponentteja yhteen.
   - number: "10.6"
     points: 1
-    text: Tuote maksaa 129 €. Hintaa lasketaan 10 %, ja näin saatua hintaa lasketaan vielä 20 %. Mikä lauseke antaa lopullisen hinnan?
+    text: Tuote maksaa 129 €. Hinnasta annetaan 10 prosentin alennus ja näin saadusta hinnasta vielä 20 prosentin alennus. Mikä lauseke antaa lopullisen hinnan?
     options: { a: '$0{,}7 \cdot 129$ €', b: '$0{,}8 \cdot 0{,}9 \cdot 129$ €', c: '$0{,}2 \cdot 0{,}1 \cdot 129$ €', d: '$(1 - 0{,}2 \cdot 0{,}1) \cdot 129$ €' }
     correct: b
     why: Hinnasta jää ensin 90 % ja siitä edelleen 80 %. Kerroin 0,7 laskisi molemmat alennukset alkuperäisestä hinnasta. Tulo $0{,}2 \cdot 0{,}1$ on vain 2 %, eikä se ole jäljelle jäävä osuus eikä kokonaisalennus.

@@ -3,7 +3,7 @@ section: "B"
 points: 12
 topics: [MAB3]
 prompt: |
-  Kun Karoliinit olivat Saksan keisarikunnan siirtomaa, saarten ensimmäiset postimerkit tehtiin lisäämällä saksalaisten merkkien päälle vino teksti ”Karolinen”. Tätä tekstiä sanotaan lisäpainamaksi. Siitä tunnetaan kaksi tyyppiä, jotka erottaa tekstin ja vaakasuunnan välisestä kulmasta.
+  Kun Karoliinit olivat Saksan keisarikunnan siirtomaa, saarten ensimmäiset postimerkit tehtiin lisäämällä saksalaisten merkkien päälle vino teksti ”Karolinen”. Tätä tekstiä sanotaan lisäpainamaksi. Siitä tunnetaan kaksi tyyppiä, joissa teksti on eri kulmassa vaakasuuntaan nähden.
 
   | Tyyppi | Kulma | Luettelohinta |
   | --- | --- | --- |
@@ -44,7 +44,7 @@ explanation: |
 
   $$\begin{aligned} \tan \alpha &= \frac{9}{6} = 1{,}5 \\ \alpha &= \tan^{-1}(1{,}5) \approx 56^\circ \end{aligned}$$
 
-  Kulma on **noin 56°**, joten lisäpainama on **jyrkkää tyyppiä** eli tyypeistä halvempi. Mittausvirhe ei voi muuttaa päätelmää: loiva teksti nousisi kuuden ruudun matkalla vain $6 \cdot \tan 48^\circ \approx 6{,}7$ ruutua.
+  Kulma on **noin 56°**, joten lisäpainama on **jyrkkää tyyppiä** eli tyypeistä halvempi. Pieni mittausvirhe ei muuta päätelmää: loiva teksti nousisi kuuden ruudun matkalla vain $6 \cdot \tan 48^\circ \approx 6{,}7$ ruutua.
 
   ### 6.2
   Pienin suorakulmio on yhtä vinossa kuin teksti. Sen pitkä sivu on sanan pituus $AB$ ja lyhyt sivu korkeimpien kirjainten korkeus $AD$. Piste $D$ on K-kirjaimen vasen yläkulma, suunnilleen $(2{,}1;\ 3{,}3)$.

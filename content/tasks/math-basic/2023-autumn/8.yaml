@@ -6,10 +6,11 @@ prompt: |
   Tehtävässä tutkitaan polynomifunktiota
 
   $$p(x) = x^4 - 4x^3 - 8x^2 + 48x.$$
+substitutionNote: Kokeessa kohdan 8.1 yhtälön sai ratkaista ohjelmistolla. Kohtaan on lisätty vihje, jotta tavallinen laskin riittää.
 parts:
   - number: "8.1"
     points: 4
-    text: Derivoi funktio $p$ ja ratkaise yhtälö $p'(x) = 0$.
+    text: Derivoi funktio $p$ ja ratkaise yhtälö $p'(x) = 0$. Ratkaisut ovat kokonaislukuja, joten ilman ohjelmistoa voit etsiä ne taulukoimalla derivaatan arvoja.
     criteria:
       - { points: 1, text: Sait derivaataksi kolmannen asteen polynomin tai derivoit ainakin kaksi termiä oikein. }
       - { points: 1, text: Sait derivaataksi $4x^3 - 12x^2 - 16x + 48$. }
@@ -33,17 +34,31 @@ explanation: |
   Derivaatan merkki kertoo funktion suunnan: funktio kasvaa siellä, missä derivaatta on positiivinen, ja vähenee siellä, missä se on negatiivinen. Polynomifunktion suunta voi vaihtua vain derivaatan nollakohdassa, joten kohdan 8.1 tuloksella ratkeavat muutkin kohdat.
 
   ### 8.1
-  Derivoi termi kerrallaan. Eksponentilla kerrotaan termin kerroin, ja eksponentti pienenee yhdellä:
+  Derivoi termi kerrallaan. Termin kerroin kerrotaan eksponentilla, ja eksponentti pienenee yhdellä. Esimerkiksi termistä $-4x^3$ tulee $-4 \cdot 3x^2 = -12x^2$, ja termistä $48x$ jää pelkkä kerroin 48:
 
   $$p'(x) = 4x^3 - 12x^2 - 16x + 48$$
 
-  Kokeessa yhtälön $p'(x) = 0$ sai ratkaista ohjelmiston ratkaisukomennolla, joka antaa kaikki kolme juurta. Käsin se onnistuu ryhmittelemällä. Ota kahdesta ensimmäisestä termistä yhteinen tekijä $4x^2$ ja kahdesta viimeisestä −16. Kumpaankin jää sama sulkulauseke, jonka voi ottaa uudeksi yhteiseksi tekijäksi:
+  Kokeessa yhtälön $p'(x) = 0$ sai ratkaista ohjelmiston ratkaisukomennolla, joka antaa kaikki kolme juurta. Tavallisella laskimella ne löytyvät, kun lasket derivaatan arvoja nollan lähellä olevilla kokonaisluvuilla.
+
+  | $x$ | $p'(x)$ |
+  | --- | --- |
+  | −3 | −120 |
+  | **−2** | **0** |
+  | −1 | 48 |
+  | 0 | 48 |
+  | 1 | 24 |
+  | **2** | **0** |
+  | **3** | **0** |
+
+  Kolmannen asteen polynomilla on enintään kolme nollakohtaa, joten muita ei tarvitse etsiä.
+
+  Yhtälön voi ratkaista myös ryhmittelemällä. Ota kahdesta ensimmäisestä termistä yhteinen tekijä $4x^2$ ja kahdesta viimeisestä −16. Kumpaankin jää sama sulkulauseke, jonka voi ottaa uudeksi yhteiseksi tekijäksi:
 
   $$\begin{aligned} p'(x) &= 4x^2(x - 3) - 16(x - 3) \\ &= (4x^2 - 16)(x - 3) \end{aligned}$$
 
   Tulo on nolla, kun jokin sen tekijöistä on nolla. Yhtälöstä $4x^2 - 16 = 0$ tulee $x^2 = 4$ eli $x = \pm 2$, ja yhtälöstä $x - 3 = 0$ tulee $x = 3$.
 
-  Derivaatan nollakohdat ovat **−2, 2 ja 3**. Ne löytää myös taulukoimalla derivaatan arvoja laskimella. Kolmannen asteen polynomilla on enintään kolme nollakohtaa, joten kolmannen löydyttyä etsimisen voi lopettaa.
+  Derivaatan nollakohdat ovat **−2, 2 ja 3**.
 
   ### 8.2
   Nollakohdat jakavat lukusuoran neljään osaan, joista kussakin derivaatan merkki pysyy samana. Laske siis derivaatan arvo yhdessä testikohdassa joka osasta.
