@@ -117,7 +117,7 @@ explanation: |
 
   ![Korjattu kuvaaja ilman origon pistettä. Sovitettu suora alkaa lepopituuden 8 cm läheltä, ja siihen on merkitty muutokset Δl ja ΔF.](11-corrected-graph.svg)
 
-  Ryhmän lukemista saataisiin lepopituus mukaan lukien
+  Kun myös mitattu lepopituus (8 cm, 0 N) otetaan mukaan, ryhmän pisteisiin sovitetun suoran kulmakerroin on
 
   $$k = \frac{\Delta F}{\Delta l} \approx \frac{2{,}0\ \text{N}}{0{,}060\ \text{m}} \approx 33\ \text{N/m}.$$
 

@@ -45,7 +45,7 @@ explanation: |
 
   ![Pisaraan vaikuttavat yhtä pitkät voimat F ylös ja G alas. Ylälevy A on positiivinen ja alalevy B negatiivinen, ja sähkökenttä E osoittaa alas.](6-forces.svg)
 
-  Ylimääräiset elektronit tekevät pisarasta negatiivisen. Positiivinen levy vetää sitä puoleensa, ja negatiivinen levy hylkii sitä. Sähköinen voima osoittaa ylös vain, jos ylälevy A on positiivinen ja **alalevy B negatiivinen**. Sähkökenttä suuntautuu tällöin alas, eli negatiiviseen varaukseen kohdistuva voima on kentälle vastakkainen.
+  Ylimääräiset elektronit tekevät pisarasta negatiivisen: jos niitä on $n$ kappaletta, varaus on $q = -ne$. Positiivinen levy vetää pisaraa puoleensa, ja negatiivinen levy hylkii sitä. Sähköinen voima osoittaa ylös vain, jos ylälevy A on positiivinen ja **alalevy B negatiivinen**. Sähkökenttä suuntautuu tällöin alas, eli negatiiviseen varaukseen kohdistuva voima on kentälle vastakkainen.
 
   ### 6.2
   Tasapainossa $F - G = 0$. Lausu kumpikin voima annettujen suureiden avulla.
