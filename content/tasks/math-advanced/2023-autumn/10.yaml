@@ -74,7 +74,7 @@ explanation: |
   Funktio on **parillinen**.
 
   ### 10.4
-  Nyt $h(-x) = -\sin x + \cos x$, eli vain toinen termi vaihtaa merkkiään. Ehtojen pitäisi toteutua kaikilla luvuilla, joten yksi vastaesimerkki kumoaa ne. Arvot $h(1) \approx 1{,}38$ ja $h(-1) \approx -0{,}30$ eivät ole samat eivätkä toistensa vastaluvut. Funktio **ei ole parillinen eikä pariton**.
+  Nyt $h(-x) = -\sin x + \cos x$, eli vain sinitermi vaihtaa merkkiään. Ehtojen pitäisi toteutua kaikilla luvuilla, joten yksi vastaesimerkki kumoaa ne. Arvot $h(1) \approx 1{,}38$ ja $h(-1) \approx -0{,}30$ eivät ole samat eivätkä toistensa vastaluvut. Funktio **ei ole parillinen eikä pariton**.
 
   ### 10.5
   Funktion lauseketta ei tunneta, joten käytössä on vain määritelmä. Ehto $f(-x) = -f(x)$ pätee kaikilla luvuilla, siis myös silloin, kun $x = 0$:
