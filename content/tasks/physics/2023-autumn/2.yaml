@@ -35,7 +35,7 @@ parts:
     text: Esitä kuvaajana, miten laitoksen läpi yhden vuorokauden aikana kulkenut vesitilavuus riippuu päivän järjestysnumerosta.
     criteria:
       - points: 5
-        text: Piirsit vuorokauden vesitilavuuden päivän numeron funktiona murtoviivana tai pylväinä. Vähennä kaksi pistettä, jos piirsit virtaaman (m³/s) tai laskit kaikki tilavuudet väärin, ja kaksi, jos akselilta puuttuvat lukuarvot tai akselit ovat väärin päin. Pisteen vie kukin näistä – puuttuva tai väärä akselin nimi, puuttuva tai väärä yksikkö, päivämäärät vaaka-akselilla, pisteisiin sopimaton sovite tai pelkät pisteet, joista päivän vesimäärää ei voi lukea.
+        text: "Esitit vuorokauden vesitilavuuden päivän numeron funktiona murtoviivalla tai pylväillä. Vähennä kaksi pistettä, jos piirsit virtaaman (m³/s) tai laskit kaikki tilavuudet väärin, ja kaksi, jos akselilta puuttuvat lukuarvot tai akselit ovat väärin päin. Vähennä yksi piste kustakin seuraavasta: puuttuva tai väärä akselin nimi, puuttuva tai väärä yksikkö, päivämäärät vaaka-akselilla sekä huono esitystapa (sopimaton sovite tai pelkät mittauspisteet, joista päivän vesimäärää ei voi lukea)."
         levels:
           - { points: 1, text: "Sait vähennyksiä neljä pistettä." }
           - { points: 2, text: "Sait vähennyksiä kolme pistettä." }

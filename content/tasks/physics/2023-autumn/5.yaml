@@ -3,7 +3,7 @@ section: "2"
 points: 15
 topics: [FY4, FY3, FY2]
 prompt: |
-  Bensiiniauto, jonka massa on 1 600 kg, käy Helsingistä Hyvinkäällä ja palaa samaa 58 km:n reittiä takaisin. Auto kulkee vakionopeudella. Lähtöpaikka Helsingissä on 17 m ja määränpää Hyvinkäällä 105 m merenpinnan yläpuolella.
+  Bensiiniautolla ajetaan Helsingistä Hyvinkäälle ja palataan samaa 58 km:n reittiä. Auto kulkee vakionopeudella, ja sen massa on 1 600 kg. Lähtöpaikka Helsingissä on 17 m ja määränpää Hyvinkäällä 105 m merenpinnan yläpuolella.
 
   Moottorin hyötysuhde on 24 % ja bensiinin lämpöarvo 31,2 MJ/l. Oleta, että liikettä vastustavat voimat ovat kumpaankin suuntaan ajettaessa keskimäärin samat.
 substitutionNote: Putoamiskiihtyvyyden arvo on lisätty tehtävään.
@@ -24,7 +24,7 @@ parts:
         text: Sait eroksi 0,37 l tai 0,369 l.
   - number: "5.2"
     points: 6
-    text: Oleta nyt, että Hyvinkäälle ajetaan kovempaa kuin takaisin. Miten meno- ja paluumatkan kulutusten ero muuttuu? Perustele.
+    text: Oleta nyt, että auton nopeus on menomatkalla suurempi kuin paluumatkalla. Miten meno- ja paluumatkan kulutusten ero muuttuu? Perustele.
     criteria:
       - points: 2
         text: Selitit, että suuremmalla nopeudella vastusvoimat tekevät suuremman työn, tai annoit kulutuksen kasvulle muun pätevän fysikaalisen syyn.

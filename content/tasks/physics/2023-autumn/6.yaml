@@ -43,8 +43,10 @@ explanation: |
   ### 6.1
   **Ääni tarvitsee väliaineen**, eikä se etene tyhjiössä. Marsin kaasukehän tiheys on vain kuudeskymmenesosa ilman tiheydestä, ja myös paine on hyvin pieni. Näin **harvan kaasun saattoi epäillä välittävän ääntä liian huonosti**, jotta sitä voisi havaita. Äänitykset osoittivat, että ääni etenee siinäkin.
 
+  Tämä on YTL:n hakema päättely, mutta se kärjistää yllätystä. Mönkijään asennettiin mikrofonit, koska ainakin heikkoja ääniä odotettiin kuuluvan. Uutta oli se, että äänen etenemistä Marsissa päästiin mittaamaan.
+
   ### 6.2
-  **Maassa äänen nopeus ei kuuloalueella käytännössä riipu taajuudesta.** Huoneenlämpöisessä ilmassa sekä basso että piccolohuilun ääni etenevät noin 340 m/s. Marsissa nopeus riippuu taajuudesta: yli 400 Hz:n äänet ovat noin 4 % matalia nopeampia.
+  **Maassa äänen nopeus ei kuuloalueella käytännössä riipu taajuudesta.** Huoneenlämpöisessä ilmassa niin basson kuin huilunkin ääni etenee noin 340 metriä sekunnissa. Marsissa nopeus riippuu taajuudesta: yli 400 Hz:n äänet ovat noin 4 % matalia nopeampia.
 
   Aaltoliikkeen perusyhtälö $v = f\lambda$ pätee molemmilla planeetoilla, mutta se ei kerro, mistä nopeus riippuu. Lähde määrää taajuuden ja väliaine nopeuden, ja aallonpituus asettuu niiden mukaan.
 

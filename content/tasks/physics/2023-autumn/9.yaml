@@ -25,7 +25,7 @@ parts:
       - points: 2
         text: Esitit momenttien tasapainoehdon yhtälönä tai sanoin.
       - points: 2
-        text: Sait rajakulmaksi 26° tai 26,2°.
+        text: Sait rajakulmaksi 26° (kolmella merkitsevällä numerolla 26,1° tai 26,2°).
   - number: "9.2"
     points: 4
     text: Käyttäjä kävelee niin, että pyörä tekee tasaisella vauhdilla 2,0 kierrosta minuutissa. Määritä, millä nopeudella kuorma nousee ja millä teholla nosturi toimii.
@@ -63,7 +63,7 @@ explanation: |
   **Pyörä, rumpu ja käyttäjä yhdessä.** Akselin tukivoiman ja pyörän oman painon vaikutussuorat kulkevat akselin kautta, joten niillä ei ole momenttia. Jäljelle jää kaksi voimaa.
 
   - Köyden voima $F$ kääntää pyörää kuvassa vastapäivään. Köysi lähtee rummulta tangentin suuntaan, joten varsi on $r$.
-  - Käyttäjän paino $G_\text{h} = m_\text{h}g$ kääntää pyörää myötäpäivään. Paino on pystysuora, joten sen varsi on vaakasuora etäisyys akselista, $R\sin\alpha$.
+  - Käyttäjän paino $G_\text{h} = m_\text{h}g$ kääntää pyörää myötäpäivään. Paino on pystysuora, joten sen varsi on vaakasuora etäisyys akselista. Se on kulman $\alpha$ vastainen kateetti suorakulmaisessa kolmiossa, jonka hypotenuusa on $R$, eli $R\sin\alpha$.
 
   Rajatilanteessa momenttien summa on nolla:
 
