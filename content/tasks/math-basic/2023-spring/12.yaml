@@ -38,7 +38,7 @@ parts:
     text: Sovita toinen regressiosuora pelkästään neljän ensimmäisen vuoden (2005–2008) havaintoihin.
     criteria:
       - { points: 1, text: 'Sovitit näitä neljää pistettä myötäilevän suoran tai annoit yhtälön, jossa $b$ on noin −129…−109 ja $a$ noin 232 000–252 000.' }
-      - { points: 1, text: 'Sait yhtälöksi $y = 241\,919 - 119x$. Käsin sovittaessa riittää yhtälö, jonka kulmakerroin on −125…−113 ja joka antaa vuodelle 2006 arvon 3 180–3 230.' }
+      - { points: 1, text: 'Sait yhtälöksi $y = 241\,919 - 119x$. Käsin sovittaessa riittää yhtälö, jonka kulmakerroin on −129…−109 ja joka antaa vuodelle 2006 arvon 3 180–3 230. Pelkästään vuosien 2005 ja 2008 pisteistä määritetty suora ei kelpaa.' }
   - number: "12.4"
     points: 4
     text: Arvioi erikseen kummallakin suoralla, minä vuonna Suomessa ei enää olisi yhtään peruskoulua.

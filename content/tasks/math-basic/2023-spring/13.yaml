@@ -9,7 +9,7 @@ prompt: |
 parts:
   - number: "13.1"
     points: 6
-    text: Tässä kohdassa kummankin funktion kuvaaja on suora. Perustele kuvan tai laskun avulla arviot $4 \le f(2) \le 6$ ja $7 \le g(2) \le 9$.
+    text: Oletetaan ensin, että kummankin funktion kuvaaja on suora. Perustele kuvan tai laskun avulla arviot $4 \le f(2) \le 6$ ja $7 \le g(2) \le 9$.
     criteria:
       - { points: 1, text: 'Kirjoitit näkyviin, että suoran kulmakerroin on sama kuin funktion derivaatta.' }
       - { points: 1, text: 'Päättelit ehdosta $f(0) = 0$, että $f(x) = kx$.' }

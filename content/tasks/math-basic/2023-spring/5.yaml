@@ -3,7 +3,7 @@ section: "B"
 points: 12
 topics: [MAB3, MAY1]
 prompt: |
-  Ajankohtaisia aiheita huumorilla käsittelevä *Tämä tästä* havainnollisti jaksossaan 119 Helsingin maanalaisten tilojen kokoa. Ohjelman mukaan kaupungin huoltotunnelit ja muut maanalaiset tilat vastaavat tilavuudeltaan 500:aa eduskuntataloa.
+  Ajankohtaisia aiheita huumorilla käsittelevä *Tämä tästä* -ohjelma havainnollisti jaksossaan 119 Helsingin maanalaisten tilojen kokoa. Ohjelman mukaan kaupungin huoltotunnelit ja muut maanalaiset tilat vastaavat tilavuudeltaan 500:aa eduskuntataloa.
 
   Eduskuntataloa puolestaan mitattiin kylpyammeilla. Yhteen ammeeseen mahtuu noin 300 litraa, ja 120 000 ammeellista on neljäsosa talon tilavuudesta.
 parts:

@@ -3,7 +3,7 @@ section: "B"
 points: 12
 topics: [MAB6, MAY1]
 prompt: |
-  Vähintään 5 000 euron arvoisesta lahjasta peritään lahjaveroa, jonka suuruus lasketaan taulukon 6.A avulla. Oletetaan, että saaja ei saa muita lahjoja.
+  Vähintään 5 000 euron arvoisesta lahjasta perittiin vuonna 2023 lahjaveroa taulukon 6.A mukaisesti. Käytä laskuissa tätä asteikkoa. Oletetaan, että saaja ei saa muita lahjoja.
 substitutionNote: Kokeen taulukon tilalle on koottu ensimmäisen veroluokan lahjaveroasteikko, joka oli voimassa keväällä 2023. Se antaa samat tulokset kuin YTL:n ratkaisu.
 material: |
   ### 6.A Lahjaveroasteikko
