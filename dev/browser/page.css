@@ -64,7 +64,11 @@ body {
   }
 }
 
-/* As on phones: a multiline box grows with its text, and scroll bars take no room. */
+/* As on phones: fields have no outline and grow with their text, and scroll bars take no room. */
+input,
+textarea {
+  outline: none;
+}
 textarea {
   field-sizing: content;
 }

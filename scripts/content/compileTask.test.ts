@@ -78,6 +78,11 @@ test('stops on a figure that a phone cannot draw', async () => {
   await expect(compileFiles(files)).rejects.toThrow('a.svg: attribute "class" is not supported on phones');
 });
 
+test('a figure label with a comparison sign is not left as an entity', async () => {
+  const files = { '1.yaml': createYaml({ material: '![Kuva](a.svg)' }), 'a.svg': SVG.replace('0,5', 'x &lt; 0') };
+  expect((await compileFiles(files)).fi.assets['a.svg'].xml).toContain('<![CDATA[x < 0]]>');
+});
+
 test('stops on a misnamed task file instead of skipping it', () => {
   writeFileSync(path.join(directory, '1.yml'), createYaml());
   expect(() => listTaskNumbers(directory)).toThrow('1.yml: expected NUMBER.yaml');

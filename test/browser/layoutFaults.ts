@@ -23,8 +23,8 @@ export function findLayoutFaults() {
         ownText.slice(0, 60) || element.closest('[aria-label]')?.ariaLabel || element.tagName,
       );
     }
-    // A chart lays its own parts out beyond their parents.
-    if (element.matches('svg, [role=img]:has(svg line)')) {
+    // A chart's canvas is wider than its drawing, and is clipped.
+    if (element.matches('svg, [data-testid=chart]')) {
       return;
     }
     const hasSurface = getComputedStyle(element).borderRadius !== '0px' && box.width > 0;

@@ -37,10 +37,10 @@ export async function tourScreens(app, texts, inspect) {
   await pressAndInspect('first day', texts.onboarding.start);
   await pressAndInspect('empty review', startsWith(texts.home.dueToday));
 
-  await page.goto('/pack.json');
-  await page.evaluate(
-    () => new Promise(resolve => (indexedDB.deleteDatabase('valkolakki').onsuccess = resolve)),
-  );
+  const { origin } = new URL(page.url());
+  await page.goto('about:blank');
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Storage.clearDataForOrigin', { origin, storageTypes: 'indexeddb' });
   for (const path of STATIC_PATHS) {
     await openAndInspect(path, 'student=busy');
   }

@@ -39,6 +39,25 @@ test.describe('during a run', () => {
     await expect(page.getByRole('dialog')).toContainText('1. Daylighting');
   });
 
+  test('a countdown tick changes only the countdown and its bar', async ({ page }) => {
+    await page.getByRole('textbox').last().waitFor();
+    await page.clock.runFor(1000);
+    await page.evaluate(() => {
+      window.changedRoles = [];
+      const recordRoles = records =>
+        window.changedRoles.push(...records.map(({ target }) => target.closest('[role]')?.role));
+      new MutationObserver(recordRoles).observe(document.getElementById('app'), {
+        subtree: true,
+        childList: true,
+        attributes: true,
+      });
+    });
+    await page.clock.runFor(10000);
+    expect(new Set(await page.evaluate(() => window.changedRoles))).toEqual(
+      new Set(['timer', 'progressbar']),
+    );
+  });
+
   test('a time-out closes an open dialog', async ({ app, page }) => {
     await app.pressButtons('Submit');
     await page.getByRole('dialog').waitFor();

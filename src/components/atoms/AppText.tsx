@@ -17,6 +17,9 @@ export type TextColor =
   | 'limeLight'
   | 'navy';
 
+/** As in both systems' own type scales, large text grows less, so a long word still fits. */
+const LARGE_TEXT_MAX_SCALE = 1.6;
+
 /** Caps the growth of the texts inside a fixed bar. */
 export const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
@@ -58,9 +61,12 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const palette = usePalette();
+  const isLarge = variant === 'display' || variant === 'title';
+  const maxFontScale =
+    useContext(MaxFontScaleContext) ?? (isLarge ? LARGE_TEXT_MAX_SCALE : undefined);
   return (
     <Text
-      maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         typography[variant],

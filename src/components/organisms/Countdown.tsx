@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useClockValue } from '../../hooks/useClock';
+import { useIsColumnNarrowerThan } from '../../hooks/useColumnWidth';
 import { useLocale } from '../../i18n/useLocale';
 import type { Run } from '../../modules/records/schemas';
 import { formatCountdown, getDurationMs, getRemainingMs } from '../../modules/simulation/timing';
@@ -7,6 +8,7 @@ import { AppText } from '../atoms/AppText';
 import { ProgressBar } from '../atoms/ProgressBar';
 
 const WARNING_SECONDS = 300;
+const MIN_TITLE_COLUMN_WIDTH = 260;
 const BAR_STEP_COUNT = 500;
 
 // These subscribe to the clock themselves, so a tick redraws nothing else.
@@ -21,6 +23,7 @@ export function Countdown({
   const { t } = useLocale();
   const seconds = useClockValue(now => Math.ceil(getRemainingMs(run, now) / 1000));
   const time = formatCountdown(seconds);
+  const isCramped = useIsColumnNarrowerThan(MIN_TITLE_COLUMN_WIDTH);
   if (variant === 'caption') {
     return (
       <AppText variant="caption" color="orange" isTabular>
@@ -32,7 +35,7 @@ export function Countdown({
     <AppText
       role="timer"
       aria-label={t('run.timeLeft', { time })}
-      variant="title"
+      variant={isCramped ? 'heading' : 'title'}
       color={seconds <= WARNING_SECONDS ? 'onNavyWarning' : 'white'}
       isTabular
       isCentered

@@ -27,7 +27,7 @@ export function Select<Value>({
   return (
     <>
       <Pill
-        label={valueLabel}
+        label={value === undefined ? label : valueLabel}
         aria-label={`${label}: ${valueLabel}`}
         isActive={value !== undefined}
         trailingIcon={ChevronDownIcon}

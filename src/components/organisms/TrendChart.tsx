@@ -8,12 +8,12 @@ import { fonts } from '../../theme/typography';
 import { createThemedStyles, usePalette } from '../../theme/useTheme';
 
 const AXIS_WIDTH = 30;
-const EDGE_SPACING = 22;
+
 const MIN_LABEL_WIDTH = 46;
 
 interface TrendChartProps extends Pick<
   LineChartPropsType,
-  'maxValue' | 'noOfSections' | 'yAxisLabelTexts' | 'yAxisOffset'
+  'maxValue' | 'noOfSections' | 'yAxisLabelTexts'
 > {
   /** The values in words, for screen readers. */
   description: string;
@@ -30,13 +30,15 @@ export function TrendChart({
 }: TrendChartProps): ReactElement {
   const palette = usePalette();
   const styles = useStyles();
-  const width = useCardContentWidth() - AXIS_WIDTH;
-  const labelWidth = MIN_LABEL_WIDTH * useWindowDimensions().fontScale;
-  const spacing = (width - 2 * EDGE_SPACING) / Math.max(1, labels.length - 1);
-  const initialSpacing = labels.length > 1 ? EDGE_SPACING : width / 2;
+  const { fontScale } = useWindowDimensions();
+  const axisWidth = AXIS_WIDTH * fontScale;
+  const width = useCardContentWidth() - axisWidth;
+  const labelWidth = MIN_LABEL_WIDTH * fontScale;
+  const spacing = (width - labelWidth) / Math.max(1, labels.length - 1);
+  const initialSpacing = labels.length > 1 ? labelWidth / 2 : width / 2;
   const labelInterval = Math.ceil(labelWidth / spacing);
   return (
-    <View accessible role="img" aria-label={description} style={styles.chart}>
+    <View accessible role="img" testID="chart" aria-label={description} style={styles.chart}>
       <LineChart
         {...axisProps}
         dataSet={lines.map(({ color, values }) => ({
@@ -52,7 +54,7 @@ export function TrendChart({
         initialSpacing={initialSpacing}
         endSpacing={0}
         disableScroll
-        yAxisLabelWidth={AXIS_WIDTH}
+        yAxisLabelWidth={axisWidth}
         yAxisThickness={0}
         yAxisTextStyle={styles.axisText}
         xAxisColor={palette.border}
@@ -72,7 +74,7 @@ export function TrendChart({
                   styles.label,
                   {
                     width: labelWidth,
-                    left: AXIS_WIDTH + initialSpacing + index * spacing - labelWidth / 2,
+                    left: axisWidth + initialSpacing + index * spacing - labelWidth / 2,
                   },
                 ]}
               >
@@ -86,7 +88,7 @@ export function TrendChart({
 }
 
 const useStyles = createThemedStyles(palette => ({
-  chart: { pointerEvents: 'none' },
+  chart: { overflow: 'hidden', pointerEvents: 'none' },
   axisText: { fontFamily: fonts.regular, fontSize: 12, color: palette.textMuted },
   label: { position: 'absolute', textAlign: 'center' },
 }));

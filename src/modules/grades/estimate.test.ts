@@ -33,15 +33,13 @@ test.each([
 });
 
 describe('for any score on any real table', () => {
-  const anyScore = fc
-    .integer({ min: 1, max: 320 })
-    .chain(maxPoints =>
-      fc.record({
-        maxPoints: fc.constant(maxPoints),
-        totalPoints: fc.nat(maxPoints),
-        boundaries: fc.constantFrom(...catalog.pack.gradeBoundaries),
-      }),
-    );
+  const anyScore = fc.integer({ min: 1, max: 320 }).chain(maxPoints =>
+    fc.record({
+      maxPoints: fc.constant(maxPoints),
+      totalPoints: fc.nat(maxPoints),
+      boundaries: fc.constantFrom(...catalog.pack.gradeBoundaries),
+    }),
+  );
   const getRank = (score, extraPoints = 0) =>
     GRADES.indexOf(estimateGrade({ ...score, totalPoints: score.totalPoints + extraPoints }));
 

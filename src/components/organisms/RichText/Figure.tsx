@@ -7,7 +7,7 @@ import type { Figure } from '../../../modules/content/types';
 import { brand } from '../../../theme/colors';
 import { MaximizeIcon } from '../../../theme/icons';
 import { radii, spacing } from '../../../theme/metrics';
-import { fonts } from '../../../theme/typography';
+
 import { createThemedStyles } from '../../../theme/useTheme';
 import { AppIcon } from '../../atoms/AppIcon';
 import { Touchable } from '../../atoms/Touchable';
@@ -20,7 +20,7 @@ const MAX_INLINE_WIDTH = 440;
 export const FigureImage = memo(function FigureImage({ figure }: { figure: Figure }): ReactElement {
   return (
     <View aria-hidden style={[useStyles().image, { aspectRatio: figure.width / figure.height }]}>
-      <SvgXml xml={figure.xml} width="100%" height="100%" fontFamily={fonts.regular} />
+      <SvgXml xml={figure.xml} width="100%" height="100%" />
     </View>
   );
 });

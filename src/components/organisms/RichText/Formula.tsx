@@ -1,5 +1,5 @@
 import { useContext, type ReactElement } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useCardContentWidth } from '../../../hooks/useColumnWidth';
 import { useEnvironment } from '../../../hooks/useEnvironment';
@@ -48,27 +48,17 @@ export function InlineFormula({ source }: { source: string }): ReactElement[] {
   const formula = useRichTextResources().formulas[source];
   const preferredScale = useFormulaScale();
   const maxWidth = useCardContentWidth() - LINE_INDENT;
-  const { fontScale } = useWindowDimensions();
-  // Android multiplies the gap that it leaves for an inline view by the font scale again.
-  const gapDivisor = Platform.OS === 'android' ? fontScale : 1;
   return (formula?.images ?? []).map((image, index) => {
     const scale = Math.min(preferredScale, maxWidth / getOuterWidth(image));
-    const size = {
-      width: getOuterWidth(image) * scale,
-      height: (image.ascent + image.depth) * scale,
-    };
-    const gap = { width: size.width / gapDivisor, height: size.height / gapDivisor };
     return (
       <View
         key={index}
         role="img"
         aria-label={formula?.spokenText}
         aria-hidden={index > 0}
-        style={[gap, { transform: [{ translateY: image.depth * scale }] }]}
+        style={{ transform: [{ translateY: image.depth * scale }] }}
       >
-        <View style={[styles.inlineImage, size]}>
-          <FormulaSvg image={image} scale={scale} />
-        </View>
+        <FormulaSvg image={image} scale={scale} />
       </View>
     );
   });
@@ -95,6 +85,5 @@ export function BlockFormula({ source }: { source: string }): ReactElement[] {
 }
 
 const styles = StyleSheet.create({
-  inlineImage: { position: 'absolute', top: 0, left: 0 },
   block: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.xs },
 });

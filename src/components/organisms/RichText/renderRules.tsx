@@ -3,30 +3,24 @@ import { StyleSheet, Text, View } from 'react-native';
 import { hasParents, type ASTNode, type RenderRules } from 'react-native-markdown-display';
 import { isBlockFormula } from '../../../modules/content/markdownParser';
 import { layout, spacing } from '../../../theme/metrics';
-import { fonts } from '../../../theme/typography';
 import { Divider } from '../../atoms/Divider';
 import { Code, CodeBlock, ListItem, Quote } from './blocks';
 import { InlineFigure } from './Figure';
 import { BlockFormula, InlineFormula } from './Formula';
 import { Paragraph } from './Paragraph';
+import { getEmphasisStyle } from './readingFont';
 import { Table, TableCell, TableRow } from './Table';
 
 /** Keeps the punctuation or case ending that touches a formula on its line. */
 const WORD_JOINER = '\u2060';
-
-function isInside(nodes: ASTNode[], ...types: string[]): boolean {
-  return types.some(type => hasParents(nodes, type));
-}
 
 function renderChildren(node: ASTNode, children: ReactNode[]): ReactElement {
   return <Fragment key={node.key}>{children}</Fragment>;
 }
 
 function renderEmphasis(node: ASTNode, children: ReactNode[], parents: ASTNode[]): ReactElement {
-  const isBold = isInside([node, ...parents], 'strong', 'th');
-  const italicStyle = isBold ? styles.boldItalic : styles.italic;
   return (
-    <Text key={node.key} style={isInside([node, ...parents], 'em') ? italicStyle : styles.bold}>
+    <Text key={node.key} style={getEmphasisStyle([node, ...parents])}>
       {children}
     </Text>
   );
@@ -118,7 +112,7 @@ export const RENDER_RULES: RenderRules = {
   thead: renderChildren,
   tbody: renderChildren,
   tr: (node, children, parents) => (
-    <TableRow key={node.key} isHeader={isInside(parents, 'thead')}>
+    <TableRow key={node.key} isHeader={hasParents(parents, 'thead')}>
       {children}
     </TableRow>
   ),
@@ -129,8 +123,5 @@ export const RENDER_RULES: RenderRules = {
 };
 
 const styles = StyleSheet.create({
-  bold: { fontFamily: fonts.readingBold },
-  italic: { fontFamily: fonts.readingItalic },
-  boldItalic: { fontFamily: fonts.readingBoldItalic },
   heading: { marginTop: spacing.xs, marginBottom: -6 },
 });

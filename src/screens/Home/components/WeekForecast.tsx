@@ -37,8 +37,8 @@ export function WeekForecast({ forecast }: Pick<ReviewQueue, 'forecast'>): React
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row', gap: 2 },
-  day: { minWidth: 19, alignItems: 'center', gap: spacing.xs },
+  week: { flexDirection: 'row', gap: spacing.xs },
+  day: { minWidth: 17, alignItems: 'center', gap: spacing.xs },
   barSlot: { height: BAR_HEIGHT.max, justifyContent: 'flex-end' },
   bar: { width: 13, borderRadius: 4, backgroundColor: brand.indigoLight },
   todayBar: { backgroundColor: brand.limeLight },

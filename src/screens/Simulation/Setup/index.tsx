@@ -11,8 +11,8 @@ export function SimulationSetupScreen(): ReactElement {
   const { t } = useLocale();
   const run = useAppSelector(selectActiveRun);
   return (
-    <TabScreen title={t('simulation.title')}>
-      {run ? <UnfinishedRun key={run.id} run={run} /> : <SetupForm />}
+    <TabScreen key={run?.id} title={t('simulation.title')}>
+      {run ? <UnfinishedRun run={run} /> : <SetupForm />}
       <PastResults />
     </TabScreen>
   );

@@ -20,7 +20,7 @@ export function AutoScoreSummary({ onReadWhy }: { onReadWhy(): void }): ReactEle
   const totalCount = Math.min(parts.length, task.chooseCount ?? Infinity);
   return (
     <Card variant="feature">
-      <View style={layout.rowBetween}>
+      <View style={[layout.wrap, layout.rowBetween]}>
         <AppText variant="title" color="white">
           {t('solution.summary', { correctCount, totalCount })}
         </AppText>

@@ -13,7 +13,7 @@ import { getPercentage } from '../../../../modules/shared/math';
 import { brand } from '../../../../theme/colors';
 import { BAR_MAX_FONT_SCALE, layout, spacing } from '../../../../theme/metrics';
 
-const MIN_SIDE_BY_SIDE_WIDTH = 280;
+const MIN_SIDE_BY_SIDE_WIDTH = 350;
 
 function GradeScale({ simulation }: { simulation: FinishedSimulation }): ReactElement {
   return (
@@ -62,9 +62,10 @@ export function EstimateCard({ simulation }: { simulation: FinishedSimulation })
           <AppText variant="small" color="onNavyMuted">
             {t('result.estimate')}
           </AppText>
-          <AppText variant="title" color="white">
-            {`${t('common.score', { points: totalPoints, maxPoints })} · ${t('common.percentage', { value: getPercentage(totalPoints, maxPoints) })}`}
-          </AppText>
+          <AppText
+            variant="title"
+            color="white"
+          >{`${t('common.score', { points: totalPoints, maxPoints })} ·\u00A0${t('common.percentage', { value: getPercentage(totalPoints, maxPoints) })}`}</AppText>
           <AppText variant="small" color="limeLight">
             {nextGrade
               ? t('result.toNextGrade', { count: nextGrade.missingPoints, grade: nextGrade.grade })
