@@ -12,7 +12,7 @@ prompt: |
   $$g(t) = \begin{cases} 0, & t < 0 \\ a_1 t + b_1, & 0 \le t < w \\ a_2 t + b_2, & t \ge w \end{cases}$$
 substitutionNote: Kokeen mittaustaulukon tilalla on havainnollistava, sovellusta varten laadittu taulukko, joka sopii kokeen malliin. Funktio ja parametrit ovat kokeen mukaiset. Kokeessa kuva piirrettiin ohjelmistolla, mutta tässä myös paperille tehty piirros käy.
 material: |
-  Erään PET-kuvauksen mittausarvot:
+  PET-kuvauksen mittausarvot (havainnollistava aineisto):
 
   | Aika $t$ | Aktiivisuus |
   | --- | --- |
@@ -39,7 +39,7 @@ parts:
       - points: 1
         text: Piirsit oikein ainakin kaksi kuvaajan kolmesta osasta.
       - points: 1
-        text: Piirsit koko käyrän oikein. Se myötäilee akselia, kun $t < 0$, nousee huippuun noin pisteessä $(2;\ 6{,}5)$ ja loivenee lopuksi laskevaksi suoraksi.
+        text: Piirsit koko käyrän oikein. Se myötäilee $t$-akselia, kun $t < 0$, nousee huippuun noin pisteessä $(2;\ 6{,}5)$ ja loivenee lopuksi laskevaksi suoraksi.
       - points: 1
         text: Merkitsit mittauspisteet taulukon mukaisille paikoille.
       - points: 1
@@ -87,7 +87,7 @@ explanation: |
   | $0 \le t < 2$ | $1{,}25t + p(t)$ |
   | $t \ge 2$ | $-0{,}25t + 3 + p(t)$ |
 
-  Ohjelmistossa $g$ määritellään ehtolauseella, esimerkiksi GeoGebran Jos-komennolla, ja mittausarvoista tehdään pistelista. Paperille piirtämistä varten lasketaan arvoja, tiheimmin huipun läheltä.
+  Kuvaajaan kuuluvat kaikki kolme osaa, vaikka mittausarvot alkavat vasta hetkestä $t = 0$. Ohjelmistossa $g$ määritellään ehtolauseella, esimerkiksi GeoGebran Jos-komennolla, ja mittausarvoista tehdään pistelista. Paperille piirtämistä varten lasketaan arvoja, tiheimmin huipun läheltä.
 
   | $t$ | $g(t)$ | $p(t)$ | $f(t)$ |
   | --- | --- | --- | --- |
@@ -123,7 +123,7 @@ explanation: |
   ![Arvolla w = 2 kuvaaja on yhtenäinen. Arvolla w = 4 se nousee kohtaan t = 4 mennessä noin korkeudelle 9, hyppää noin korkeudelle 6 ja laskee siitä.](10-shift.svg)
 
   ### 10.3
-  Termi $p$ on eksponenttifunktion ja polynomin yhdistelmänä jatkuva kaikkialla. Jatkuvien funktioiden summa ja erotus ovat jatkuvia, joten $f = g + p$ on jatkuva täsmälleen siellä, missä $g = f - p$ on. Riittää siis tutkia funktiota $g$.
+  Termi $p$ on jatkuva kaikkialla, koska se on eksponenttifunktiosta ja polynomista yhdistetty funktio vakiolla kerrottuna. Jatkuvien funktioiden summa ja erotus ovat jatkuvia, joten $f = g + p$ on jatkuva täsmälleen siellä, missä $g = f - p$ on. Riittää siis tutkia funktiota $g$.
 
   Sen osat ovat polynomeja, joten se on jatkuva ainakin kaikkialla muualla kuin liitoskohdissa $t = 0$ ja $t = w$. Liitoskohdassa jatkuvuus tarkoittaa, että molemmat toispuoliset raja-arvot ovat yhtä suuret kuin funktion arvo.
 

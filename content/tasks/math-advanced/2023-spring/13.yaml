@@ -76,7 +76,7 @@ explanation: |
 
   $$g(x) = \frac{0}{(1 - x)^4} = 0$$
 
-  Funktio $g$ on nolla koko välillä $[0, 1[$. Puuttuva päätepiste ei vaikuta integraaliin, sillä integraali on nolla jokaisella välillä $[0, c]$, olipa $c < 1$ kuinka lähellä ykköstä tahansa. Siis **g(x) = 0 ja integraalin arvo on 0**.
+  Funktio $g$ on nolla koko välillä $[0, 1[$. Päätepisteessä $x = 1$ päättely ei toimi, koska myös nimittäjä lähestyy nollaa. Arvo $f(1, s) = 1/(4 - 4s)$ kasvaa siellä rajatta. Tämä yksittäinen piste ei kuitenkaan vaikuta integraaliin, sillä integraali on nolla jokaisella välillä $[0, c]$, olipa $c < 1$ kuinka lähellä ykköstä tahansa. Siis **g(x) = 0 ja integraalin arvo on 0**.
 
   ### 13.2
   Yhtälön $f(x, s) = f(1, s)$ puolilla on sama nollasta eroava osoittaja, joten nimittäjien on oltava samat: $h(x)^2 = h(1)^2$. Koska $h$ saa vain positiivisia arvoja, tämä tarkoittaa, että $h(x) = h(1)$. Neliöksi täydennetystä muodosta saadaan

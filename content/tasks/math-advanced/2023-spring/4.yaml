@@ -3,7 +3,7 @@ section: "A"
 points: 12
 topics: [MAA4, MAA3]
 prompt: |
-  Tasossa on pisteet $A = (-2, 0)$ ja $B = (3, 0)$. Suoran halutaan kulkevan niin, että $A$ on siitä etäisyydellä 2 ja $B$ etäisyydellä 3.
+  Tasossa on pisteet $A = (-2, 0)$ ja $B = (3, 0)$. Suora kulkee niin, että piste $A$ on siitä etäisyydellä 2 ja piste $B$ etäisyydellä 3.
 
   Määritä kaikkien tällaisten suorien yhtälöt.
 parts:
@@ -20,7 +20,7 @@ parts:
         text: Yhdistit ehdot.
         items:
           - { points: 1, text: 'Käytit vain kahta tuntematonta tai aloit järkevästi poistaa kolmatta.' }
-          - { points: 2, text: 'Sait yhtälön $3\lvert b - 2k \rvert = 2\lvert b + 3k \rvert$ tai vastaavan.' }
+          - { points: 2, text: 'Sait suoralle $y = kx + b$ ehdon $3\lvert b - 2k \rvert = 2\lvert b + 3k \rvert$ tai vastaavan.' }
       - points: 2
         text: Ilmaisit toisen tuntemattoman toisen avulla.
         items:
