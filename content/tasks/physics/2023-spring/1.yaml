@@ -64,10 +64,10 @@ parts:
     why: Muuntaja perustuu induktioon ja tarvitsee siksi muuttuvan magneettivuon. Vakiona pysyvä tasajännite ei indusoi toisiokäämiin jännitettä. Taajuus on molemmissa käämeissä sama.
   - number: "1.9"
     points: 2
-    text: Säteilylajeista ____ ionisoi ohutta metallikalvoa voimakkaimmin.
+    text: Säteilylajeista ____ ionisoi ohutta metallikalvoa tyypillisesti voimakkaimmin.
     options: { a: '$\beta^-$-säteily', b: '$\gamma$-säteily', c: '$\beta^+$-säteily', d: '$\alpha$-säteily' }
     correct: d
-    why: Hidas, kahden alkeisvarauksen alfahiukkanen luovuttaa energiansa hyvin lyhyellä matkalla. Beetasäteilyn elektronit ja positronit ionisoivat paljon harvemmin. Gammasäteily on läpäisevintä juuri siksi, että se vuorovaikuttaa kalvon kanssa vähiten.
+    why: Alfahiukkanen on hidas ja sen varaus on suuri, joten se luovuttaa energiansa hyvin lyhyellä matkalla. Beetasäteilyn elektronit ja positronit ionisoivat paljon harvemmin. Gammasäteily on läpäisevintä juuri siksi, että se vuorovaikuttaa kalvon kanssa vähiten.
   - number: "1.10"
     points: 2
     text: Kasvihuonekaasujen lämmittävä vaikutus johtuu siitä, että ne absorboivat säteilyä ____.
@@ -97,7 +97,7 @@ explanation: |
   Vasemmalla on impulssi ja oikealla **liikemäärän** muutos. Yksikötkin täsmäävät, sillä 1 Ns = 1 kg·m/s.
 
   ### 1.4
-  Energian ilmoittamiseen riittävät lukuarvo ja yksikkö, joten se on **skalaarisuure**. Auton liike-energia on samalla vauhdilla sama, ajoipa se pohjoiseen tai etelään. Potentiaalienergian miinusmerkkikään ei tarkoita suuntaa vaan sitä, että energia on pienempi kuin valitulla nollatasolla.
+  Energian ilmoittamiseen riittävät lukuarvo ja yksikkö, joten se on **skalaarisuure**. Auton liike-energia on samalla vauhdilla sama, ajettiinpa pohjoiseen tai etelään. Potentiaalienergian miinusmerkkikään ei tarkoita suuntaa vaan sitä, että energia on pienempi kuin valitulla nollatasolla.
 
   ### 1.5
   Lämpöopin I pääsäännön mukaan sisäenergian muutos on $\Delta U = Q + W$. Eristetyssä astiassa $Q = 0$, joten kaasuun tehty työ kasvattaa sisäenergiaa täydellä määrällään. Ideaalikaasun sisäenergia on molekyylien liike-energiaa, joten lämpötila **nousee**. Samasta syystä ilma lämpenee polkupyörän pumpussa.

@@ -74,6 +74,10 @@ explanation: |
 
   $$\lvert e \rvert = NBA\omega.$$
 
+  Kuvassa käämiä katsotaan akselin suunnasta, joten se näkyy oranssina janana. Jännite on huipussaan silloin, kun vuo on nolla, sillä juuri silloin vuo muuttuu nopeimmin.
+
+  ![Käämi alaspäin osoittavassa kentässä B kulmilla 0, 90, 180, 270 ja 360 astetta sekä vuon ja jännitteen kuvaajat. Kun käämin taso on kohtisuorassa kenttää vastaan, vuo on BA tai −BA ja jännite nolla. Kun taso on kentän suuntainen, vuo on nolla ja jännite NBAω tai −NBAω.](7-flux.svg)
+
   ### 7.3
   Kuvaajasta tarvitaan huippujännite ja **käämin** kulmanopeus. Vetopyörän pyörimisnopeus ei kelpaa, sillä hihnavälitys pyörittää käämiä paljon nopeammin. Käämin yksi kierros tuottaa kuitenkin aina yhden jännitejakson, joten $\omega = 2\pi/T$.
 

@@ -47,13 +47,13 @@ parts:
   - number: "9.3"
     points: 8
     text: |
-      Cs-137-lähteen 662 keV:n gammasäteilyä mitattiin kahdella pienikokoisella tuikeilmaisimella. Toisen materiaali on muovia ja toisen vismutin, germaniumin ja hapen yhdistettä.
+      Cs-137-lähteen 662 keV:n gammasäteilyä mitattiin kahdella pienikokoisella tuikeilmaisimella. Toinen on tehty muovista ja toinen vismutin, germaniumin ja hapen yhdisteestä.
 
       Tuikeilmaisin havaitsee gammasäteilyn vain välillisesti. Nopea varattu hiukkanen ionisoi ilmaisimen ainetta, jolloin syntyy näkyvää valoa. Tuikahduksen valomäärä on suoraan verrannollinen hiukkasen liike-energiaan. Kuvassa ovat ilmaisimien energiaspektrit A ja B, joissa $N$ kertoo, montako tapahtumaa kullakin energialla havaittiin.
 
       ![Kaksi spektriä välillä 0–800 keV. Kummassakin on pienistä energioista alkava laakea jakauma, joka kohoaa hieman ja putoaa nollaan 500 keV:n tienoilla. Spektrissä A on lisäksi korkea piikki noin 660 keV:n kohdalla. Spektrissä B piikkiä ei ole.](9-spectra.svg)
 
-      Oleta, että kukin gammafotoni vuorovaikuttaa ilmaisimessa enintään kerran. Selitä vastauksesi.
+      Oleta, että kukin gammafotoni vuorovaikuttaa ilmaisimessa enintään kerran. Vastaa kysymyksiin ja perustele vastauksesi.
 
       - Millainen tapahtuma ilmaisimissa on todennäköisimmin tuottanut havainnot, joiden energia on alle 400 keV?
       - Millainen tapahtuma on todennäköisimmin tuottanut spektrin A havainnot noin 660 keV:n kohdalla?
@@ -71,7 +71,7 @@ explanation: |
   Seuraa koko tehtävässä energiaa: luovuttaako fotoni sen kokonaan vai osittain, ja mikä hiukkanen sen saa? Kahden ensimmäisen kohdan tuloksilla voit tulkita viimeisen kohdan spektrit.
 
   ### 9.1
-  **Valosähköilmiössä fotoni häviää** eli absorboituu atomiin, ja **sen energian saa atomin elektroni**. Osa energiasta kuluu elektronin irrottamiseen, ja loppu jää elektronin liike-energiaksi. Gammafotonin energia on yleensä paljon sidosenergiaa suurempi, joten valtaosa siitä muuttuu liike-energiaksi.
+  **Valosähköilmiössä fotoni häviää** eli absorboituu atomiin, ja **sen energian saa atomin elektroni**. Osa energiasta kuluu elektronin irrottamiseen, ja loppuosa jää elektronin liike-energiaksi. Gammafotonin energia on yleensä paljon sidosenergiaa suurempi, joten valtaosa siitä muuttuu liike-energiaksi.
 
   **Parinmuodostuksessa fotoni häviää** ytimen lähellä, ja **sen energian saavat syntyvät elektroni ja positroni**. Hiukkasten massaan tarvitaan
 
@@ -102,6 +102,8 @@ explanation: |
   **Muovisen ilmaisimen spektri on B.** Piirrä kaavioon pystyviiva energian 0,662 MeV kohdalle ja katso, mihin ilmaisimien alkuaineet osuvat.
 
   ![Vuorovaikutuskaavioon on merkitty 662 keV:n kohdalle hiili, germanium ja vismutti. Hiili on alueen 2 alareunassa kaukana rajasta, vismutti aivan alueiden 1 ja 2 rajan vieressä.](9-detector-elements.svg)
+
+  Kaikki osuvat Comptonin ilmiön alueelle. Kaavio kertoo kuitenkin vain todennäköisimmän vuorovaikutustavan, ei ainoaa mahdollista. Valosähköilmiön osuus kasvaa jyrkästi järjestysluvun mukana, joten ratkaisevaa on, kuinka lähellä rajakäyrää alkuaine on.
 
   Muovi on pääosin hiiltä ($Z = 6$) ja vetyä ($Z = 1$). Ne ovat kaukana valosähköilmiön alueesta, joten käytännössä kaikki vuorovaikutukset ovat Comptonin sirontaa eikä piikkiä synny.
 
