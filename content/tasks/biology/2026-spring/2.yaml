@@ -60,10 +60,10 @@ parts:
     why: Kuluttajien rakentama uusi biomassa on jatkotuotantoa. Perustuotantoon ja yhteyttämiseen, myös kemosynteesiin, pystyvät vain omavaraiset eliöt.
   - number: "2.3.4"
     points: 1
-    text: Kuluttajan omat elintoiminnot vievät sen syömän ravinnon energiasta tavallisesti noin ____.
+    text: Ekologian nyrkkisäännön mukaan kuluttajan omat elintoiminnot vievät sen syömän ravinnon energiasta noin ____.
     options: { a: "1 %", b: "10 %", c: "50 %", d: "90 %" }
     correct: d
-    why: Valtaosa energiasta kuluu elämän ylläpitoon. Houkutteleva 10 % on se osuus, joka sitoutuu kuluttajan biomassaan ja on seuraavan tason käytettävissä.
+    why: Valtaosa energiasta kuluu elämän ylläpitoon. Houkutteleva 10 % on se osuus, joka sitoutuu kuluttajan biomassaan ja on seuraavan tason käytettävissä. Jos ohivirtaus olisi 50 %, energian määrä vain puolittuisi tasolta toiselle.
   - number: "2.3.5"
     points: 1
     text: Ravintoketju päättyy yleensä viimeistään neljänteen tai viidenteen trofiatasoon, sillä ____.

@@ -5,7 +5,7 @@ topics: [BI4, BI6]
 prompt: |
   Kiinanharjakoiria on kahta muunnosta, karvattomia ja karvaisia. Karvattomuuden aiheuttaa dominoiva letaalialleeli, joka periytyy autosomaalisesti.
 
-  Karvattomalla muunnoksella karvapeitteen lisäksi myös hampaiden ja kynsien kehitys on häiriintynyt. Paljas iho kuivuu herkästi ja kestää huonosti aurinkoa, ja koira palelee helposti.
+  Karvattoman muunnoksen karvapeite, hampaat ja kynnet kehittyvät poikkeavasti. Paljas iho kuivuu herkästi ja kestää huonosti aurinkoa, ja koira palelee helposti.
 substitutionNote: Kokeessa oli kuva rodun kahdesta muunnoksesta. Sen tilalla on sovelluksen oma kuvaus niiden ulkonäöstä. Risteytyskaaviot tehdään paperille tai kirjoitetaan vastaukseen riveittäin.
 material: |
   **Muunnosten ulkonäkö**
@@ -81,7 +81,7 @@ explanation: |
   1. **Haitallista alleelia ylläpidetään tahallaan.** Luonnossa valinta karsisi alleelia, joka tappaa homotsygootit ja heikentää heterotsygoottien terveyttä. Jalostuksessa sitä suositaan, koska ihminen pitää koiran ulkonäöstä. Koira ei itse hyödy ihanteesta.
   2. **Haitat kestävät koko elämän.** Puuttuvat tai epämuodostuneet hampaat vaikeuttavat syömistä. Iho palaa auringossa ja kuivuu, ja kylmällä säällä koira ei tarkene ulkona ilman vaatteita. Sama alleeli vaikuttaa sekä karvoihin että hampaisiin, joten hammasvikoja on vaikea jalostaa pois luopumatta karvattomuudesta.
   3. **Emo voi kärsiä.** Kahden karvattoman risteytyksessä keskimäärin neljäsosa alkioista kuolee, mikä voi rasittaa emoa. Tämän voi välttää risteyttämällä karvattoman koiran karvaisen kanssa.
-  4. **Karvaisia pentuja syntyy väistämättä.** Puhdasta karvatonta linjaa ei voi saada. Jos kasvattaja tai ostajat haluavat vain karvattomia koiria, terveet karvaiset pennut voivat jäädä ei-toivotuiksi.
+  4. **Karvaisia pentuja syntyy väistämättä.** Puhdasta karvatonta linjaa ei voi saada. Jos kasvattaja tai ostajat haluavat vain karvattomia koiria, terveille karvaisille pennuille voi olla vaikea löytää kotia.
   5. **Sisäsiittoisuus uhkaa.** Jos jalostukseen kelpuutetaan vain pieni joukko ihanteen mukaisia koiria, sukulaisia paritetaan keskenään. Perinnöllinen muuntelu vähenee, ja resessiiviset sairaudet yleistyvät.
 
   Päätä pohdinta perusteltuun kantaan. Voit esimerkiksi todeta, että parien valinnalla voi estää alkioiden kuolemat mutta ei karvattomien koirien omia vaivoja, joten pelkkä ulkonäkö on heikko peruste jalostukselle.

@@ -12,7 +12,7 @@ material: |
 
   Kielen on pitkään tiedetty reagoivan ammoniumkloridiin, mutta reaktiosta vastaavaa reseptoria ei tunnettu. Tutkijat epäilivät OTOP1-reseptoria, joka osallistuu myös happaman maistamiseen. Se on solukalvon proteiini, jonka läpi vetyionit pääsevät soluun. Kun viljellyt ihmissolut saatiin tuottamaan tätä proteiinia, ammoniumkloridi aktivoi sen vähintään yhtä tehokkaasti kuin hapot.
 
-  Asiaa tutkittiin myös hiirillä. Hiiret, joiden OTOP1 toimi, karttoivat ammoniumkloridia sisältävää juomavettä. Toimivan reseptorin puuttuminen vähensi karttamista selvästi.
+  Asiaa tutkittiin myös hiirillä. Ammoniumkloridin maussa on karvautta, joten juomakokeessa verrattiin hiiriä, jotka eivät maista karvasta. Ne karttoivat ammoniumkloridia sisältävää vettä, jos niiden OTOP1 toimi. Kun tämäkin reseptori puuttui, karttaminen loppui.
 
   Ammoniumia syntyy proteiinien hajotessa, ja suurina määrinä se on myrkyllistä. Tutkijat arvelevat, että sen maistaminen on auttanut eläimiä välttämään pilaantunutta ravintoa. Moni ihminenkin pitää salmiakkia ensi maistamalla pahana, mutta makuun voi tottua ja siitä voi oppia pitämään.
 parts:
@@ -69,7 +69,7 @@ explanation: |
 
   Kuvassa liuennut aine (1) pääsee makuhuokosen (2) kautta aistinsoluun (3), josta viesti siirtyy hermosyihin (4).
 
-  **OTOP1:n osuus.** OTOP1 on aistinsolun kalvon kemoreseptori, jonka ammoniumkloridi aktivoi. Tekstin mukaan se päästää soluun vetyioneja. Ne ovat positiivisia, joten voit päätellä, että solun kalvojännite muuttuu. OTOP1 siis muuntaa kemiallisen ärsykkeen sähköiseksi viestiksi. Hiirikoe tukee päätelmää, sillä ilman reseptoria hiiret karttoivat ainetta vähemmän.
+  **OTOP1:n osuus.** OTOP1 on aistinsolun kalvon kemoreseptori, jonka ammoniumkloridi aktivoi. Tekstin mukaan se päästää soluun vetyioneja. Ne ovat positiivisia, joten voit päätellä, että solun kalvojännite muuttuu. OTOP1 siis muuntaa kemiallisen ärsykkeen sähköiseksi viestiksi. Reseptorin merkitys näkyy myös juomakokeessa, jonka hiiret karttoivat ainetta vain, jos niiden OTOP1 toimi.
 
   **Viesti aivoihin.** Jännitteen muutos saa aistinsolun vapauttamaan välittäjäainetta, joka synnyttää impulssin hermosolussa. Impulssit kulkevat sensorista hermorataa aivorungon ja talamuksen kautta isoaivokuoren makualueelle. **Vasta siellä syntyy aistimus salmiakin mausta.**
 

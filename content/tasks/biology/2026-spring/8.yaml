@@ -4,13 +4,13 @@ points: 15
 topics: [BI6, BI4]
 prompt: |
   Villitomaatin hedelmä on vain kirsikan kokoinen. Jalostajat ovat tavoitelleet ennen kaikkea kookkaita hedelmiä, ja kaupan tomaatit ovatkin usein moninkertaisesti suurempia. Samalla niiden makeus on vähentynyt ja maku miedontunut.
-substitutionNote: Kokeen aineiston tilalla on sovelluksen oma teksti, joka perustuu kokeen kysymyksiin ja vuonna 2024 julkaistuun tutkimukseen. Kuvan emäsjärjestys ja pistemutaatio ovat havainnollistava esimerkki, eivät tomaatin todellista DNA:ta.
+substitutionNote: Kokeen aineiston tilalla on sovelluksen oma teksti, joka perustuu vuonna 2024 julkaistuun tutkimukseen. Tieto villitomaattien pistemutaatioista on kokeen tehtävänannosta. Kuvan emäsjärjestys ja pistemutaatio ovat havainnollistava esimerkki, eivät tomaatin todellista DNA:ta.
 material: |
   **Makeutta geenejä muokkaamalla**
 
   Kiinalaisten tutkijoiden johtama ryhmä selvitti villien ja viljeltyjen tomaattien perimiä. Vuonna 2024 se kertoi löytäneensä kaksi hedelmän sokeripitoisuuteen vaikuttavaa geeniä, joiden nimet ovat *SlCDPK27* ja *SlCDPK26*. Geenien koodaamat proteiinit nopeuttavat erään sokeriaineenvaihdunnan entsyymin hajoamista, jolloin hedelmään kertyy vähemmän sokeria.
 
-  Suurihedelmäisissä lajikkeissa tämä sokerin kertymistä rajoittava järjestelmä toimii tehokkaasti. Makeilla villitomaateilla geenin toimintaa haittaavat pistemutaatiot, jotka sijaitsevat promoottorissa tai proteiinia koodaavassa jaksossa.
+  Suurihedelmäisissä lajikkeissa tämä sokerin kertymistä rajoittava järjestelmä toimii tehokkaasti. Makeilla villitomaateilla sen toimintaa haittaavat pistemutaatiot, jotka sijaitsevat geenin promoottorissa tai proteiinia koodaavassa jaksossa.
 
   Tutkijat tekivät viljellyn tomaatin molemmat geenit toimimattomiksi CRISPR-tekniikalla. Muokattujen kasvien hedelmissä oli glukoosia ja fruktoosia jopa 30 % tavallista enemmän. Hedelmien paino ja sadon määrä eivät pienentyneet.
 
@@ -35,7 +35,7 @@ parts:
           - { points: 1, text: "Päättelit, ettei proteiinia silloin valmistu." }
   - number: "8.2"
     points: 10
-    text: Selitä, miten aineiston kuvaama pistemutaatio saadaan syntymään tomaatin solussa CRISPR-tekniikalla. Pohdi lisäksi, miksi tekniikan käyttö edellytti, että tutkijat olivat ensin selvittäneet tomaattien perimät.
+    text: Selitä, miten aineiston kuvassa näkyvä pistemutaatio saadaan syntymään tomaatin solussa CRISPR-tekniikalla. Pohdi lisäksi, miksi tekniikan käyttö edellytti, että tutkijat olivat ensin selvittäneet tomaattien perimät.
     criteria:
       - points: 10
         text: Saat pisteen kustakin asiasta, yhteensä enintään kymmenen.
