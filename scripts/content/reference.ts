@@ -13,7 +13,7 @@ const nameColumns = { fi: z.string().min(1), sv: z.string().min(1), en: z.string
 const examColumns = { subject: subjectId, year: integer, session: z.enum(SESSIONS) };
 
 const releaseSchema = z.strictObject({ version: z.string(), publishedAt: z.iso.date() });
-const subjectRow = z.strictObject({
+const subjectRow = z.object({
   id: subjectId,
   board_code: z.string().min(1),
   ...nameColumns,
@@ -21,18 +21,18 @@ const subjectRow = z.strictObject({
   max_points: integer,
   full_paper: z.string().regex(/^\S+:\d+( \S+:\d+)*$/, 'expected SECTION:COUNT pairs'),
 });
-const topicRow = z.strictObject({ subject: subjectId, code: z.string().min(1), ...nameColumns });
-const boundaryRow = z.strictObject({
+const topicRow = z.object({ subject: subjectId, code: z.string().min(1), ...nameColumns });
+const boundaryRow = z.object({
   ...examColumns,
-  L: integer,
-  E: integer,
-  M: integer,
-  C: integer,
-  B: integer,
-  A: integer,
+  l: integer,
+  e: integer,
+  m: integer,
+  c: integer,
+  b: integer,
+  a: integer,
   max: integer,
 });
-const dateRow = z.strictObject({ ...examColumns, date: z.iso.date(), preliminary: z.stringbool() });
+const dateRow = z.object({ ...examColumns, date: z.iso.date(), preliminary: z.stringbool() });
 
 export interface Reference extends Omit<ContentPack, 'taskCount' | 'papers' | 'tasks'> {
   /** Paper id to the URL of the board's grading notes. */
@@ -66,11 +66,11 @@ export async function readReference(contentDirectory: string): Promise<Reference
       }),
     })),
     topics: topics.map(({ subject, code, ...names }) => ({ id: code, subjectId: subject, names })),
-    gradeBoundaries: boundaries.map(({ subject, year, session, max, ...minPoints }) => ({
+    gradeBoundaries: boundaries.map(({ subject, year, session, max, l, e, m, c, b, a }) => ({
       subjectId: subject,
       year,
       session,
-      minPoints: { ...minPoints, I: 0 },
+      minPoints: { L: l, E: e, M: m, C: c, B: b, A: a, I: 0 },
       maxPoints: max,
     })),
     examDates: dates.map(({ subject, preliminary, ...row }) => ({

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { parse as parseCsv } from 'csv-parse/sync';
+import { parse as parseCsv, type Info } from 'csv-parse/sync';
 import { isScalar, LineCounter, parseDocument, visit } from 'yaml';
 import { z } from 'zod';
-import { ContentError, getErrorMessage, parseWithSchema, throwIfAny } from './errors';
+import { ContentError, getErrorMessage, mapCollectingErrors, parseWithSchema, throwIfAny, withLocation } from './errors';
 
 /** Returns UTF-8 text without a byte order mark, in NFC, with LF line ends. */
 export function readTextFile(filePath: string): string {
@@ -40,14 +40,13 @@ export function readYamlFile<Schema extends z.ZodType>(
   return parseWithSchema(schema, value);
 }
 
-export function readCsvFile<Schema extends z.ZodType>(
-  filePath: string,
-  rowSchema: Schema,
-): z.output<Schema>[] {
-  let rows: unknown;
+function parseCsvRows(text: string): { record: unknown; info: Info }[] {
   try {
-    rows = parseCsv(readTextFile(filePath), {
-      columns: true,
+    return parseCsv(text, {
+      columns: (names: string[]) => names.map(name => name.toLowerCase()),
+      // A Finnish spreadsheet saves with semicolons.
+      delimiter: [',', ';', '\t'],
+      info: true,
       trim: true,
       skip_empty_lines: true,
       skip_records_with_empty_values: true,
@@ -55,5 +54,13 @@ export function readCsvFile<Schema extends z.ZodType>(
   } catch (error) {
     throw new ContentError(getErrorMessage(error));
   }
-  return parseWithSchema(z.array(rowSchema), rows);
+}
+
+/** `rowSchema` names the columns in lower case. */
+export function readCsvFile<Schema extends z.ZodType>(filePath: string, rowSchema: Schema): Promise<z.output<Schema>[]> {
+  const rows = parseCsvRows(readTextFile(filePath));
+  if (rows.length === 0) {
+    throw new ContentError('the table has no rows');
+  }
+  return mapCollectingErrors(rows, ({ record, info }) => withLocation(`line ${info.lines}`, () => parseWithSchema(rowSchema, record)));
 }
