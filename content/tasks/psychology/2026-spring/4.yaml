@@ -35,7 +35,7 @@ explanation: |
   Kuvassa A on silmä, B talamus (syvällä aivojen sisällä), C takaraivolohkon näköaivokuori, D päälakilohko, E ohimolohko ja F otsalohko.
 
   ### 1. Valo muuttuu hermoimpulsseiksi
-  Sopulista heijastuva valo osuu silmän **verkkokalvolle** (A). Sen aistinsoluista tapit erottavat värejä ja yksityiskohtia, ja sauvat toimivat hämärässäkin. Ne muuttavat valon hermoston sähköiseksi viestiksi, mitä kutsutaan transduktioksi. Jo verkkokalvo korostaa valoisuuseroja, mutta aistitiedolla ei vielä ole merkitystä.
+  Sopulista heijastuva valo osuu silmän **verkkokalvolle** (A). Sen aistinsoluista tapit erottavat värejä ja yksityiskohtia, ja sauvat toimivat hämärässäkin. Ne muuttavat valon hermoston sähköiseksi viestiksi, mitä kutsutaan transduktioksi. Jo verkkokalvo korostaa valoisuuseroja, mutta aistitietoa ei ole vielä tulkittu: se kertoo vain valosta, ei eläimestä.
 
   ### 2. Piirteet erotellaan
   Näköhermo vie viestin **talamukseen** (B), joka suodattaa aistitietoa ja välittää sen **takaraivolohkon ensisijaiselle näköaivokuorelle** (C). Siellä ja viereisillä näköalueilla eri hermosolut reagoivat eri piirteisiin, kuten ääriviivojen suuntiin, väreihin ja liikkeeseen. Pyöreä, keltaisen ja mustan kirjava hahmo alkaa erottua sammalesta. Tämä käsittely on automaattista ja tiedostamatonta.

@@ -13,7 +13,7 @@ material: |
 
   *Kuvitteellinen kertomus.*
 
-  Varasin tämän ajan, koska en voi hyvin enkä oikein tunnista itseäni. Koulu on aina sujunut minulta ihan mukavasti, mutta nyt kaksi opintojaksoa on kesken. Luen saman sivun kolmesti enkä silti tiedä, mitä siinä sanottiin. Kyllä ajatukseni harhailivat tunneilla joskus ennenkin, mutta eivät tällä tavalla. Tiedän, että pystyisin parempaan.
+  Varasin tämän ajan, koska en voi hyvin enkä oikein tunnista itseäni. Koulu on aina sujunut minulta ihan mukavasti, mutta nyt kaksi opintojaksoa on jäänyt kesken. Luen saman sivun kolmesti enkä silti tiedä, mitä siinä sanottiin. Kyllä ajatukseni harhailivat tunneilla joskus ennenkin, mutta eivät tällä tavalla. Tiedän, että pystyisin parempaan.
 
   Olen kai aina ollut murehtija. Jo alakoulussa jännitin retkiä ja valvoin miettimässä, sattuuko äidille jotakin työmatkalla. Lähdin kuitenkin aina mukaan, ja yleensä minulla oli lopulta hauskaa.
 
@@ -51,7 +51,7 @@ explanation: |
   Suru, pelko ja ahdistus kuuluvat terveeseenkin elämään. **Häiriöstä** puhutaan, kun oireet ovat voimakkaita ja pitkäkestoisia, aiheuttavat kärsimystä tai heikentävät toimintakykyä ja täyttävät tautiluokituksen kriteerit.
 
   ### 2. Anna määritelmän valossa
-  Anna sanoo itse, ettei voi hyvin. Hän ei saa kykyjään käyttöön, sillä opinnot ovat kesken ja autokoulu on peruttu. Osallistuminenkin on vähentynyt, koska hän jää kotiin. Sekä hyvinvointi että toimintakyky ovat siis heikentyneet, ja hän tarvitsee apua, täyttyivätpä jonkin häiriön kriteerit tai eivät.
+  Anna sanoo itse, ettei voi hyvin. Hän ei saa kykyjään käyttöön, sillä opintojaksoja on jäänyt kesken ja autokoulu aloittamatta. Osallistuminenkin on vähentynyt, koska hän jää kotiin. Sekä hyvinvointi että toimintakyky ovat siis heikentyneet, ja hän tarvitsee apua, täyttyivätpä jonkin häiriön kriteerit tai eivät.
 
   ### 3. Todennäköisin selitys
   Kolari oli **traumaattinen tapahtuma**, sillä Anna luuli kuolevansa. Vammojen vähäisyys ei kumoa kokemusta. Oireet sopivat **traumaperäiseen stressihäiriöön** (PTSD), jolla on kolme keskeistä tuntomerkkiä.
