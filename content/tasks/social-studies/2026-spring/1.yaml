@@ -42,7 +42,7 @@ explanation: |
   Vastauksen avain on ristiriita. Muodollisesti välikysymys on keino kaataa hallitus, mutta yksikään hallitus ei ole hävinnyt välikysymysäänestystä vuoden 1958 jälkeen. Silti välikysymyksiä tehtiin neljässä vuodessa 22. Selitä siis ensin menettely ja sitten se, mitä kysyjät todellisuudessa tavoittelevat.
 
   ### Mikä välikysymys on?
-  Suomessa noudatetaan *parlamentarismia*: hallituksen ja jokaisen ministerin on nautittava eduskunnan luottamusta. **Välikysymys on perustuslaissa säädetty menettely, jolla tämä luottamus mitataan.** Se on opposition eli hallituksen ulkopuolisten puolueiden järein valvontakeino. Kirjalliseen kysymykseen tai kyselytunnilla ministeri vain vastaa, mutta välikysymyksessä on pelissä hänen asemansa.
+  Suomessa noudatetaan *parlamentarismia*: hallituksen ja jokaisen ministerin on nautittava eduskunnan luottamusta. **Välikysymys on perustuslaissa säädetty menettely, jolla tämä luottamus mitataan.** Se on opposition eli hallituksen ulkopuolisten puolueiden järein valvontakeino. Kirjalliseen tai suulliseen kysymykseen ministeri vain vastaa, mutta välikysymyksessä on pelissä hänen asemansa.
 
   1. **Jättäminen.** Vähintään 20 kansanedustajaa allekirjoittaa kysymyksen, joka osoitetaan koko hallitukselle tai yhdelle ministerille. Aihe on yleensä ajankohtainen kiista. Pieni puolue tarvitsee mukaan toisen, jotta nimiä kertyy tarpeeksi.
   2. **Vastaus.** Hallituksella on 15 päivää aikaa vastata täysistunnossa.

@@ -49,9 +49,9 @@ explanation: |
   Tehtävässä on kaksi osaa. *Arvioi* tarkoittaa, että kerrot aineiston antaman kuvan ja vertaat sitä siihen, mitä muuten tiedät. *Pohdi* tarkoittaa, että punnitset etuja ja riskejä ja päädyt johtopäätökseen. Tiedot kuvaavat koekevään 2026 tilannetta.
 
   ### Aineiston antama kuva
-  **Aineiston Itämeri on turvassa, koska liittolaiset toimivat yhdessä.** Vaikutelma syntyy suurista luvuista, pitkästä osallistujamaiden luettelosta ja vakuutuksesta, että valmius parani merkittävästi. Uhka näkyy vain rivien välistä: kuljetuksia ja merenpohjan rakenteita ei harjoiteltaisi suojaamaan, ellei joku voisi vahingoittaa niitä. Venäjää ei nimetä, vaan puhutaan turvallisuusympäristön muutoksista.
+  **Aineiston mukaan Itämeren turvallisuus vahvistuu, kun liittolaiset toimivat yhdessä.** Vaikutelma syntyy suurista luvuista, pitkästä osallistujamaiden luettelosta ja vakuutuksesta, että valmius parani merkittävästi. Uhka näkyy vain rivien välistä: kuljetuksia ja merenpohjan rakenteita ei harjoiteltaisi suojaamaan, ellei joku voisi vahingoittaa niitä. Venäjää ei nimetä, vaan puhutaan turvallisuusympäristön muutoksista.
 
-  **Kuva on tarkoituksella myönteinen ja kapea.** Puolustusvoimat arvioi omaa työtään ja toteuttaa valtiojohdon linjaa, joten se ei esittele jäsenyyden haittoja. Myrskyn aiheuttama viivästyskin käännetään hyödyksi. Tiedotuksen tehtävä on rauhoittaa suomalaisia ja näyttää voimaa mahdolliselle vastustajalle. Osallistujista se on luotettava lähde, mutta yhden harjoituksen kuvaus ei kerro, kuinka turvallinen koko Itämeri on.
+  **Kuva on tarkoituksella myönteinen ja kapea.** Puolustusvoimat arvioi omaa työtään ja toteuttaa valtiojohdon linjaa, joten se ei esittele jäsenyyden haittoja. Myrskyn aiheuttama viivästyskin käännetään hyödyksi. Tiedotuksen tehtävä on rauhoittaa suomalaisia ja näyttää voimaa mahdolliselle vastustajalle. Osallistujia koskeviin tietoihin voi luottaa, mutta yhden harjoituksen kuvaus ei kerro, kuinka turvallinen koko Itämeri on.
 
   ### Mitä aineisto ei kerro?
 
