@@ -115,10 +115,10 @@ parts:
       a: "Soluseinä on ainoastaan kuvan C soluilla."
       b: "Viherhiukkaset puuttuvat ainoastaan kuvan D soluista."
       c: "Mitokondriot puuttuvat useimmista kuvan D soluista."
-      d: "Kuvan A soluissa on runsaasti aktiini- ja myosiinisäikeitä."
-      e: "Kuvan B solun pisintä uloketta voi ympäröidä myeliinituppi."
+      d: "Yhdessä kuvan A solussa on enemmän DNA:ta kuin kuvan E solussa."
+      e: "Ribosomeja on sekä kuvan B että kuvan E soluissa."
     correct: b
-    why: Viherhiukkasia ei ole missään ihmisen solussa, joten ne puuttuvat myös kuvien A, B ja E soluista. Soluseinä on vain kasvinäytteen soluilla, ja kypsiltä punasoluilta todella puuttuvat mitokondriot. Aktiini ja myosiini kuuluvat lihassoluun, myeliinituppi viejähaarakkeen ympärille.
+    why: Viherhiukkasia ei ole missään ihmisen solussa, joten ne puuttuvat myös kuvien A, B ja E soluista. Soluseinä on vain kasvinäytteen soluilla, ja kypsiltä punasoluilta todella puuttuvat mitokondriot. Monitumaisessa lihassolussa on enemmän DNA:ta kuin yksitumaisessa epiteelisolussa. Hermo- ja epiteelisolut valmistavat proteiineja, joten kummassakin on ribosomeja.
   - number: "1.8.1"
     points: 2
     intro: |

@@ -21,12 +21,12 @@ parts:
         text: Vertasit valoa ja perustuotantoa.
         items:
           - { points: 1, text: Kerroit sademetsän saavan runsaasti valoa läpi vuoden. }
-          - { points: 1, text: "Selitit, että suuri perustuotanto elättää paljon kuluttajalajeja." }
+          - { points: 1, text: "Selitit, että suuri perustuotanto tai koko vuoden tarjolla oleva ravinto elättää paljon kuluttajalajeja." }
           - { points: 1, text: Totesit lyhyen kasvukauden rajoittavan tuotantoa Suomessa. }
       - points: 2
         text: Vertasit lämpötilaa.
         items:
-          - { points: 1, text: Selitit tasaisen lämmön sallivan kasvun ja lisääntymisen ympäri vuoden. }
+          - { points: 1, text: "Selitit, että tasainen lämpö sallii kasvun ja lisääntymisen ympäri vuoden tai nopeuttaa evoluutiota lyhentämällä sukupolvia." }
           - { points: 1, text: "Selitit, että Suomessa pakkanen, lumi tai talvehtimisen tarve karsii lajeja." }
       - points: 2
         text: Vertasit kosteutta.

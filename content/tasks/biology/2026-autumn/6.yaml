@@ -41,7 +41,7 @@ parts:
           - { points: 1, text: Kuvasit tertiaarirakenteen koko ketjun laskostuneeksi muodoksi. }
           - { points: 1, text: "Nimesit tertiaarirakennetta ylläpitäviä vuorovaikutuksia, kuten rikkisillat ja ionisidokset." }
           - { points: 1, text: Kerroit kvaternaarirakenteen koostuvan useasta ketjusta. }
-          - { points: 1, text: Kerroit eritettävän proteiinin laskostuvan solulimakalvostossa tai viimeisteltävän Golgin laitteessa. }
+          - { points: 1, text: "Kerroit, että eritettävä proteiini laskostuu solulimakalvostossa tai että Golgin laite viimeistelee sen." }
       - points: 2
         text: Selitit esiasteen aktivoitumisen.
         items:

@@ -17,6 +17,7 @@ parts:
         items:
           - { points: 1, text: "Selitit, että isolaatio, esimerkiksi maantieteellinen este, katkaisee geenivirran." }
           - { points: 1, text: "Kuvasit ekologisen, käyttäytymiseen perustuvan tai fysiologisen lisääntymisesteen." }
+          - { points: 1, text: Selitit eristyneisiin populaatioihin kertyvän erilaisia mutaatioita. }
           - { points: 1, text: Selitit luonnonvalinnan suosivan eri ympäristöissä eri ominaisuuksia. }
           - { points: 1, text: Selitit sattuman eli geneettisen ajautumisen muuttavan pientä populaatiota. }
   - number: "8.2"
@@ -65,6 +66,8 @@ explanation: |
   2. **Isolaatio katkaisee geenivirran.** Este on usein maantieteellinen, kuten meri, vuoristo tai jäätikkö. Saimaan norpat ovat olleet järvessään eristyksissä siitä asti, kun maa kohosi jääkauden jälkeen. Perimän perusteella linja oli alkanut eriytyä jo ennen Saimaan syntyä.
   3. **Populaatiot erilaistuvat.** Kummassakin syntyy omia **mutaatioita**, ja **luonnonvalinta** suosii eri ympäristöissä eri ominaisuuksia. Pienessä populaatiossa vaikuttaa vahvasti myös **geneettinen ajautuminen**: alleeleja yleistyy ja katoaa sattumalta, esimerkiksi kun perustajia on vähän tai kanta romahtaa.
   4. **Syntyy lisääntymiseste.** Lopulta populaatiot eivät risteydy, vaikka kohtaisivat. Este voi olla ekologinen (eri elinympäristö tai lisääntymisaika), käyttäytymiseen perustuva (erilainen soidin) tai fysiologinen (sukusolut eivät sovi yhteen tai risteymä on steriili). Tällainen este voi joskus eriyttää populaatiot myös samalla alueella.
+
+  Saimaannorppa ei kohtaa luonnossa muita norppia, joten lisääntymisestettä ei voi havaita suoraan. Sen luokittelu omaksi lajiksi perustuu pitkään erilliseen kehitykseen, joka näkyy perimän ja rakenteen, kuten hampaiston, eroina.
 
   ### 8.2
   **Vedessä** sukkulamainen ruumis ja korvalehtien puuttuminen pienentävät vastusta. Evämäiset takaraajat antavat vauhdin, ja eturaajat ohjaavat. Norppa hengittää keuhkoilla mutta pystyy pitkiin sukelluksiin, koska veren hemoglobiini ja lihasten myoglobiini varastoivat paljon happea ja syke hidastuu veden alla. Suuret silmät keräävät niukan valon, ja viiksikarvat aistivat kalan liikkeet pimeässäkin. Terävät hampaat pitävät liukkaan saaliin otteessa.

@@ -18,7 +18,7 @@ material: |
   4. Aikuiset nousevat jokiin keskikesällä suurina parvina, samaan aikaan kuin lohet. Koiraalle kasvaa kyttyrä ja koukkuleuat. Naaras kaivaa loppukesällä soraan kutukuopan, ja kalat puolustavat kutupaikkaansa kiivaasti. Lohi ja taimen kutevat myöhemmin syksyllä, ja niiden poikaset elävät joessa useita vuosia.
   5. Kaikki kyttyrälohet kuolevat pian kudun jälkeen.
 
-  Suomessa lajia tavataan etenkin Tenojoessa ja Näätämöjoessa, jotka ovat kirkasvetisiä ja niukkaravinteisia. Parittomina vuosina Tenoon on noussut kymmeniätuhansia kyttyrälohia tai enemmänkin, parillisina vain vähän. Jokivarsilla on vanhastaan eletty lohenpyynnistä ja kalastusmatkailusta.
+  Suomessa lajia tavataan etenkin Tenojoessa ja Näätämöjoessa, jotka ovat kirkasvetisiä ja niukkaravinteisia. Tenoon on 2020-luvulla noussut parittomina vuosina kymmeniätuhansia kyttyrälohia tai enemmänkin, parillisina vain vähän. Jokivarsilla on vanhastaan eletty lohenpyynnistä ja kalastusmatkailusta.
 
   Tyynellämerellä kyttyrälohi on tärkeä saaliskala. Sitä myydään säilykkeenä ja pakasteena, ja myös mäti syödään. Merestä tai jokisuusta saatu kala on hyvänmakuista ja tarttuu vieheeseen, mutta kudun lähestyessä sen liha pehmenee ja maku huononee.
 parts:
@@ -51,7 +51,7 @@ parts:
         text: Selitit vaikutukset lajistoon. Enintään neljä pistettä.
         items:
           - { points: 1, text: Selitit kirkasta ja hapekasta vettä vaativien lajien kärsivän. }
-          - { points: 1, text: "Annoit esimerkin kärsivästä lajista, kuten jokihelmisimpukan tai koskikaran." }
+          - { points: 1, text: "Annoit esimerkin kärsivästä lajista, kuten jokihelmisimpukasta tai koskikarasta." }
           - { points: 1, text: Selitit raadonsyöjien tai hajottajien hyötyvän. }
           - { points: 1, text: Totesit mädin ja poikasten olevan uutta ravintoa kaloille tai linnuille. }
           - { points: 1, text: "Selitit, miten muutos etenee ravintoverkossa tai muuttaa lajien runsaussuhteita." }
@@ -104,11 +104,11 @@ explanation: |
   **Ravintoverkko muuttuu.** Mäti ja poikaset ovat uutta ravintoa harjukselle, taimenelle, lohen isoille poikasille ja vesilinnuille. Hyötyvät pedot voivat runsastua ja syödä välivuosina entistä enemmän muita lajeja. Rehevyyttä sietävät lajit yleistyvät karun veden lajien kustannuksella, joten alkuperäinen eliöyhteisö voi köyhtyä, vaikka tuotanto kasvaa.
 
   ### 9.3
-  **Hyödyt** ovat uuden luonnonvaran hyötyjä.
+  **Hyödyt** perustuvat siihen, että kyttyrälohi on uusi ja runsas luonnonvara.
 
   - Ajoissa pyydetty kala on proteiinipitoista lähiruokaa, ja mäti on arvokas tuote.
   - Ruoaksi kelpaamattomista kaloista voi tehdä rehua, lemmikkien ruokaa tai lannoitetta.
-  - Ammattikalastus ja jalostus voivat tuoda työtä pohjoiseen. Parvista saa paljon saalista pienellä vaivalla, tosin vain joka toinen kesä ja muutaman viikon ajan.
+  - Ammattikalastus ja jalostus voivat tuoda työtä pohjoiseen. Parvista saa paljon saalista pienellä vaivalla, tosin vain muutaman viikon ajan joka toinen kesä. Rytmi johtuu kaksivuotisesta elinkierrosta: runsaan parittoman vuoden jälkeläiset palaavat jokeen taas parittomana vuonna.
   - Vapaa-ajankalastajat saavat uuden saalislajin, mikä voi tuoda asiakkaita majoitus- ja opasyrityksille.
 
   **Haitat** kohdistuvat joen nykyisiin ekosysteemipalveluihin.
