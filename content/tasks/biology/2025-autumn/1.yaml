@@ -15,7 +15,7 @@ parts:
       a: "Se imee niitä juurillaan maaperän karikkeesta."
       b: "Se saa niitä sienijuurensa sieniosakkaalta."
       c: "Se muokkaa niitä fotosynteesin tuotteista."
-      d: "Se rakentaa niitä maaperän kivennäisaineista."
+      d: "Se muokkaa niitä maaperän kivennäisaineista."
     correct: c
     why: Mänty on omavarainen ja rakentaa selluloosansa itse yhteyttämästään sokerista. Maasta se ottaa vettä ja kivennäisravinteita, ei hiilihydraatteja eikä niiden hiiltä. Sienijuuressa sokeri kulkee puulta sienelle.
   - number: "1.1.2"
@@ -23,17 +23,17 @@ parts:
     text: Mikä on männyn hiilihydraateissa olevien vetyatomien lähde?
     options:
       a: "Fotosynteesissä hajotettu vesi"
-      b: "Ilmarakojen kautta otettu vetykaasu"
+      b: "Fotosynteesissä sidottu vetykaasu"
       c: "Maasta otetut ammoniumionit"
-      d: "Karikkeen orgaaniset yhdisteet"
+      d: "Maasta otetut orgaaniset yhdisteet"
     correct: a
-    why: Fotosynteesin kahdesta lähtöaineesta vain vedessä on vetyä, ja se irrotetaan valoreaktioissa. Kasvi ei käytä vetykaasua eikä kariketta sokerin raaka-aineena. Ammoniumioneja se ottaa saadakseen typpeä.
+    why: Fotosynteesin kahdesta lähtöaineesta vain vedessä on vetyä, ja se irrotetaan valoreaktioissa. Kasvi ei käytä vetykaasua eikä maan orgaanisia yhdisteitä sokerin raaka-aineena. Ammoniumioneja se ottaa saadakseen typpeä.
   - number: "1.1.3"
     points: 2
     text: Mikä on männyn hiilihydraateissa olevien happiatomien lähde?
     options:
       a: "Fotosynteesissä hajotetut vesimolekyylit"
-      b: "Ilmarakojen kautta otettu happikaasu"
+      b: "Soluhengityksessä käytetty happikaasu"
       c: "Maasta otetut nitraatti- ja fosfaatti-ionit"
       d: "Fotosynteesissä sidottu hiilidioksidi"
     correct: d
@@ -42,22 +42,22 @@ parts:
     points: 2
     text: Mikä on männyn hiilihydraateissa olevien hiiliatomien lähde?
     options:
-      a: "Juurten ottamat humuksen hiiliyhdisteet"
+      a: "Fotosynteesissä hajotetut humusaineet"
       b: "Fotosynteesissä sidottu hiilidioksidi"
-      c: "Kallioperästä liuenneet karbonaatit"
+      c: "Soluhengityksessä sidottu hiilidioksidi"
       d: "Sienijuuren luovuttamat sokerit"
     correct: b
-    why: Neulaset ottavat ilmasta hiilidioksidia, jonka hiili liitetään viherhiukkasissa sokeriin. Runko näyttää kasvavan maasta, mutta sen hiili ei tule humuksesta, kallioperästä eikä sieneltä.
+    why: Neulaset ottavat ilmasta hiilidioksidia, jonka hiili liitetään viherhiukkasissa sokeriin. Soluhengityksessä hiilidioksidia ei sidota, vaan sitä vapautuu. Runko näyttää kasvavan maasta, mutta sen hiili ei tule humuksesta eikä sieneltä.
   - number: "1.1.5"
     points: 2
-    text: Mitä energiaa männyn hiilihydraatteihin varastoitunut energia on alun perin ollut?
+    text: Mikä on männyn hiilihydraatteihin varastoituneen energian lähde?
     options:
-      a: "Neulasiin imeytynyttä ilman lämpöenergiaa"
-      b: "Maaperän ravinteiden kemiallista energiaa"
-      c: "Fotosynteesissä sidottua valoenergiaa"
-      d: "Juurten ottaman veden kemiallista energiaa"
+      a: "Fotosynteesissä sidottu lämpöenergia"
+      b: "Maaperän ravinteiden kemiallinen energia"
+      c: "Fotosynteesissä sidottu valoenergia"
+      d: "Fotosynteesissä vedestä vapautuva energia"
     correct: c
-    why: Klorofylli vangitsee auringonvalon energiaa, joka muuttuu sokerin kemialliseksi energiaksi. Lämpö nopeuttaa reaktioita, mutta kasvi ei voi yhteyttää sen voimalla. Vesi ja ravinteet ovat raaka-aineita, eivät energianlähteitä.
+    why: Klorofylli vangitsee auringonvalon energiaa, joka muuttuu sokerin kemialliseksi energiaksi. Lämpö nopeuttaa reaktioita, mutta kasvi ei voi yhteyttää sen voimalla. Veden hajottaminen kuluttaa energiaa eikä vapauta sitä, ja ravinteet ovat rakennusaineita.
   - number: "1.2.1"
     points: 2
     intro: |
@@ -94,7 +94,7 @@ parts:
     points: 2
     text: Äidin IV 11 ja isän IV 12 lapsista kahdella on oireyhtymä. Mikä on todennäköisin syy?
     options:
-      a: "Kumpikin vanhempi on alleelin suhteen heterotsygootti."
+      a: "Kumpikin vanhempi on tämän geenin suhteen heterotsygootti."
       b: "Kumpikin vanhempi on mutaatioalleelin suhteen homotsygootti."
       c: "Äiti on heterotsygootti, eikä isällä ole mutaatioalleelia."
       d: "Isä on heterotsygootti, eikä äidillä ole mutaatioalleelia."
@@ -123,12 +123,12 @@ explanation: |
   - **1.1.5** Energia on **fotosynteesissä sidottua auringon valoenergiaa**.
 
   ### 1.2.1
-  Etsi perhe, jossa lapsi poikkeaa molemmista vanhemmistaan. Oireettomilla vanhemmilla III 3 ja III 4 on sairaita lapsia, joten alleeli voi olla piilossa eli se on resessiivinen. Toinen sairaista lapsista on tytär IV 7. Tytär saa aina isänsä ainoan X-kromosomin, joten X-kromosomissa oleva alleeli näkyisi myös isässä. Alleeli periytyy siis **resessiivisesti autosomissa**.
+  Etsi perhe, jossa lapsi poikkeaa molemmista vanhemmistaan. Oireettomilla vanhemmilla III 3 ja III 4 on sairaita lapsia, joten alleeli voi olla piilossa eli se on resessiivinen. Toinen sairaista lapsista on tytär IV 7. Hän on saanut resessiivisen alleelin kummaltakin vanhemmaltaan. Jos geeni olisi X-kromosomissa, alleeli olisi isän ainoassa X-kromosomissa ja isäkin olisi sairas. Alleeli periytyy siis **resessiivisesti autosomissa**.
 
   Merkitään tavallista alleelia A ja mutaatioalleelia a. Sairaat ovat aa, oireettomat AA tai Aa.
 
   ### 1.2.2
-  Sairas lapsi voi syntyä vain, jos kummallakin vanhemmalla on a. Harvinainen alleeli osuu molemmille helpoimmin silloin, kun he ovat sukua. Miehen III 3 äiti ja naisen III 4 isä ovat sisaruksia, joten **puolisot ovat serkuksia ja saman alleelin kantajia**. Veljen puoliso III 1 tulee suvun ulkopuolelta.
+  Sairas lapsi voi syntyä vain, jos kummallakin vanhemmalla on a. Harvinainen alleeli osuu molemmille helpoimmin silloin, kun he ovat sukua. Miehen III 3 äiti ja naisen III 4 isä ovat sisaruksia, joten **puolisot ovat serkuksia ja saman alleelin kantajia**. Veljen puoliso III 1 tulee suvun ulkopuolelta eikä todennäköisesti ole kantaja. Silloin jokainen lapsi saa häneltä alleelin A ja on oireeton, vaikka isä olisi kantaja.
 
   ### 1.2.3
   ![Kaksi risteytystaulukkoa. Parin III 3 ja III 4 taulukossa ovat AA, Aa, Aa ja aa. Parin III 2 ja III 1 taulukossa ovat AA, AA, Aa ja Aa.](1-crosses.svg)

@@ -29,7 +29,7 @@ parts:
           - { points: 1, text: "Eläimet: Kerroit ruoan varastoimisesta." }
           - { points: 1, text: "Eläimet: Kerroit siirtymisestä toiseen ravintoon." }
           - { points: 1, text: "Eläimet: Kerroit vaeltamisesta ravinnon perässä." }
-          - { points: 1, text: "Eläimet: Kerroit muutosta lämpimille seuduille." }
+          - { points: 1, text: "Eläimet: Kerroit muuttamisesta lämpimille seuduille." }
           - { points: 1, text: "Eläimet: Selitit, että talviväritys suojaa pedoilta." }
           - { points: 1, text: "Eläimet: Selitit viivästyneen alkionkehityksen hyödyn." }
           - { points: 1, text: "Eläimet: Kerroit talvehtimisesta tietyssä kehitysvaiheessa, kuten munana tai kotelona." }

@@ -38,9 +38,9 @@ parts:
     points: 5
     text: Laadi taulukon mittaustuloksista viivadiagrammi.
     criteria:
-      - { points: 1, text: "Piirsit viivadiagrammin, jossa näkyvät sekä virtsan määrä että sen väkevyys." }
-      - { points: 1, text: Merkitsit ajan vaaka-akselille jatkuvalle asteikolle ja annoit akselille nimen ja yksikön (h). }
-      - { points: 1, text: Teit määrälle ja väkevyydelle omat pystyakselit ja merkitsit niihin nimet ja yksiköt (ml ja mosm/kg). }
+      - { points: 1, text: "Piirsit virtsan määrän ja väkevyyden samaan viivadiagrammiin. Viivadiagrammiksi kelpaa vain kuva, jonka aika-akseli on jatkuva." }
+      - { points: 1, text: "Merkitsit ajan vaaka-akselille jatkuvalle asteikolle, jolla jokainen tunti on yhtä pitkä, ja annoit akselille nimen ja yksikön (h)." }
+      - { points: 1, text: Teit samaan diagrammiin määrälle ja väkevyydelle omat pystyakselit ja merkitsit niihin nimet ja yksiköt (ml ja mosm/kg). }
       - { points: 1, text: "Osoitit selitteellä, kumpi viiva kuvaa määrää ja kumpi väkevyyttä." }
       - { points: 1, text: Kirjoitit diagrammille sopivan otsikon tai kuvatekstin. }
   - number: "6.2"

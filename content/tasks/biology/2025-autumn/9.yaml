@@ -3,7 +3,7 @@ section: "3"
 points: 20
 topics: [BI5]
 prompt: |
-  Viisaudenhampaat eli kolmannet poskihampaat puhkeavat hammaskaaren takimmaisiksi yleensä noin 20-vuotiaana. Jos niille ei ole tilaa, ne joudutaan poistamaan.
+  Viisaudenhampaat eli kolmannet poskihampaat puhkeavat hammaskaaren takimmaisiksi yleensä noin 20 vuoden iässä. Jos niille ei ole tilaa, ne joudutaan poistamaan.
 
   Hampaiden juurista kulkee viestejä aivoihin kasvojen tuntohermoa pitkin. Jotta poisto sattuisi mahdollisimman vähän, hammaslääkäri ruiskuttaa puudutusainetta lähelle hampaan hermoa. Toimenpide vaurioittaa kudosta ja käynnistää tulehdusreaktion, joka turvottaa aluetta yleensä muutaman päivän ajan.
 parts:
@@ -17,7 +17,7 @@ parts:
           - { points: 1, text: Nimesit ärsykkeeksi poiston aiheuttaman kudosvaurion. }
           - { points: 1, text: Sijoitit ärtyvät aistinsolut ikeneen tai hampaan juureen. }
           - { points: 1, text: "Kerroit, että kipua aistivat vapaat hermopäätteet." }
-          - { points: 1, text: Kerroit solun kalvojännitteen pienenevän eli depolarisoituvan. }
+          - { points: 1, text: Kerroit solun kalvojännitteen pienenevän eli solukalvon depolarisoituvan. }
           - { points: 1, text: "Kerroit, että muutoksen on ylitettävä kynnysarvo." }
           - { points: 1, text: "Kerroit, että viejähaarakkeessa syntyy silloin hermoimpulsseja." }
           - { points: 1, text: Kerroit impulssien kulkevan sensorista hermorataa eli tuntorataa pitkin. }
@@ -92,9 +92,9 @@ explanation: |
   ### 9.2
   Puudutusaine leviää pistoskohdasta **hampaan hermoon** ja **tukkii sen jänniteherkät natriumkanavat**. Natriumionit eivät pääse soluun, joten puudutetussa kohdassa **ei synny toimintajännitettä eikä impulssi etene** sen ohi. Kudos vaurioituu ja hermopäätteet ärtyvät kuten ennenkin, mutta tieto ei saavuta aivoja. Siksi **kipuaistimusta ei synny**.
 
-  ![Kalvojännite ajan funktiona. Käyrä A nousee lepoarvosta −70 mV kynnysarvon −55 mV yli huippuun +30 mV ja palaa lepoarvoon. Käyrä B kohoaa vain hieman ja palaa lepoarvoon.](9-action-potential.svg)
+  ![Kalvojännite ajan funktiona. Käyrä A nousee lepoarvosta −70 mV kynnysarvon −55 mV yli huippuun +30 mV ja palaa lepoarvoon. Käyrä B kohoaa juuri kynnysarvon yli ja palaa lepoarvoon ilman korkeaa huippua.](9-action-potential.svg)
 
-  Periaatekuvassa A on tavallinen ja B puudutettu hermosyy. Katkoviiva on kynnysarvo. Tunto palaa, kun verenkierto on kuljettanut aineen pois.
+  Periaatekuvassa A on tavallinen ja B puudutettu hermosyy. Katkoviiva on tavallinen kynnysarvo. Puudutetussa hermosyyssä senkään ylittyminen ei laukaise toimintajännitettä, koska natriumkanavat on tukittu. Tunto palaa, kun verenkierto on kuljettanut aineen pois.
 
   ### 9.3
   ![Revennyt verisuoni kolmessa vaiheessa. Vaiheessa A suoni on kaventunut ja aukosta poistuu punasoluja. Vaiheessa B verihiutaleet täyttävät aukon. Vaiheessa C säieverkko sitoo verihiutaleet ja punasolut yhteen.](9-clot.svg)
