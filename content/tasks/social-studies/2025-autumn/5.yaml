@@ -17,7 +17,7 @@ parts:
       - points: 2
         text: Selitit, että rangaistuksilla pyritään ehkäisemään rikoksia.
       - points: 2
-        text: Tarkastelit oikeudenmukaisuutta ainakin kahdelta kannalta, esimerkiksi uhrin, tekijän tai muista rikoksista annettujen tuomioiden.
+        text: Tarkastelit oikeudenmukaisuutta ainakin kahdesta näkökulmasta (esimerkiksi uhri, tekijä tai suhde muiden rikosten rangaistuksiin).
       - points: 3
         text: Selitit kansalaisten näkemyseroja heidän arvoillaan ja kokemuksillaan.
       - points: 7
@@ -40,15 +40,15 @@ explanation: |
   6. **Aina ei rangaista.** *Hätävarjelua* on tarpeellinen puolustautuminen oikeudetonta hyökkäystä vastaan. *Pakkotilassa* torjutaan muu pakottava vaara, kuten silloin, kun eksynyt murtautuu mökkiin, ettei paleltuisi. Syyntakeetonta ei tuomita rangaistukseen, mutta hänet voidaan määrätä hoitoon.
 
   ### Mihin rangaistuksella pyritään?
-  Rangaistus on hyvitys tehdystä vääryydestä, mutta ennen kaikkea sen pitäisi ehkäistä rikoksia. *Yleisestävyys* tarkoittaa, että rangaistuksen uhka ja sen ilmaisema paheksunta saavat ihmiset noudattamaan lakia. *Erityisestävyys* tarkoittaa, ettei tuomittu itse tee uutta rikosta.
+  Rangaistuksen kärsimällä tekijä *sovittaa* tekonsa, mutta ennen kaikkea rangaistusten pitäisi ehkäistä rikoksia. *Yleisestävyys* tarkoittaa, että rangaistuksen uhka ja sen ilmaisema paheksunta saavat ihmiset noudattamaan lakia. *Erityisestävyys* tarkoittaa, ettei tuomittu itse tee uutta rikosta.
 
   Tavoitteet voivat olla ristiriidassa. Vankila voi viedä työn ja asunnon ja tutustuttaa muihin rikollisiin, ja yksi vankivuosi maksaa kymmeniätuhansia euroja. Siksi enintään kahden vuoden vankeus tuomitaan ensikertalaiselle usein ehdollisena, ja lyhyen ehdottoman vankeuden voi korvata yhdyskuntapalvelu. Yhteiskunnan kannalta järkevä ratkaisu voi uhrista näyttää siltä, että tekijä pääsi kuin koira veräjästä.
 
-  ### Ovatko rikokset oikeassa järjestyksessä?
+  ### Ovatko rangaistukset oikeassa suhteessa toisiinsa?
 
   ![Viisi rangaistusasteikkoa janoina. A ulottuu kahteen vuoteen, B neljästä kuukaudesta neljään vuoteen, C yhdestä kuuteen, D yhdestä kymmeneen ja E kahdeksasta kahteentoista vuoteen.](5-scales.svg)
 
-  *Asteikot vankeusvuosina: A pahoinpitely (myös sakko on mahdollinen), B törkeä veropetos, C raiskaus, D törkeä pahoinpitely, E tappo.*
+  *Asteikot vankeusvuosina: A pahoinpitely (myös sakko on mahdollinen), B törkeä veropetos, C raiskaus, D törkeä pahoinpitely, E tappo. Talousrikos on merkitty oranssilla ja ihmiseen kohdistuvat rikokset sinisellä.*
 
   Usein sanotaan, että rahaan kohdistuvasta rikoksesta rangaistaan ankarammin kuin ihmiseen kohdistuvasta, ja myös YTL ehdottaa tätä pohdinnan aiheeksi. Väite pätee vain osittain. Törkeän veropetoksen asteikko on ankarampi kuin tavallisen pahoinpitelyn, mutta vakavan väkivallan asteikot ovat vielä ankarampia. Talousrikosten tuntuvia rangaistuksia perustellaan sillä, että teot ovat harkittuja, jatkuvat pitkään ja vahingoittavat kaikkia veronmaksajia. Hyötyä laskelmoivaan tekijään pelote voi myös tehota paremmin kuin hetken raivossa toimivaan.
 

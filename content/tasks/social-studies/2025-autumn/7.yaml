@@ -14,7 +14,7 @@ material: |
   **A** Luottaa useimpiin uutisiin, % vastaajista
   **B** Luottaa useimpiin itse seuraamiinsa uutisiin, % vastaajista
 
-  *Käyrän A lähde on Reuters-instituutin Digital News Report. Verkkokyselyyn vastaa Suomessa kunkin vuoden alussa noin 2 000 aikuista. Käyrä B on suuntaa antava.*
+  *Käyrän A lähde on Reuters-instituutin Digital News Report. Verkkokyselyyn vastaa Suomessa kunkin vuoden alussa noin 2 000 aikuista. Käyrä B on suuntaa antava, eikä siitä voi lukea kyselyn tarkkoja tuloksia.*
 
   ### 7.B Väärän tai harhaanjohtavan tiedon aiheet
 
@@ -39,7 +39,7 @@ material: |
 parts:
   - number: "7.1"
     points: 18
-    text: Millaisia vaikutuksia demokratiaan voi olla sillä, että kansalaiset luottavat mediaan ja uutisiin, ja sillä, että luottamus puuttuu? Tarkastele kysymystä aineistojen 7.A, 7.B ja 7.C avulla.
+    text: Miten kansalaisten luottamus uutisiin ja mediaan voi vaikuttaa demokratiaan? Entä luottamuksen puute? Tarkastele asiaa aineistojen 7.A, 7.B ja 7.C avulla.
     criteria:
       - points: 5
         text: Käytit kaikkia kolmea aineistoa.
@@ -97,7 +97,7 @@ explanation: |
   2. **Media valvoo valtaa.** Sitä kutsutaan *vallan vahtikoiraksi* ja *neljänneksi valtiomahdiksi*. Esimerkiksi vuonna 2008 alkanut vaalirahakohu johti vaalirahoituksen sääntöjen kiristämiseen. Paljastus tehoaa kuitenkin vain, jos yleisö uskoo sen.
   3. **Media luo yhteisen pohjan keskustelulle.** Kun tosiasioista ollaan yhtä mieltä, voidaan kiistellä arvoista, tehdä kompromisseja ja hyväksyä vaalitappio.
 
-  **Suomessa luottamus on vahvaa mutta vaihtelee (7.A).** Useimpiin uutisiin luottavien osuus laski 68 prosentista 56 prosenttiin vuosina 2015–2020 eli 12 prosenttiyksikköä. Samoihin vuosiin osuivat kiivas maahanmuuttokeskustelu ja valemedioiden nousu. Vuoteen 2022 mennessä osuus nousi 69 prosenttiin ja pysyi siinä. Todennäköinen selitys on koronapandemia, sillä kriisissä ihmiset hakeutuvat tunnettujen tiedotusvälineiden ja viranomaisten tiedon ääreen. Venäjän hyökkäyssota on voinut pitää luottamusta yllä. Kuvio ei silti itsessään todista syitä.
+  **Suomessa luottamus on vahvaa mutta vaihtelee (7.A).** Useimpiin uutisiin luottavien osuus laski 68 prosentista 56 prosenttiin vuosina 2015–2020 eli 12 prosenttiyksikköä. Samoihin vuosiin osuivat kiivas maahanmuuttokeskustelu ja valemedioiden nousu. Vuoteen 2022 mennessä osuus nousi 69 prosenttiin ja pysyi siinä. Se oli vuonna 2024 kyselyn kaikkien maiden korkein lukema. Nousun todennäköinen selitys on koronapandemia, sillä kriisissä ihmiset hakeutuvat tunnettujen tiedotusvälineiden ja viranomaisten tiedon ääreen. Venäjän hyökkäyssota on voinut pitää luottamusta yllä. Kuvio ei silti itsessään todista syitä.
 
   Itse seurattuihin uutisiin luotetaan joka vuosi enemmän kuin uutisiin yleensä. Se voi kertoa siitä, että lähteet valitaan huolella. Se voi kertoa myös *kuplautumisesta*, jossa uskotaan vain omaa näkemystä tukevia lähteitä.
 

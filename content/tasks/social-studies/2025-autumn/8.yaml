@@ -72,11 +72,11 @@ explanation: |
   **Aloita kartasta.** Monipuolisinta vienti on Euroopassa, Pohjois-Amerikassa ja Aasian suurissa talouksissa, kuten Kiinassa ja Intiassa. Yksipuolisinta se on suuressa osassa Afrikkaa, Venäjällä, Keski-Aasiassa, Persianlahden öljymaissa ja osassa Etelä-Amerikkaa.
 
   1. **Teollistuminen selittää eniten.** Saksa vie autoja, koneita, lääkkeitä ja kemikaaleja kaikkialle maailmaan. Kiina ja Intia ovat asukasta kohti paljon köyhempiä, mutta niilläkin on laaja teollisuus ja valtavasti työvoimaa. Köyhimmiltä mailta puuttuu pääomaa, sähköä ja teitä, joten ne myyvät sitä, mitä maasta saa jalostamatta.
-  2. **Luonnonvarat ohjaavat erikoistumaan.** *Suhteellisen edun* periaatteen mukaan maan kannattaa keskittyä siihen, missä se on muihin maihin verrattuna tehokkaimmillaan, ja ostaa loput ulkomailta. Nigeria ja Angola vievät siksi öljyä, Sambia kuparia ja Venäjä öljyä ja kaasua. Yhden raaka-aineen tai viljelykasvin varassa elävää taloutta kutsutaan *monokulttuuriksi*. Saudi-Arabia ja Norja osoittavat, että myös rikkaan maan vienti voi olla yksipuolista.
+  2. **Luonnonvarat ohjaavat erikoistumaan.** *Suhteellisen edun* periaatteen mukaan maan kannattaa keskittyä tuotteisiin, joiden vuoksi se joutuu luopumaan muusta tuotannosta vähemmän kuin muut maat, ja ostaa loput ulkomailta. Sen ei siis tarvitse olla maailman tehokkain tuottaja. Runsas luonnonvara antaa tällaisen edun, ja siksi Nigeria ja Angola vievät öljyä, Sambia kuparia ja Venäjä öljyä ja kaasua. Yhden raaka-aineen tai viljelykasvin varassa elävää taloutta kutsutaan *monokulttuuriksi*. Saudi-Arabia ja Norja osoittavat, että myös rikkaan maan vienti voi olla yksipuolista.
   3. **Siirtomaa-aika näkyy yhä.** Emämaat tekivät siirtomaista raaka-aineiden tuottajia ja pitivät jalostuksen itsellään. Radatkin rakennettiin kaivoksilta ja plantaaseilta satamiin. Itsenäistyminen ei muuttanut työnjakoa, ja esimerkiksi Norsunluurannikko on edelleen riippuvainen kaakaosta.
   4. **Osaaminen ja vakaus synnyttävät uusia aloja.** Lääkkeitä tai elektroniikkaa ei valmisteta ilman koulutettua työvoimaa, eikä tehtaita rakenneta sodan tai korruption keskelle.
   5. **Kauppapolitiikka avaa ja sulkee markkinoita.** EU:n sisämarkkinat ja kauppasopimukset tuovat pienellekin jäsenmaalle kymmeniä kohdemaita. Pakotteet ovat vuodesta 2022 karsineet Venäjän ostajia.
-  6. **Sijainti rajaa ostajia.** Sisämaavaltiot ovat kaukana merireiteistä, ja Mongolian viennistä valtaosa menee Kiinaan. Kanada ja Meksiko valmistavat monenlaisia tuotteita, mutta noin kolme neljäsosaa tai enemmänkin niiden tavaraviennistä menee Yhdysvaltoihin. Siksi ne ovat kartassa naapuriaan vaaleampia.
+  6. **Sijainti rajaa ostajia.** Sisämaavaltiot ovat kaukana merireiteistä, ja Mongolian viennistä valtaosa menee Kiinaan. Kanada ja Meksiko valmistavat monenlaisia tuotteita, mutta kummankin tavaraviennistä noin 75–80 prosenttia menee Yhdysvaltoihin. Siksi ne ovat kartassa naapuriaan vaaleampia.
 
   Syy ja seuraus kulkevat molempiin suuntiin: köyhyys pitää viennin yksipuolisena, ja yksipuolinen vienti vaikeuttaa vaurastumista.
 
@@ -91,7 +91,7 @@ explanation: |
 
   **Yksipuolisuudesta on myös hyötyä.** Erikoistuminen tuo suurtuotannon etuja ja syvää osaamista, ja korkeiden hintojen aikana tulot ovat suuret. Botswana on rahoittanut timanteilla kouluja ja teitä, ja Norja tasaa vaihtelua säästämällä öljytulonsa rahastoon. Paljon riippuu siis siitä, miten hyvin maata hallitaan.
 
-  **Vientiä voi monipuolistaa viidellä tavalla.**
+  **Vientiä voi monipuolistaa ainakin viidellä tavalla.**
 
   1. **Nostetaan jalostusastetta.** Kun kaakaopapujen sijasta viedään kaakaovoita ja suklaata, suurempi osa *arvonlisästä* ja työstä jää kotimaahan. Suomessa metsäteollisuuden ympärille kasvoi paperikoneiden, metsäkoneiden ja kemikaalien vienti.
   2. **Rakennetaan infrastruktuuria.** Varma sähkö ja tietoliikenne ovat uuden teollisuuden ja palveluviennin ehto. Satamat, radat ja putket avaavat reittejä uusille ostajille.
