@@ -47,7 +47,7 @@ explanation: |
   Tehtävässä on kaksi osaa. Kuva-analyysi koskee vuotta 1962, mutta keinoja kysytään koko kylmän sodan ajalta. Kuvasta kannattaa edetä yksityiskohta kerrallaan: mitä näkyy, mitä se tarkoittaa ja mihin tapahtumaan se liittyy?
 
   ### Tausta
-  Kylmä sota (noin 1947–1991) oli Yhdysvaltojen johtaman lännen ja Neuvostoliiton johtaman idän valtakamppailu. Vastakkain olivat markkinatalous ja monipuoluedemokratia sekä suunnitelmatalous ja kommunistisen puolueen yksinvalta. Supervallat eivät sotineet avoimesti keskenään.
+  Kylmä sota (noin 1947–1991) oli Yhdysvaltojen johtaman lännen ja Neuvostoliiton johtaman idän valtakamppailu. Länsi edusti markkinataloutta ja monipuoluedemokratiaa, itä suunnitelmataloutta ja kommunistisen puolueen yksinvaltaa. Supervallat eivät sotineet avoimesti keskenään.
 
   1960-luvun alussa välit olivat kireimmillään. Berliinin muuri rakennettiin 1961, ja samana vuonna Yhdysvaltojen tukema maihinnousu Fidel Castron Kuubaan epäonnistui. Lokakuussa 1962 paljastui, että Neuvostoliitto oli vienyt saarelle ydinohjuksia. Presidentti Kennedy määräsi merisaarron, ja 28. lokakuuta Neuvostoliiton johtaja Hruštšov ilmoitti vetävänsä ohjukset pois. Kuva ilmestyi seuraavana päivänä.
 

@@ -36,7 +36,7 @@ parts:
           - { points: 1, text: "Totesit, että keittiö oli aikanaan uudenaikainen." }
           - { points: 1, text: "Yhdistit pienen tilan tai keittiössä syömisen asumisen ahtauteen." }
       - points: 3
-        text: Vertasit kuvien naisia ja miehiä ja liitit eron tasa-arvon etenemiseen.
+        text: Huomasit, että kuvassa 3.A keittiötyöt kuuluvat naisille ja kuvassa 3.B myös miehelle, ja liitit eron tasa-arvon etenemiseen.
       - points: 2
         text: Kerroit, että ruoanlaitosta on vapaa-ajan ja hyvinvoinnin myötä tullut monelle harrastus.
       - points: 2

@@ -41,7 +41,7 @@ explanation: |
   Jana näyttää suuntaa antavasti, kuinka kauas Suomen aluetta koskeva aineisto ulottuu: arkeologiset löydöt (A), lainasanat ja paikannimet (B), vainajista saatu DNA (C) ja kirjalliset lähteet (D). Miinusmerkki tarkoittaa aikaa ennen ajanlaskun alkua.
 
   ### Arkeologia
-  Asuinpaikat, haudat ja esineet kertovat, missä ja miten elettiin. Eloperäinen aines ajoitetaan **radiohiilimenetelmällä**. Myös maankohoaminen auttaa: mitä korkeammalla muinainen merenranta-asuinpaikka nyt on, sitä vanhempi se yleensä on. Palaneet luut kertovat saaliseläimistä ja järvien pohjaan kerrostunut siitepöly viljelyn alkamisesta.
+  Asuinpaikat, haudat ja esineet kertovat, missä ja miten elettiin. Eloperäinen aines, kuten luu tai puu, ajoitetaan **radiohiilimenetelmällä**: radioaktiivinen hiili hajoaa eliön kuoltua tunnettua vauhtia, joten sen määrä kertoo iän. Myös maankohoaminen auttaa: mitä korkeammalla muinainen merenranta-asuinpaikka nyt on, sitä vanhempi se yleensä on. Palaneet luut kertovat saaliseläimistä ja järvien pohjaan kerrostunut siitepöly viljelyn alkamisesta.
 
   Liikkeitä jäljitetään vertaamalla löytöjä naapurialueisiin. Varhaisimpien asuinpaikkojen piikivi on peräisin idästä ja etelästä. Noin 2800 eaa. lounaaseen ilmestyivät yhtä aikaa nuorakeramiikka, vasarakirveet ja uusi hautaustapa, mikä viittaa muuttoon Baltian suunnalta. Pronssikaudella rannikon yhteydet suuntautuivat Skandinaviaan ja sisämaan itään.
 
@@ -60,8 +60,8 @@ explanation: |
   ### Kirjalliset lähteet
   - **Keskiajalta** on paavin kirjeitä, Novgorodin kronikoita ja käräjäasiakirjoja. Niissä mainitaan esimerkiksi hämäläiset ja karjalaiset.
   - **1500-luvulla** Kustaa Vaasan voudit alkoivat luetteloida taloja verotusta varten. Tileistä voi seurata savolaisten kaskiviljelijöiden leviämistä erämaihin.
-  - **1600-luvulla** alkoivat henkikirjat ja kirkonkirjat, joihin papit merkitsivät kastetut, vihityt ja haudatut, myöhemmin myös muuttaneet. Ajan asiakirjoista näkyy muutto Keski-Ruotsin metsiin ja Inkeriin.
-  - **Vuodesta 1749** on koko valtakunnan kattava väestötilasto.
+  - **1600-luvulla** alettiin kirjata talojen lisäksi ihmisiä. Henkikirjoihin koottiin henkiveron maksajat, ja kirkonkirjoihin papit merkitsivät kastetut, vihityt ja haudatut, myöhemmin myös muuttaneet. Ajan asiakirjoista näkyy muutto Keski-Ruotsin metsiin ja Inkeriin.
+  - **Vuodesta 1749** seurakuntien tiedoista koottiin koko valtakunnan väestötilasto, josta näkyvät väkiluku, syntyvyys ja kuolleisuus alueittain.
 
   **Rajoitus:** keskiajan lähteitä on vähän, ja ne kertovat harvoin muutoista. Luettelot tehtiin kruunun ja kirkon tarpeisiin. Veroja pakoilleet, köyhimmät ja liikkuvat ryhmät, kuten romanit, jäivät niistä usein pois.
 

@@ -17,7 +17,7 @@ material: |
 
   ### 6.B Michel de Montaignen essee (1588)
 
-  *Sovelluksen oma selostus ranskalaisen kirjailijan esseestä Vaunuista.*
+  *Sovelluksen oma selostus ranskalaisen kirjailijan esseestä ”Vaunuista”.*
 
   Montaignen mukaan vasta löydetyn maailman asukkaat eivät olleet järjeltään eivätkä taidoiltaan eurooppalaisia huonompia. Hän mainitsee Cuzcon ja Meksikon kaupunkien loiston sekä kullasta, jalokivistä, sulista ja puuvillasta tehdyt työt. Valloittajat voittivat hänen mielestään petoksen, hevosten ja outojen aseiden ansiosta.
 
@@ -38,7 +38,7 @@ parts:
       - points: 3
         text: Tarkensit vertailua. Kaikkia kohtia ei tarvita täysiin pisteisiin.
         items:
-          - { points: 2, text: "Selitit Cortésin sävyä sillä, että hän oli kuninkaan suosiosta riippuvainen konkistadori." }
+          - { points: 2, text: "Selitit Cortésin sävyä sillä, että hän oli kuningasta palveleva valloittaja tai että hän tarvitsi tämän suosiota." }
           - { points: 1, text: "Huomasit, että Cortés vetoaa myös tieteeseen." }
           - { points: 1, text: "Liitit Montaignen arvostelun uskonsotien aikaan." }
       - points: 5

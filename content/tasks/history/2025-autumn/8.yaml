@@ -19,7 +19,7 @@ material: |
 
   *Sovelluksen oma selostus. Britannian pääministeri keskusteli Gorbatšovin kanssa Moskovassa ja pyysi, ettei tätä osuutta kirjattaisi. Gorbatšovin avustaja merkitsi sen muistiin tapaamisen jälkeen.*
 
-  Thatcher kertoo olevansa huolissaan Itä-Saksasta, josta tuhannet pakenevat länteen. Britannia ja Länsi-Eurooppa eivät hänen mukaansa halua Saksan yhdistyvän, eikä Naton toisensisältöisestä julkilausumasta pidä välittää. Sodan jälkeisten rajojen muuttaminen horjuttaisi kansainvälistä vakautta ja voisi vaarantaa turvallisuuden.
+  Thatcher kertoo olevansa huolissaan Itä-Saksasta, josta tuhannet pakenevat länteen. Britannia ja Länsi-Eurooppa eivät hänen mukaansa halua Saksan yhdistyvän. Naton julkilausumasta voi saada toisen käsityksen, mutta siitä ei pidä välittää. Sodan jälkeisten rajojen muuttaminen horjuttaisi kansainvälistä vakautta ja voisi vaarantaa turvallisuuden.
 
   Thatcher ei toivo myöskään Varsovan liiton hajoamista. Itä-Euroopan muutosten tulee olla maiden sisäisiä, eikä länsi aio painostaa niitä luopumaan kommunismista. Hän sanoo, että Yhdysvaltojen presidentti on samalla kannalla.
 
@@ -52,7 +52,8 @@ parts:
         text: Syvensit vertailua. Kaikkia kohtia ei tarvita täysiin pisteisiin.
         items:
           - { points: 2, text: "Selitit eroja sillä, että Reagan puhui jo 1987 ja muut vasta syksyn 1989 murroksessa." }
-          - { points: 2, text: "Huomasit, että Reagan ja Kohl vetoavat länsimaisiin arvoihin ja tavoittelevat lännen vaikutusvallan kasvua." }
+          - { points: 1, text: "Huomasit, että sekä Reagan että Kohl vetoavat länsimaisiin arvoihin, kuten vapauteen." }
+          - { points: 1, text: "Totesit, että Reaganin tai Kohlin tavoite laajentaisi lännen vaikutusvaltaa Itä-Eurooppaan." }
           - { points: 1, text: "Selitit, että Eurooppaan vetoaminen teki Kohlin tavoitteesta vaikean vastustaa." }
           - { points: 1, text: "Selitit Kohlin toiveikkuutta Itä-Saksan luhistumisella." }
           - { points: 1, text: "Selitit Thatcherin kantaa vahvan Saksan pelolla." }
@@ -95,9 +96,9 @@ explanation: |
 
   **Reagan näkee Saksan kylmän sodan näyttämönä.** Muuri todistaa hänelle kommunismin epäonnistuneen. Hän kääntää glasnostin Gorbatšovia vastaan: jos muuri jää, puheet avoimuudesta ovat tyhjiä. Toisto, käskyt ja puhepaikka on valittu suurta yleisöä varten. Vuonna 1987 yhdistyminen näytti kaukaiselta, joten rohkea vaatimus toi mainetta eikä sen seurauksia tarvinnut vielä ratkoa. Vahva Saksa ei myöskään uhannut kaukaista supervaltaa.
 
-  **Thatcher näkee Saksan turvallisuusriskinä.** Syyskuussa 1989 DDR jo horjui, ja yhdistyminen oli tullut mahdolliseksi. Thatcher puolustaa vallitsevaa tilaa (*status quo*), jopa Varsovan liittoa. Toisin kuin Reagan hän ei halua painostaa itää ulkoa päin. Britannia oli käynyt Saksaa vastaan kaksi maailmansotaa, ja suurempi Saksa jättäisi sen varjoonsa. Liian nopea muutos voisi myös kaataa Gorbatšovin.
+  **Thatcher näkee Saksan turvallisuusriskinä.** Syyskuussa 1989 DDR jo horjui, ja yhdistyminen alkoi näyttää mahdolliselta. Thatcher puolustaa vallitsevaa tilaa (*status quo*), jopa Varsovan liittoa. Toisin kuin Reagan hän ei halua painostaa itää ulkoa päin. Britannia oli käynyt Saksaa vastaan kaksi maailmansotaa, ja suurempi Saksa jättäisi sen varjoonsa. Liian nopea muutos voisi myös kaataa Gorbatšovin.
 
-  Thatcher puhui luottamuksellisesti ja saattoi siksi poiketa Naton virallisesta kannasta. Tieto on tosin peräisin vastapuolen jälkikäteen tekemästä muistiinpanosta. Presidentti, johon hän vetoaa, on Reaganin seuraaja George H. W. Bush. Väite antaa Yhdysvalloista aivan toisen kuvan kuin aineisto 8.A, mutta se on Thatcherin oma tulkinta. Bush varoi ärsyttämästä Neuvostoliittoa mutta asettui tukemaan yhdistymistä.
+  Thatcher puhui luottamuksellisesti ja saattoi siksi poiketa Naton virallisesta kannasta. Tieto on tosin peräisin vastapuolen jälkikäteen tekemästä muistiinpanosta. Presidentti, johon hän vetoaa, on Reaganin seuraaja George H. W. Bush. Väite antaa Yhdysvaltojen linjasta aivan toisen kuvan kuin Reaganin puhe. Se liittyy kuitenkin lähinnä lupaukseen olla painostamatta Itä-Eurooppaa eikä todista, että Bush olisi vastustanut yhdistymistä. Bush todella varoi ärsyttämästä Neuvostoliittoa, mutta yhdistymistä hän asettui tukemaan.
 
   **Kohl näkee historiallisen tilaisuuden.** Muuri oli auennut vajaat kolme viikkoa aiemmin, ja DDR:n hallinto oli luhistumassa, mikä selittää toiveikkuuden. Kohl tiesi naapurien pelot. Siksi hän esittää kansallisen tavoitteen eurooppalaisena: yhdistymisen vastustaja näyttäisi vastustavan myös Euroopan yhdentymistä ja yhteistä identiteettiä. Aloite vahvisti samalla hänen asemaansa ennen seuraavan vuoden vaaleja.
 
