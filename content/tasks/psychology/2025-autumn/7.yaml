@@ -27,7 +27,7 @@ material: |
 
   Olin lukenut avantouinnista niin paljon hyvää, että ilmoittauduin heti. Silti olin ensimmäisellä kerralla vähällä kääntyä laiturilta takaisin. Kun vesi nousi rintaan, haukoin henkeä, sydän takoi ja hartiat vetäytyivät korviin. Päässä oli vain yksi ajatus: pois täältä. Olo oli melkein sama kuin täydessä luentosalissa silloin, kun minun on pakko lähteä kesken ulos.
 
-  Terapeutti muistutti laiturilta, että puhaltaisin hitaasti. Pysyin vedessä kolmen uloshengityksen ajan. Kun nousin portaat, muut hurrasivat. Pukuhuoneen lämmössä ihoa kihelmöi, syke hidastui ja jäsenet muuttuivat raskaiksi. Saunassa meitä nauratti kaikki. Kotimatkalla huomasin, että minulla oli nälkä enkä ollut murehtinut mitään tuntiin. Sinä yönä nukuin heräämättä.
+  Terapeutti muistutti laiturilta, että piti puhaltaa hitaasti. Pysyin vedessä kolmen uloshengityksen ajan. Kun nousin portaat, muut hurrasivat. Pukuhuoneen lämmössä ihoa kihelmöi, syke hidastui ja jäsenet muuttuivat raskaiksi. Saunassa meitä nauratti kaikki. Kotimatkalla huomasin, että minulla oli nälkä enkä ollut murehtinut mitään tuntiin. Sinä yönä nukuin heräämättä.
 
   Vesi ei ole viikkojen mittaan lämmennyt, mutta hengitykseni tasaantuu nykyään nopeammin. Viime viikolla sydän alkoi taas hakata luennolla. Ajattelin, että tämähän on se avanto-olo ja se menee kohta ohi. Jäin istumaan.
 parts:
@@ -62,7 +62,7 @@ explanation: |
 
   ![Kaavio stressireaktion voimakkuudesta ajan kuluessa. Käyrä A pysyy koko ajan koholla. Käyrä B nousee sinisen kaistan kohdalla jyrkästi ja laskee sitten lähtötasonsa alapuolelle. Käyrä C nousee vähemmän ja laskee nopeammin kuin B.](7-arousal.svg)
 
-  Periaatekuvassa vaaka-akseli on aika (t) ja pystyakseli stressireaktion voimakkuus (S). Sininen kaista on vedessä vietetty aika. A kuvaa jatkuvaa ahdistusta ilman uintia, B ensimmäistä uintikertaa ja C tottuneen uimarin reaktiota.
+  Periaatekuvassa vaaka-akseli on aika (t) ja pystyakseli stressireaktion voimakkuus (S). Sininen kaista on vedessä vietetty aika. A kuvaa pitkittynyttä stressiä, josta ei palauduta. B ja C kuvaavat lepotilasta alkavaa lyhyttä stressiä: B on ensikertalaisen ja C tottuneen uimarin reaktio kylmään veteen.
 
   ### 3. Toisto opettaa kehoa ja mieltä
   **Tottuminen.** Kun ärsyke toistuu eikä mitään pahaa tapahdu, reaktio vaimenee. Veeran hengitys tasaantuu jo nopeammin. On mahdollista, että keho alkaa reagoida maltillisemmin muihinkin stressitekijöihin.
@@ -86,13 +86,13 @@ explanation: |
   | 2 | kyllä | ei |
   | 3 | vasta myöhemmin | kyllä |
 
-  Ryhmien 1 ja 2 ero kertoisi, tuoko uinti terapiaan lisähyötyä. Ryhmästä 3 nähtäisiin, miten pelkkä uinti pärjää terapialle.
+  Ryhmien 1 ja 2 ero kertoisi, tuoko uinti terapiaan lisähyötyä. Ryhmiä 2 ja 3 vertaamalla nähtäisiin, auttaako pelkkä uinti yhtä paljon kuin pelkkä terapia.
 
   **Etiikka rajoittaa asetelmaa.** Apua tarvitsevalta ei saa evätä psykoterapiaa tutkimuksen vuoksi. Siksi ryhmälle 3 on tarjottava terapia jälkeenpäin, eikä odotus saa venyä. Tutkija ei myöskään voi estää ryhmän 2 jäseniä käymästä avannossa vapaa-ajallaan, jolloin ryhmien ero hämärtyy.
 
-  **Lumevaikutusta ei voi sulkea pois.** Veera oli lukenut lajista *paljon hyvää*, ja jo toive paranemisesta voi helpottaa oloa. Lääketutkimuksessa odotukset tasataan lumelääkkeellä, mutta lumeavantoa ei ole: jokainen tietää, onko ollut jääkylmässä vedessä. Koetta ei siis voi sokkouttaa osallistujilta. Ilman uintia jäävät voivat lisäksi pettyä ja voida siksi huonommin.
+  **Lumevaikutusta ei voi sulkea pois.** Lume- eli plasebovaikutus on voinnin muutos, joka johtuu odotuksista eikä itse hoidosta. Veera oli lukenut lajista *paljon hyvää*, ja jo toive paranemisesta voi helpottaa oloa. Lääketutkimuksessa odotukset tasataan lumelääkkeellä, mutta lumeavantoa ei ole: jokainen tietää, onko ollut jääkylmässä vedessä. Koetta ei siis voi sokkouttaa osallistujilta. Lumevaikutus voi olla myös kielteinen: jos ilman uintia jäävä uskoo saavansa huonompaa hoitoa, jo tämä odotus saattaa heikentää hänen vointiaan.
 
-  **Häiriömuuttujia on paljon.** Uinnin mukana tulevat kävely, ulkoilma, sauna ja seura. Vaikka ryhmä 1 voisi parhaiten, syy ei välttämättä olisi kylmyys. Tarvittaisiin vielä esimerkiksi lämpimässä vedessä uiva ja muuta liikuntaa harrastava ryhmä, ja jokainen uusi ryhmä vaatii lisää osallistujia, aikaa ja rahaa.
+  **Häiriömuuttujia on paljon.** Uinnin mukana tulevat kävely, ulkoilma, sauna ja seura. Vaikka ahdistus vähenisi eniten ryhmässä 1, syy ei välttämättä olisi kylmyys. Tarvittaisiin vielä esimerkiksi lämpimässä vedessä uiva ja muuta liikuntaa harrastava ryhmä, ja jokainen uusi ryhmä vaatii lisää osallistujia, aikaa ja rahaa.
 
   **Ahdistusta on vaikea mitata.** Kysely ja haastattelu ovat itsearviointia, ja omalle terapeutille on kiusallista sanoa, ettei hoito auttanut. Luotettavuutta parantaisivat ulkopuolinen haastattelija, joka ei tiedä ryhmäjakoa, sekä tiedot poissaoloista ja arjen toimintakyvystä. Vaikutuksen pysyvyys selviäisi vain seurannalla. Veeran kertomus on yhden ihmisen kokemus, eikä sitä voi yleistää.
 

@@ -78,7 +78,7 @@ explanation: |
   **Ryhmä palkitsee.** Vastapuolen johtajan pilkkaaminen osoittaa uskollisuutta ja lisää ryhmän **koheesiota** eli kiinteyttä. Siitä voi tulla normi, jolloin arjessa paheksuttu teko tuokin arvostusta.
 
   ### 3. Miksi äänestäminen on helpompaa kuin ystävyys?
-  **Suhteilla on eri tehtävä.** Ystävyys perustuu luottamukseen, vastavuoroisuuteen ja samankaltaisuuteen. Arvoristiriita tulisi vastaan yhä uudelleen, ja ystävä kertoo muillekin, millainen itse olen. Poliitikko taas on väline tavoitteiden ajamiseen. Ääni annetaan salassa, eikä ehdokasta tarvitse tavata.
+  **Suhteilla on eri tehtävä.** Ystävyys perustuu luottamukseen, vastavuoroisuuteen ja samankaltaisuuteen. Ystävät ovat myös osa identiteettiä, ja muut arvioivat ihmistä hänen seuransa perusteella. Jos ystävästä pitää mutta hänen arvojaan paheksuu, syntyy **kognitiivinen dissonanssi** eli epämiellyttävä ristiriita omien ajatusten ja tekojen välille, ja se palaa mieleen joka tapaamisella. Poliitikko taas on väline tavoitteiden ajamiseen. Ääni annetaan salassa, eikä ehdokasta tarvitse tavata, joten ristiriita on helppo sivuuttaa.
 
   **Oman puolen voitto painaa enemmän kuin ehdokkaan viat.** Arveluttava oma ehdokas voi tuntua pienemmältä pahalta kuin vastapuolen valtaannousu. Evoluutiopsykologisen tulkinnan mukaan moraali kehittyi turvaamaan ryhmän sisäistä yhteistyötä. Läheisen epäluotettavuus oli vaaraksi, mutta johtajan häikäilemättömyydestä saattoi olla hyötyä ryhmien välisessä kamppailussa. Tulkinta sopii tuloksiin, joskaan kyselyllä sitä ei voi todistaa.
 
