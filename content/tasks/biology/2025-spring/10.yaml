@@ -122,7 +122,7 @@ explanation: |
 
   ![Kaksi pylväskuviota. Kuviossa A tasolla I on 1 000 kilojoulea ja tasolla II 100 kilojoulea. Kuviossa B on lisäksi taso III, jolla on 10 kilojoulea.](10-energy.svg)
 
-  Kuvassa kasveihin (vihreä) on sitoutunut 1 000 kJ. Jos ihminen (sininen) syö kasvit itse (A), hänen tasolleen jää kymmenesosan nyrkkisäännöllä 100 kJ. Jos välissä on eläin (B, oranssi), jäljelle jää 10 kJ. Sama energiamäärä lihana vaatisi noin kymmenkertaisen viljelyalan.
+  Kuvassa roomalaiset numerot ovat trofiatasoja. Kasvien (vihreä) biomassassa on energiaa 1 000 kJ, kun niiden oma kulutus on jo vähennetty. Jos ihminen (sininen) syö kasvit itse (A), hänen tasolleen jää kymmenesosan nyrkkisäännöllä 100 kJ. Jos välissä on eläin (B, oranssi), jäljelle jää 10 kJ. Sama energiamäärä lihana vaatisi noin kymmenkertaisen viljelyalan.
 
   **Eläin kilpailisi astronauttien kanssa.** Sen rehu veisi ahtaassa aluksessa tilaa ruokakasveilta. Se kuluttaisi soluhengityksessään happea ja joisi vettä, joten miehistölle jäisi molempia vähemmän.
 

@@ -25,7 +25,7 @@ parts:
     why: Nilaosa on heti jälsirenkaan ulkopuolella. Uloin kerros (1) on suojaavaa ulkokuorta, ja ohut rengas (3) on uusia soluja tuottava jälsi.
   - number: "2.2.1"
     points: 1
-    intro: Putkilokasvin tuntomerkki ovat johtojänteet, joissa on puuosa ja nilaosa. Ratkaise, mitkä seuraavista Suomessa kasvavista kasveista ovat putkilokasveja. Oikea valinta tuo 1 pisteen ja väärä 0 pistettä.
+    intro: Putkilokasvin tuntee johtojänteistä, joissa on puuosa ja nilaosa. Ratkaise, mitkä seuraavista Suomessa kasvavista kasveista ovat putkilokasveja. Oikea valinta tuo 1 pisteen ja väärä 0 pistettä.
     text: "**Metsäkuusi** (*Picea abies*) on kartiomainen puu, jolla on lyhyet neulaset ja riippuvat kävyt."
     options: &vascular { a: "On putkilokasvi.", b: "Ei ole putkilokasvi." }
     correct: a
@@ -99,7 +99,7 @@ explanation: |
   | 5 | ydin | varastoi |
 
   ### 2.2
-  Sijoita laji ensin pääryhmäänsä. Johtojänteet kehittyivät sen jälkeen, kun sammalten kehityslinja oli eronnut muista maakasveista. Siksi ne ovat kaikilla sanikkaisilla ja siemenkasveilla.
+  Sijoita laji ensin pääryhmäänsä. Johtojänteet kehittyivät sen jälkeen, kun sammalten kehityslinja oli eronnut muista maakasveista. Siksi ne puuttuvat sammalilta, kun taas sanikkaiset ja siemenkasvit ovat perineet ne yhteiseltä kantamuodoltaan.
 
   ![Sukupuu, josta haarautuvat järjestyksessä ryhmät A, B, C, D ja E. Merkki 1 on ennen B:n haaraa, merkki 2 ennen C:n haaraa ja merkki 3 ennen D:n ja E:n haaraa. Ryhmät C, D ja E on kehystetty vihreällä.](2-phylogeny.svg)
 

@@ -79,7 +79,7 @@ explanation: |
   - Puut, varvut ja sammalet sitovat fotosynteesissä auringon energiaa koko ravintoverkon käyttöön ja vapauttavat happea.
   - Sienet, bakteerit ja maaperäeläimet hajottavat karikkeen, jolloin typpi ja muut ravinteet palaavat kasveille.
   - Puut ottavat maasta vettä ja haihduttavat sen ilmaan, joten ne pitävät yllä veden kiertoa.
-  - Metsä ylläpitää luonnon monimuotoisuutta. Pelkästään lahopuusta riippuu Suomessa tuhansia lajeja.
+  - Metsä ylläpitää luonnon monimuotoisuutta. Pelkästään lahopuusta riippuvaisia lajeja on Suomessa tuhansia.
 
   **Säätelypalvelut** tasaavat ja säätelevät ympäristön oloja, kuten ilmastoa sekä veden määrää ja laatua.
 

@@ -77,7 +77,7 @@ explanation: |
 
   ![Kahdentunut kromosomi vaakasuorassa. Numero 1 osoittaa kuroumaa, jossa kaksi kromatidia on kiinni toisissaan, ja numero 2 kromosomin molempia päitä.](5-chromosome.svg)
 
-  **Sentromeeri (1)** on kromosomin keskiosan kurouma. Se pitää sisarkromatidit yhdessä, ja sukkularihmat kiinnittyvät sen kohdalle. Näin kromosomit jakautuvat tasan tytärsoluihin.
+  **Sentromeeri (1)** näkyy kromosomissa kuroumana. YTL kuvaa sen kromosomin keskellä olevaksi alueeksi, mutta tarkka paikka vaihtelee, ja joissakin kromosomeissa se on lähellä toista päätä. Sentromeeri pitää sisarkromatidit yhdessä, ja sukkularihmat kiinnittyvät sen kohdalle. Näin kromosomit jakautuvat tasan tytärsoluihin.
 
   **Telomeerit (2)** suojaavat kromosomin päitä. DNA ei kahdennu aivan päähän asti, joten kromosomi lyhenee hieman joka kahdentumisessa. Lyheneminen kuluttaa telomeeria, ja geenit säästyvät. Kun telomeerit ovat liian lyhyet, solu lakkaa jakautumasta.
 

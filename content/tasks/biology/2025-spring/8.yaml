@@ -29,7 +29,7 @@ parts:
           - { points: 1, text: "Selitit, että laajakirjoinen antibiootti tappaa myös taudinaiheuttajan kilpailijoita." }
           - { points: 1, text: "Kerroit moniresistenttien kantojen kehittymisestä." }
           - { points: 1, text: "Mainitsit sairaalabakteerit." }
-          - { points: 1, text: "Totesit, ettei moniresistentteihin kantoihin ole löydetty tehoavia antibiootteja." }
+          - { points: 1, text: "Totesit, ettei kaikkiin moniresistentteihin kantoihin ole löydetty tehoavia antibiootteja." }
           - { points: 1, text: "Kerroit, että tuotantoeläimille on annettu antibiootteja kasvun edistämiseksi tai tautien ehkäisemiseksi." }
           - { points: 1, text: "Kerroit, että antibioottijäämiä voi päätyä ruokaan." }
           - { points: 1, text: "Totesit, että osassa maista valvonta on heikkoa ja maatalouskäyttö runsasta." }
@@ -74,11 +74,11 @@ explanation: |
 
   - **Turha käyttö.** Antibiootteja on otettu flunssaan ja muihin virustauteihin. Viruksilla ei ole soluseinää eikä ribosomeja, joihin lääke vaikuttaisi. Kuuri ei siis auta, mutta se suosii elimistön resistenttejä bakteereja.
   - **Laajakirjoiset antibiootit.** Ne tappavat monia lajeja, myös taudinaiheuttajan kanssa kilpailevia hyödyllisiä bakteereja. Resistentti kanta pääsee silloin runsastumaan.
-  - **Sairaalat.** Kun samassa paikassa käytetään monia antibiootteja, parhaiten menestyvät useita lääkkeitä kestävät eli moniresistentit kannat. Tällainen sairaalabakteeri on esimerkiksi MRSA. Uusia antibiootteja on löydetty niin vähän, ettei pahimpiin kantoihin ole tehoavaa lääkettä.
+  - **Sairaalat.** Kun samassa paikassa käytetään monia antibiootteja, parhaiten menestyvät useita lääkkeitä kestävät eli moniresistentit kannat. Tällainen sairaalabakteeri on esimerkiksi MRSA. Siihen ja useimpiin muihinkin moniresistentteihin kantoihin tehoaa vielä jokin antibiootti. Uusia antibiootteja on kuitenkin löydetty niin vähän, ettei pahimpiin kantoihin ole tehoavaa lääkettä.
   - **Eläintuotanto.** Terveillekin eläimille on syötetty antibiootteja, jotta ne kasvaisivat nopeammin eivätkä sairastuisi. Lääkejäämiä ja resistenttejä bakteereja päätyy ruokaan ja lannan mukana ympäristöön.
   - **Heikko valvonta ja jätehuolto.** Osassa maista antibiootteja saa ilman reseptiä ja niitä käytetään maataloudessa runsaasti. Puhdistamattomat jätevedet levittävät bakteereja, ja matkailijat kuljettavat niitä maasta toiseen.
 
-  Päätä arvioon. Resistenssiä oli luonnossa kauan ennen lääkkeitä, mutta maailmanlaajuisen uhan siitä teki antibioottien runsas ja huolimaton käyttö.
+  Arvioi lopuksi, mikä syistä on tärkein. Resistenssiä oli luonnossa kauan ennen lääkkeitä, mutta maailmanlaajuisen uhan siitä teki antibioottien runsas ja huolimaton käyttö.
 
   ### 8.2
   Keinot saa johdettua syistä.

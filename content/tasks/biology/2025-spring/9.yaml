@@ -22,7 +22,7 @@ material: |
 parts:
   - number: "9.1"
     points: 6
-    text: Evoluution ymmärtämiseen tarvitaan käsitteitä genotyyppi ja fenotyyppi. Määrittele molemmat ja selitä, mitä ne ovat tekstin kokeessa tutkituilla peurahiirillä.
+    text: Evoluution ymmärtämiseen tarvitaan käsitteitä genotyyppi ja fenotyyppi. Määrittele molemmat ja selitä, mitä niillä tarkoitetaan tekstissä kuvatuissa peurahiiripopulaatioissa.
     criteria:
       - points: 3
         text: Käsittelit genotyyppiä. Saat pisteen kustakin asiasta, enintään kolme.
@@ -31,7 +31,7 @@ parts:
           - { points: 1, text: "Totesit, että kokeessa tarkasteltiin yhtä tiettyä geeniä." }
           - { points: 1, text: "Kerroit, että tämän geenin mutaatio muuttaa turkin väriä." }
           - { points: 1, text: "Päättelit, että eriväriset hiiret eroavat genotyypiltään." }
-          - { points: 1, text: "Huomautit, että hiirillä on eroja myös muissa geeneissä ja ominaisuuksissa. Merkitse tämä vain toiselle riville." }
+          - { points: 1, text: "Huomautit, että hiirillä on eroja myös muissa geeneissä ja ominaisuuksissa. Tämän pisteen saa vain kerran, joko genotyypistä tai fenotyypistä." }
       - points: 3
         text: Käsittelit fenotyyppiä. Saat pisteen kustakin asiasta, enintään kolme.
         items:
