@@ -50,11 +50,13 @@ explanation: |
   - **Ajattelu.** Keskeinen oire on toistuva, hallitsematon huoli. Nooran entä jos -ajatukset eivät lopu, vaikka hän tietää liioittelevansa.
   - **Tunteet.** Olo on pelokas ja levoton. Noora ei rentoudu edes ystävien seurassa.
   - **Keho.** Elimistön jatkuva hälytystila aiheuttaa somaattisia eli ruumiillisia oireita. Nooralla on sydämentykytystä, lihasjännitystä ja nukahtamisvaikeuksia.
-  - **Käyttäytyminen.** Kerhosta pois jääminen on **välttämiskäyttäytymistä**, ja tarkistusviestit ovat varmistelua. Kumpikin helpottaa oloa hetkeksi ja siksi vahvistuu. Samalla Noora jää oppimatta, että hän pärjäisi ilmankin.
+  - **Käyttäytyminen.** Kerhosta pois jääminen on **välttämiskäyttäytymistä**, ja tarkistusviestit ovat varmistelua. Kumpikin helpottaa oloa hetkeksi ja siksi vahvistuu. Samalla Nooralta jää oppimatta, että hän pärjäisi ilmankin.
 
   Haavoittuvuus-stressimallin mukaan häiriö puhkeaa, kun yksilöllinen alttius ja kuormitus osuvat yhteen. Nooraa kuormittavat vanhemmaksi tulo, muutto ja vähäinen tuki.
 
   ### Tapaus A: hoito
+  Nooran hoidon perusta on **psykososiaalinen hoito**, jossa oireisiin vaikutetaan keskustelun ja harjoittelun avulla. Se sopii hänelle, koska opittuja uhkatulkintoja ja välttelyä voi muuttaa.
+
   1. **Psykoedukaatio** on tiedon antamista häiriöstä. Kun Noora ymmärtää tykytyksen johtuvan sympaattisen hermoston aktivaatiosta, oire pelottaa vähemmän. Rentoutusharjoitukset ja liikunta laskevat ylivireyttä.
   2. **Kognitiivinen käyttäytymisterapia** kohdistuu siihen, mikä pitää häiriötä yllä. Noora opettelee tunnistamaan uhkatulkintansa, arvioimaan niiden todenmukaisuutta ja sietämään epävarmuutta.
   3. **Altistuksessa** hän kohtaa pelkäämiään tilanteita asteittain terapeutin tuella: istuu kahvilassa lähettämättä viestejä ja palaa kerhoon. Näin hän saa kokemuksia, jotka kumoavat pelon.

@@ -37,12 +37,12 @@ explanation: |
   Muistijälki syntyy, kun yhtä aikaa aktivoituvien hermosolujen väliset synapsit vahvistuvat. Vauvan aivojen **plastisuus** eli muovautuvuus on suurta: synapseja syntyy valtavasti, käytetyt vahvistuvat ja käyttämättömät alkavat karsiutua. Samalla etenee **myelinisaatio**, jossa viejähaarakkeet saavat impulssia nopeuttavan eristeen. Kun alueiden yhteistyö nopeutuu, vauva oppii yhä vähemmillä toistoilla.
 
   ### Vastasyntynyt tunnistaa
-  Kuulo toimii jo raskauden viimeisellä kolmanneksella, joten usein toistuvista äänistä jää jälki **kuuloaivokuorelle** ennen syntymää. DeCasperin ja Fiferin kokeessa vastasyntyneet muuttivat tutin imemisen rytmiä saadakseen kuulla oman äitinsä äänen. Kyse on **tunnistamisesta** eli tutun erottamisesta uudesta, ei vielä mieleen palauttamisesta. Vähitellen ääneen yhdistyvät tuoksu, kosketus ja näön tarkentuessa kasvonpiirteet. Näin rakentuu **muistiedustus** vanhemmasta.
+  Kuulo toimii jo raskauden viimeisellä kolmanneksella, joten usein toistuvista äänistä jää jälki **kuuloaivokuorelle** ennen syntymää. DeCasperin ja Fiferin kokeessa vastasyntyneet muuttivat tutin imemisen rytmiä saadakseen kuulla oman äitinsä äänen. Kyse on **tunnistamisesta** eli tutun erottamisesta uudesta, ei vielä mieleen palauttamisesta. Muistista kertoo myös **habituaatio** eli tottuminen: vauva lakkaa reagoimasta toistuvaan ärsykkeeseen mutta havahtuu uuteen. Vähitellen ääneen yhdistyvät tuoksu, kosketus ja näön tarkentuessa kasvonpiirteet. Näin rakentuu **muistiedustus** vanhemmasta.
 
   ### Liikkeet ja niiden seuraukset jäävät mieleen
-  Tarttuminen, ryömiminen ja taputusleikit tallentuvat toistojen myötä **taitomuistiin**. **Liikeaivokuori** ohjaa liikkeitä, ja **pikkuaivot** ja syvällä aivoissa olevat tyvitumakkeet hiovat niistä automaattisia sarjoja.
+  Tarttuminen, ryömiminen ja taputusleikit tallentuvat toistojen myötä **taitomuistiin**. **Liikeaivokuori** ohjaa kehon osia, ja sen edessä olevat otsalohkon alueet huolehtivat liikkeiden järjestyksestä. **Pikkuaivot** ja syvällä aivoissa olevat tyvitumakkeet hiovat liikkeistä automaattisia sarjoja.
 
-  Carolyn Rovee-Collierin tutkimuksissa pienet vauvat oppivat liikuttamaan sängyn yllä riippuvaa lelua potkimalla ja isommat lelujunaa vipua painamalla. Opittu säilyi sitä pidempään, mitä vanhempi vauva oli.
+  Carolyn Rovee-Collierin tutkimuksissa pienen vauvan nilkka yhdistettiin nauhalla sängyn yllä riippuvaan leluun, ja vauva oppi liikuttamaan lelua potkimalla. Isommat vauvat oppivat käynnistämään lelujunan vipua painamalla. Tämä on **välineellistä ehdollistumista**, jossa palkitseva seuraus vahvistaa tekoa. Muistaminen näkyi siitä, että vauva alkoi tauon jälkeen toistaa liikettä jo lelun nähdessään. Opittu säilyi sitä pidempään, mitä vanhempi vauva oli.
 
   | Ikä | Opittu säilyi noin |
   | --- | --- |
@@ -57,7 +57,7 @@ explanation: |
   **Mantelitumake** kehittyy varhain ja liittää ärsykkeisiin tunnemerkityksen. Vauva voi **ehdollistua** pelkäämään ääntä, jota on seurannut jotakin ikävää, tai rauhoittumaan tutusta laulusta. Pelkoa jarruttava etuotsalohko on vielä kypsymätön, joten vauva tarvitsee rauhoittuakseen aikuista. Tunnereaktioita voi siis olla helpompi oppia kuin tapahtumien yksityiskohtia. Toistuvista hoivakokemuksista yleistyy odotus siitä, tuleeko hätään apua. Tämä sisäinen malli on **kiintymyssuhteen** perusta.
 
   ### Tapahtumamuisti alkaa kehittyä
-  **Hippokampus** sitoo kokemuksen osat kokonaisuudeksi. Se toimii jo elämän alussa mutta kehittyy voimakkaasti kahden ensimmäisen vuoden ajan ja vielä sen jälkeenkin. Noin puolivuotias pystyy jäljittelemään edellisenä päivänä näkemäänsä yksinkertaista tekoa. Tällaista **viivästettyä jäljittelyä** pidetään merkkinä **episodisen muistin** eli tapahtumamuistin alkeista. Tutkijat ovat tosin eri mieltä siitä, kuinka tietoista vauvan muistaminen on.
+  **Hippokampus** sitoo kokemuksen osat kokonaisuudeksi. Se toimii jo elämän alussa mutta kehittyy voimakkaasti kahden ensimmäisen vuoden ajan ja vielä sen jälkeenkin. Noin puolivuotias pystyy jäljittelemään edellisenä päivänä näkemäänsä yksinkertaista tekoa. Tällaista **viivästettyä jäljittelyä** pidetään merkkinä **episodisen muistin** eli tapahtumamuistin alkeista. Tutkijat ovat tosin eri mieltä siitä, kuinka tietoista vauvan muistaminen on. YTL käyttää episodisen muistin käsitettä väljästi ja lukee siihen myös arjen rutiineihin liittyvät muistikuvat ja äänen yhdistymisen pelkoon, vaikka tällainen ehdollistuminen luokitellaan yleensä implisiittiseksi muistiksi. Kerro siksi, mitä käsitteellä tarkoitat, ja erota vauvan muistijäljet myöhemmin kehittyvästä tietoisesta muistelusta.
 
   Muistin kehitys näkyy myös **vierastamisena**, joka alkaa puolen vuoden iässä tai muutama kuukausi sen jälkeen. Tutut kasvot vauva on tunnistanut jo pitkään. Uutta on se, että hän vertaa vierasta muistikuvaansa omista ihmisistään ja reagoi eroon.
 
@@ -68,7 +68,7 @@ explanation: |
   Noin 6–12 kuukauden iässä äidinkielen äänteiden muistijäljet vahvistuvat ja vieraiden äänteiden erottelu heikkenee. Usein kuullut sanat alkavat yhdistyä merkityksiin, mikä on **semanttisen muistin** eli tietomuistin alkua. Ensisana vuoden iän tienoilla vaatii jo monen muistiedustuksen yhteistyötä: on löydettävä sanan äänneasu, merkitys ja suun liikkeet. Tähän osallistuvat puheen ymmärtämiselle tärkeä **Wernicken alue**, tuottamiselle tärkeä **Brocan alue** ja liikeaivokuori. Kieli puolestaan antaa uuden keinon jäsentää ja tallentaa kokemuksia.
 
   ### Uni ja ympäristö
-  Vauva nukkuu yli puolet vuorokaudesta. Unessa uudet muistijäljet aktivoituvat uudelleen ja lujittuvat, ja vauvojen on havaittu muistavan näkemänsä teot paremmin, jos he nukkuvat pian päiväunet. Ennakoitava arki tarjoaa toistoja, joista syntyy turvallisia odotuksia. Pelottavassa ja arvaamattomassa ympäristössä vahvistuu sen sijaan uhkien oppiminen.
+  Vauva nukkuu yli puolet vuorokaudesta. Unessa uudet muistijäljet aktivoituvat uudelleen ja lujittuvat, ja vauvojen on havaittu muistavan näkemänsä teot paremmin, jos he nukkuvat päiväunet pian oppimistilanteen jälkeen. Ennakoitava arki tarjoaa toistoja, joista syntyy turvallisia odotuksia. Pelottavassa ja arvaamattomassa ympäristössä vahvistuu sen sijaan uhkien oppiminen.
 
   ### Johtopäätös
   Vuodessa muisti etenee tutun tunnistamisesta siihen, että vauva pitää mielessään poissa olevia asioita, säilyttää oppimansa viikkoja ja ymmärtää sanoja. Silti aikuinen ei muista vauva-aikaansa. Tätä **lapsuuden muistinmenetystä** selitetään sillä, että omaelämäkerrallinen muistelu vaatii kypsemmän hippokampuksen, käsityksen omasta minästä ja kielen. Ensimmäinen vuosi säilyy toisessa muodossa: taitoina, äidinkielen äänteinä ja odotuksina toisista ihmisistä.
