@@ -5,7 +5,7 @@ topics: [BI4]
 prompt: |
   Solun toiminnot on jaettu sen sisäisten rakenteiden eli soluelinten kesken. Haiman soluissa niiden yhteistyö tuottaa muun muassa amylaasia, joka osallistuu ruuansulatukseen ohutsuolessa.
 
-  Selitä, miksi haiman solu ei pystyisi valmistamaan ja erittämään amylaasia ilman kutakin seuraavista soluelimistä tai rakenteista:
+  Selitä jokaisesta seuraavasta soluelimestä tai rakenteesta, miksi se on haiman solulle välttämätön amylaasin valmistuksessa ja erityksessä:
 
   - tuma
   - ribosomi

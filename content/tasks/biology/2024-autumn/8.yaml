@@ -3,7 +3,7 @@ section: "2"
 points: 15
 topics: [BI6, BI4]
 prompt: |
-  Tekstiä tuottava tekoäly muodostaa virkkeitä sen aineiston pohjalta, jolla se on koulutettu. Sujuva teksti ei takaa, että ohjelma olisi ymmärtänyt asian. Teksti 8.A on esimerkki tällaisesta vastauksesta.
+  Tekstiä tuottava tekoäly muodostaa virkkeitä sen aineiston pohjalta, jolla se on koulutettu. Sujuva teksti ei takaa, että ohjelma olisi ymmärtänyt asian. Teksti 8.A jäljittelee tekoälyn kirjoittamaa kuvausta siitä, miten virukset lisääntyvät.
 substitutionNote: Kokeessa luettiin tekoälyn tuottama teksti. Sen tilalla on sovellusta varten laadittu teksti, johon on tarkoituksella kirjoitettu samat virheet ja epätarkkuudet.
 material: |
   **8.A Miten virukset lisääntyvät?**
@@ -67,9 +67,9 @@ explanation: |
 
   1. **Isäntä ei voi olla tietokone.** Virus tarvitsee elävän solun ribosomeja, raaka-aineita ja energiaa. Tietokonevirus on haittaohjelma, ja tekstissä ovat sekoittuneet saman sanan kaksi merkitystä.
   2. **Soluun siirrytään endosytoosilla, ei eksosytoosilla.** Endosytoosissa solukalvo painuu kuopalle ja kuroutuu rakkulaksi viruksen ympärille. Eksosytoosi kuljettaa aineita päinvastaiseen suuntaan, ulos solusta.
-  3. **RNA-kopiot tekee RNA-polymeraasi, ei DNA-polymeraasi.** Polymeraasi on nimetty tuotteensa mukaan, joten DNA-polymeraasi rakentaa DNA:ta.
+  3. **RNA-kopiot tekee RNA-polymeraasi, ei DNA-polymeraasi.** Polymeraasi on nimetty tuotteensa mukaan, joten DNA-polymeraasi rakentaa DNA:ta. Virke ei korjaannu vaihtamalla tilalle retrovirusten käänteiskopioijaentsyymiä, sillä sekin tuottaa RNA:n mallin mukaan DNA:ta eikä RNA-kopioita.
   4. **Virukselle tehdään proteiinikuori eli kapsidi, ei solukalvoa.** Virus ei ole solu, eikä sillä ole omaa solukalvoa.
-  5. **Vapautuminen voi tuhota isäntäsolun.** Monet virukset pääsevät ulos rikkomalla solukalvon, jolloin solu kuolee. Osa viruksista kuroutuu solusta vähitellen, mutta yleisenä väitteenä teksti on väärässä.
+  5. **Vapautuminen voi tuhota isäntäsolun.** Monet virukset pääsevät ulos rikkomalla solukalvon, jolloin solu kuolee. Osa viruksista tosin kuroutuu ulos solua rikkomatta, mutta kaikkiin viruksiin tekstin väite ei päde.
 
   Lisäksi tekstissä on neljä epätarkkuutta, joiden korjaamisen YTL myös hyväksyi.
 
