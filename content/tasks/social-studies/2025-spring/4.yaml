@@ -11,7 +11,7 @@ material: |
 
   *Sovelluksen oma selostus kesäkuussa 2023 julkaistusta hallitusohjelmasta Vahva ja välittävä Suomi.*
 
-  Ohjelma antaa veropolitiikalle kolme päämäärää. Kotitalouksille halutaan lisää ostovoimaa, työnteosta halutaan entistä kannattavampaa ja talouden kasvulle halutaan paremmat edellytykset. Verotuksen on määrä rohkaista ihmisiä työhön ja yrittäjiksi sekä vahvistaa suomalaista omistamista.
+  Ohjelma antaa veropolitiikalle kolme päämäärää. Kotitalouksille halutaan lisää ostovoimaa, työnteosta halutaan entistä kannattavampaa ja talouden kasvulle halutaan paremmat edellytykset. Verotuksen on määrä rohkaista ihmisiä tekemään työtä ja yrittämään sekä vahvistaa suomalaista omistamista.
 
   Hallitus sitoutuu siihen, etteivät sen omat päätökset nosta kokonaisveroastetta. Ansiotulojen verotusta se aikoo keventää. Joitakin kulutukseen kohdistuvia veroja puolestaan korotetaan.
 

@@ -54,16 +54,16 @@ explanation: |
   2. Hän lähettää osan takaisin 14 päivän kuluessa ilmoituksesta. Palautuskulut hän maksaa itse, jos myyjä on kertonut niistä etukäteen eikä ole luvannut ilmaista palautusta.
   3. Myyjä palauttaa rahat 14 päivän kuluessa ilmoituksesta. Se saa kuitenkin odottaa, kunnes on saanut tavaran tai todisteen sen lähettämisestä.
 
-  Pakkauksen saa avata ja osaa tutkia. Jos Annika ottaa osan käyttöön, hän voi yhä peruuttaa kaupan mutta vastaa arvon alenemisesta. Peruuttamisoikeutta ei ole esimerkiksi mittatilaustuotteilla eikä tietokoneohjelmilla, joiden sinetti on avattu.
+  Pakkauksen saa avata ja osaa tutkia. Jos Annika ottaa osan käyttöön, hän voi yhä peruuttaa kaupan mutta vastaa arvon alenemisesta. Peruuttamisoikeus ei koske esimerkiksi mittatilaustuotteita eikä tietokoneohjelmia, joiden sinetti on avattu.
 
   YTL:n arvosteluperusteissa ilmoitusaika lasketaan yhdessä kohdassa kaupanteosta. Niin tehdään palveluissa, mutta tavaran kaupassa ratkaisee vastaanotto.
 
   ### Jos osa on viallinen tai myöhässä
-  **Virhevastuu** perustuu lakiin. Myyjä vastaa siitä, että osa on luvatun kaltainen ja kestää niin kauan kuin vastaavalta tavaralta voi odottaa. Vuoden kuluessa ilmenevän virheen oletetaan olleen tavarassa alusta asti, ellei myyjä osoita muuta. **Takuu** on vapaaehtoinen lisäetu, eikä sen päättyminen lopeta virhevastuuta. Itse asennuksessa rikottua osaa ei korvata, jos ohjeet olivat kunnossa.
+  **Virhevastuu** perustuu lakiin. Myyjä vastaa siitä, että osa on luvatun kaltainen ja kestää niin kauan kuin vastaavalta tavaralta voi odottaa. Vuoden kuluessa ilmenevän virheen oletetaan olleen tavarassa alusta asti, ellei myyjä osoita muuta. **Takuu** on vapaaehtoinen lisäetu, eikä sen päättyminen lopeta virhevastuuta. Jos Annika itse rikkoo osan asentaessaan sitä ja ohjeet olivat kunnossa, myyjä ei vastaa viasta.
 
   Annikan on *reklamoitava* eli ilmoitettava virheestä kohtuullisessa ajassa. Kaksi kuukautta havaitsemisesta riittää aina. Ensisijaisesti myyjä korjaa tai vaihtaa osan omalla kustannuksellaan. Jos se ei onnistu, Annika voi vaatia hinnanalennusta tai purkaa kaupan. Vähäinen virhe ei oikeuta purkuun.
 
-  Tavara on toimitettava 30 päivässä, jollei muuta sovita. Jos myyjän järjestämä kuljetus hukkaa tai rikkoo paketin, vahinko on myyjän.
+  Tavara on toimitettava 30 päivässä, jollei muuta sovita. Jos toimitus viivästyy, Annika voi asettaa myyjälle kohtuullisen lisäajan ja purkaa kaupan, ellei osa tule senkään kuluessa. Jos myyjän järjestämä kuljetus hukkaa tai rikkoo paketin, vahinko on myyjän.
 
   ### Jos syntyy riita
   1. Annika valittaa ensin kirjallisesti **myyjälle**.

@@ -47,7 +47,7 @@ material: |
 parts:
   - number: "8.1"
     points: 18
-    text: Miksi moni yritys tavoittelee vastuullisuutta, ja miksi tavoite jää silti usein toteutumatta? Analysoi kysymystä aineistojen 8.A, 8.B ja 8.C pohjalta.
+    text: Miksi moni yritys tavoittelee vastuullisuutta, ja miksi tavoitteeseen ei silti aina päästä? Analysoi kysymystä aineistojen 8.A, 8.B ja 8.C pohjalta.
     criteria:
       - points: 2
         text: Selitit esimerkkien avulla, mitä vastuullinen yritystoiminta on.
@@ -112,7 +112,7 @@ explanation: |
   1. **Kysyntä on heikkoa.** Kyselyssä (8.B) vastuullisuus on tärkeää vain kolmannekselle mutta hinta 72 prosentille. Kuusirannan kokemus on samansuuntainen: kehut eivät muutu ostoiksi. Pikamuoti on totuttanut halpoihin hintoihin, eikä pienituloisella aina ole varaa valita.
   2. **Ostajat ovat erilaisia.** Naisista vastuullisuutta arvostaa 41 ja miehistä 25 prosenttia. Tämä 16 prosenttiyksikön ero on taulukon suurin. Syynä voivat olla arvoerot tai se, että vaatealan ongelmista puhutaan enemmän naisille suunnatussa mediassa. Kysely ei syytä kerro.
   3. **Vastuullisuus maksaa.** Kunnon palkat ja jäljitettävä puuvilla nostivat lakanan hintaa viidenneksellä. Kilpailija, joka jättää haitat muiden maksettaviksi, voittaa hintakilpailun. Vastuun lajit voivat näin joutua ristiriitaan: sosiaalinen vastuu uhkaa kannattavuutta.
-  4. **Ketjuja on vaikea valvoa.** Tuotanto on hajautettu maihin, joissa lait ja ammattiliitot ovat heikkoja. Bangladeshissa kuoli vuonna 2013 yli 1 100 ihmistä, kun länsimaisille merkeille vaatteita valmistanut Rana Plazan tehdasrakennus sortui.
+  4. **Ketjuja on vaikea valvoa.** Tuotanto on hajautettu maihin, joissa lait ja ammattiliitot ovat heikkoja. Bangladeshissa kuoli vuonna 2013 yli 1 100 ihmistä, kun Rana Plazan tehdasrakennus sortui. Siellä oli ommeltu vaatteita länsimaisille merkeille.
   5. **Viherpesu on halvempaa kuin teot.** Jos ostaja ei erota aitoa vastuullisuutta pakkauksen vihreästä lehdestä, maineen voi saada pelkällä mainonnalla.
 
   **Kuka puhuu?** Vehmaskoski edustaa yritysten etujärjestöä, jonka kannattaa esittää jäsenensä hyvässä valossa ja vapaaehtoisuus riittävänä (”ilman käskemistäkin”). Huomaa, mitä tekstistä puuttuu: siinä ei sanota mitään luonnosta eikä oikeudenmukaisista palkoista. Jos ainoa peruste on hyöty, vastuullisuus loppuu siihen, mihin hyötykin. Kyselyn teettäjää kiinnostaa kotimaisten vaatteiden menekki, mikä voi ohjata vaihtoehtoja. Vastaajat taas kaunistelevat helposti valintojaan. Kuusiranta kertoo yhden yrityksen kokemuksen ja mainostaa samalla itseään.
@@ -120,7 +120,7 @@ explanation: |
   **Johtopäätös** syntyy aineistoja yhdistämällä. **Yrityksiä ajavat vastuullisuuteen enemmän rahoittajat, työntekijät ja maine kuin kuluttajien ostopäätökset. Vastuullisuus jää toteutumatta, kun se maksaa eikä laiminlyönnistä jää kiinni.** Aineistot 8.B ja 8.C koskevat tosin vain tekstiilialaa.
 
   ### 8.2
-  **BKT** on maassa vuoden aikana tuotettujen lopputuotteiden eli tavaroiden ja palvelujen arvo. Se on vertailukelpoinen ja kertoo paljon työllisyydestä ja veropohjasta. Vastuullisuudelle se on sokea kolmesta syystä.
+  **BKT** on maassa vuoden aikana loppukäyttöön tuotettujen tavaroiden ja palvelujen arvo. Yritys kasvattaa sitä *arvonlisäyksellään* eli tuotantonsa arvolla, josta on vähennetty muilta ostetut raaka-aineet ja muut välituotteet. BKT on vertailukelpoinen ja kertoo paljon työllisyydestä ja veropohjasta. Vastuullisuudelle se on sokea kolmesta syystä.
 
   - **Haitallinenkin tuotanto lasketaan.** Tupakka kasvattaa BKT:tä, ja niin tekee myös sen aiheuttamien sairauksien hoito.
   - **Luonnon kulumista ei vähennetä.** Kaivoksen tuotanto näkyy luvussa, pilaantunut järvi ja ilmastopäästöt eivät.
