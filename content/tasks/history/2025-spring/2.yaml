@@ -45,7 +45,7 @@ explanation: |
   Vastauksessa liikutaan kahdessa ajassa. Teoksen nimi vie vuoteen 1939, mutta kysymys koskee vuotta 1989. Ydinajatus on, että jos Viro joutui Neuvostoliittoon kahden diktaattorin kaupan tuloksena, neuvostovallalla ei ollut siellä oikeutusta viisikymmentä vuotta myöhemminkään.
 
   ### Mihin nimi viittaa?
-  Neuvostoliiton ulkoministeri Vjatšeslav Molotov ja Saksan ulkoministeri Joachim von Ribbentrop allekirjoittivat 23.8.1939 hyökkäämättömyyssopimuksen. Sen **salainen lisäpöytäkirja** jakoi itäisen Euroopan etupiireihin eli alueisiin, joilla kumpikin sai toimia toisen estämättä. Neuvostoliiton osaksi tulivat muun muassa Suomi, Viro, Latvia ja Itä-Puola, syyskuussa myös Liettua.
+  Neuvostoliiton ulkoministeri Vjatšeslav Molotov ja Saksan ulkoministeri Joachim von Ribbentrop allekirjoittivat 23.8.1939 hyökkäämättömyyssopimuksen. Sen **salainen lisäpöytäkirja** jakoi itäisen Euroopan etupiireihin eli alueisiin, joilla kumpikin sai toimia toisen estämättä. Neuvostoliiton etupiiriin merkittiin muun muassa Suomi, Viro, Latvia ja Itä-Puola, syyskuussa myös Liettua.
 
   Viro oli itsenäistynyt 1918. Syksyllä 1939 sen oli otettava alueelleen puna-armeijan tukikohtia, ja kesällä 1940 maa miehitettiin ja liitettiin lavastettujen vaalien jälkeen Neuvostoliittoon. Saksa miehitti Viroa 1941–1944, minkä jälkeen neuvostovalta palasi. Virolaiset kokivat siis kummankin terrorin: natsit murhasivat juutalaisia, romaneja ja vastustajiaan, ja Neuvostoliitto kyyditti vuosina 1941 ja 1949 yhteensä noin 30 000 ihmistä Siperiaan ja muualle itään.
 
@@ -60,7 +60,7 @@ explanation: |
   4. **Kulttuuri oli vastarinnan väline.** Laulujuhlat olivat pitäneet kansallistunnetta yllä läpi neuvostoajan. Vuonna 1988 Tallinnan laulukentälle kokoontui valtavia joukkoja laulamaan isänmaallisia lauluja, mistä tulee nimitys laulava vallankumous. Lapin teki samaa työtä kuvataiteen keinoin.
 
   ### Mitä teos sanoo?
-  **Diktatuurit muistuttavat toisiaan.** Hakaristi oli natsi-Saksan tunnus, sirppi ja vasara Neuvostoliiton. Valtiot esiintyivät toistensa vastakohtina, mutta kuviossa ei näe, missä toinen loppuu ja toinen alkaa. Sen voi tulkita tarkoittavan sekä rikoskumppanuutta että aatteiden sukulaisuutta. Kumpikin järjestelmä oli totalitaarinen: yksi puolue pyrki hallitsemaan koko elämää propagandalla ja terrorilla, eikä pienten kansojen tahdolla ollut väliä.
+  **Diktatuurit muistuttavat toisiaan.** Hakaristi oli natsi-Saksan tunnus, sirppi ja vasara Neuvostoliiton. Valtiot esiintyivät toistensa vastakohtina, mutta Lapin liittää niiden tunnukset yhdeksi kuvioksi. Sen voi tulkita tarkoittavan sekä rikoskumppanuutta että aatteiden sukulaisuutta. Kumpikin järjestelmä oli totalitaarinen: yksi puolue pyrki hallitsemaan koko elämää propagandalla ja terrorilla, eikä pienten kansojen tahdolla ollut väliä.
 
   **Vapauttaja olikin miehittäjä.** Virallisen historian mukaan Viro oli liittynyt Neuvostoliittoon vapaaehtoisesti ja puna-armeija oli pelastanut sen fasismilta. Voitto Hitleristä oli neuvostovaltion suurin ylpeydenaihe, joten sen tunnuksen yhdistäminen hakaristiin oli rohkea teko. Vuonna 1989 kukaan ei tiennyt, jatkuisiko vapautuminen vai tukahdutettaisiinko se.
 

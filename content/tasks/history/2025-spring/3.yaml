@@ -42,7 +42,7 @@ explanation: |
   Aatteet ja mallit tulivat ulkomailta. Liberalismi korosti yksilön oikeuksia, nationalismi kansan sivistämistä ja sosialismi työväen yhteisvoimaa. Naisasialiike seurasi Britannian ja Pohjoismaiden keskustelua, työväenliike etenkin Saksan.
 
   ### Liikkeet, tavoitteet ja tulokset
-  **Naisasialiike** vaati naisille koulutusta, pääsyä ammatteihin, oikeutta hallita omaisuuttaan ja äänioikeutta. Naimisissa oleva nainen oli tuolloin miehensä edusmiehisyyden alainen. Suomen Naisyhdistys (1884) ja Naisasialiitto Unioni (1892) vaikuttivat esitelmin, kirjoituksin ja anomuksin. Naiset pääsivät yliopistoon ilman erivapautta 1901 ja saivat äänioikeuden ja vaalikelpoisuuden 1906. Seuraavana vuonna eduskuntaan valittiin 19 naista.
+  **Naisasialiike** vaati naisille koulutusta, pääsyä ammatteihin, oikeutta hallita omaisuuttaan ja äänioikeutta. Naimisissa oleva nainen oli tuolloin miehensä edusmiehisyyden alainen: mies hallitsi perheen omaisuutta ja edusti vaimoaan oikeudessa. Suomen Naisyhdistys (1884) ja Naisasialiitto Unioni (1892) vaikuttivat esitelmin, kirjoituksin ja anomuksin. Naiset pääsivät yliopistoon ilman erivapautta 1901 ja saivat äänioikeuden ja vaalikelpoisuuden 1906. Seuraavana vuonna eduskuntaan valittiin 19 naista.
 
   **Raittiusliike** piti alkoholia köyhyyden ja väkivallan syynä ja halusi lopettaa sen käytön. Raittiuden Ystävät levisi 1880-luvulta alkaen koko maahan, ja vuoden 1898 juomalakko veti mukaan kymmeniätuhansia, etenkin työläisiä. Liike käänsi yleisen mielipiteen kieltolain kannalle, ja laki oli voimassa 1919–1932.
 
@@ -55,7 +55,7 @@ explanation: |
   ### Mitä järjestöt muuttivat yhdessä?
   1. **Alamaisista tuli kansalaisia.** Yhdistykseen liityttiin omasta tahdosta eikä syntyperän perusteella. Piika ja renki oppivat siellä käyttämään puheenvuoron, äänestämään ja pitämään pöytäkirjaa jo ennen kuin heillä oli äänioikeutta.
   2. **Syntyi yleinen mielipide.** Sanomalehdet, kuten Päivälehti ja Työmies, kertoivat kokouksista ja vaatimuksista. Paikallisesta epäkohdasta tuli koko maan asia, jota päättäjien oli vaikea sivuuttaa.
-  3. **Kansallisaate levisi sivistyneistöstä kansaan.** Järjestäytymisen voima näkyi 1899, kun helmikuun manifestia vastustavaan suureen adressiin kerättiin parissa viikossa yli puoli miljoonaa nimeä.
+  3. **Kansallisaate levisi sivistyneistöstä kansaan.** Järjestäytymisen voima näkyi 1899, kun keisari kavensi Suomen autonomiaa helmikuun manifestilla. Sitä vastustavaan vetoomukseen, suureen adressiin, kerättiin parissa viikossa yli puoli miljoonaa nimeä.
   4. **Valtaa siirtyi säädyiltä kansalle.** Järjestöissä harjaantuneet joukot olivat liikkeellä vuoden 1905 suurlakossa, jolloin Japanille hävitty sota ja Venäjän levottomuudet pakottivat keisarin myönnytyksiin. Eduskuntauudistus 1906 kymmenkertaisti äänioikeutettujen määrän.
 
   Järjestöt myös jakoivat kansaa. Säätyläiset halusivat usein kasvattaa rahvasta omien ihanteidensa mukaan, ja työväki erkani omiin seuroihinsa ja taloihinsa. Tärkein tulos oli silti yhteinen: tavalliset ihmiset saivat keinon vaikuttaa, ja sen varaan rakentuivat puolueet ja suomalainen demokratia.

@@ -33,11 +33,11 @@ explanation: |
   Siirtomaavallan purkautumista kutsutaan **dekolonisaatioksi**. *Analysoi* pyytää erottelemaan sen syyt ja näyttämään, miten ne liittyivät toisiinsa. Nimeä alue heti alussa ja etsi syitä kolmelta suunnalta: siirtomaista, emämaista ja maailmanpolitiikasta. Tässä mallissa alue on Afrikka.
 
   ### Ajoitus
-  Ensimmäisen maailmansodan jälkeen puhuttiin kansojen itsemääräämisoikeudesta, mutta sitä sovellettiin vain Euroopassa. Pettymys vauhditti siirtomaiden kansallisia liikkeitä. Vuonna 1945 Afrikassa oli silti vasta neljä itsenäistä valtiota: Egypti, Etiopia, Liberia ja Etelä-Afrikka. Murros tuli nopeasti, sillä pelkästään vuonna 1960 itsenäistyi 17 maata.
+  Ensimmäisen maailmansodan jälkeen puhuttiin kansojen itsemääräämisoikeudesta, mutta sitä sovellettiin lähinnä Euroopassa. Pettymys vauhditti siirtomaiden kansallisia liikkeitä. Vuonna 1945 Afrikassa oli silti vasta neljä itsenäistä valtiota: Egypti, Etiopia, Liberia ja Etelä-Afrikka. Murros tuli nopeasti, sillä pelkästään vuonna 1960 itsenäistyi 17 maata.
 
   ![Afrikan kartta, jossa maat on väritetty itsenäistymisajan mukaan. Suuri osa pohjoisesta itsenäistyi 1950-luvulla, Länsi- ja Keski-Afrikka pääosin 1960, Algeria ja suurin osa Itä-Afrikasta 1961–1968 ja moni eteläisen Afrikan maa 1974–1990.](6-map.svg)
 
-  Väri kertoo itsenäistymisen ajankohdan, ja rajat ovat nykyiset. Numeroidut maat ovat 1 Ghana, 2 Algeria, 3 Kenia, 4 Angola ja 5 Mosambik. Etelä-Sudan on väritetty Sudanin mukaan. Valkoiset Eritrea ja Länsi-Sahara joutuivat siirtomaakauden jälkeen naapurinsa haltuun.
+  Väri kertoo itsenäistymisen ajankohdan, ja rajat ovat nykyiset. Numeroidut maat ovat 1 Ghana, 2 Algeria, 3 Kenia, 4 Angola ja 5 Mosambik. Etelä-Sudan on väritetty Sudanin mukaan. Valkoisella merkityt Eritrea ja Länsi-Sahara joutuivat siirtomaakauden jälkeen naapurinsa haltuun.
 
   ### Siirtomaat vaativat vapautta
   **Koulutettu eliitti** omaksui nationalismin, demokratian ja sosialismin ja käänsi ne isäntiään vastaan. Yhdysvalloissa ja Britanniassa opiskellut Kwame Nkrumah kokosi Kultarannikolla joukkopuolueen, joka painosti brittejä lakoilla ja voitti vaalit. Maa itsenäistyi Ghanana 1957 ja näytti muille esimerkkiä.
@@ -45,9 +45,9 @@ explanation: |
   **Sotaponnistus** antoi vaatimuksille perusteen. Sadattuhannet afrikkalaiset olivat palvelleet toisessa maailmansodassa Britannian ja Ranskan joukoissa, ja siirtomaat olivat tuottaneet ruokaa ja raaka-aineita. Euroopan vapauden puolesta taistelleet kysyivät, miksi vapaus ei koskenut heitä.
 
   ### Emämaiden kyky ja halu hiipuivat
-  Sota velkaannutti Britannian, ja Ranskan ja Belgian miehitys vei niiltä voittamattomuuden maineen. Rahaa tarvittiin jälleenrakennukseen ja hyvinvointivaltioon, eivätkä äänestäjät halunneet maksaa kaukaisista sodista. Kauppaa saattoi käydä itsenäistenkin maiden kanssa.
+  Britannia velkaantui sodassa pahoin, ja Ranska ja Belgia menettivät arvovaltaansa jouduttuaan Saksan miehittämiksi. Rahaa tarvittiin jälleenrakennukseen ja hyvinvointivaltioon, eivätkä äänestäjät halunneet maksaa kaukaisista sodista. Kauppaa saattoi käydä itsenäistenkin maiden kanssa.
 
-  Emämaan edut selittävät, miksi tie oli eri maissa erilainen. Ghanassa oli vähän eurooppalaisia, ja vallasta luovuttiin neuvotellen. Algeriassa heitä asui noin miljoona, ja Ranska taipui vasta vuosien 1954–1962 sodan jälkeen. Uudisasukkaiden Keniassa britit kukistivat mau mau -kapinan ennen vuoden 1963 itsenäisyyttä. Portugalin diktatuuri soti pisimpään: Angola ja Mosambik itsenäistyivät 1975, kun sotiin kyllästyneet upseerit olivat edellisenä vuonna kaataneet sen.
+  Emämaan edut selittävät, miksi tie oli eri maissa erilainen. Ghanassa oli vähän eurooppalaisia, ja vallasta luovuttiin neuvotellen. Algeriassa heitä asui noin miljoona, ja Ranska taipui vasta vuosien 1954–1962 sodan jälkeen. Myös Keniassa oli uudisasukkaita, ja britit kukistivat siellä mau mau -kapinan ennen kuin suostuivat itsenäisyyteen 1963. Portugali soti pisimpään: Angola ja Mosambik itsenäistyivät 1975, kun sotiin kyllästyneet upseerit olivat edellisenä vuonna kaataneet emämaan diktatuurin.
 
   ### Maailmanpolitiikka muuttui
   **Oikeutus katosi.** Natsien rikokset veivät uskottavuuden rotuopeilta, joilla siirtomaavaltaa oli perusteltu. YK:n ihmisoikeuksien julistus (1948) totesi kaikki ihmiset tasavertaisiksi, ja 1960 yleiskokous vaati siirtomaavallan lopettamista.
@@ -57,7 +57,7 @@ explanation: |
   **Itsenäistyneet tukivat toisiaan.** Aasian ja Afrikan maat tuomitsivat kolonialismin Bandungin kokouksessa 1955, ja Afrikan yhtenäisyysjärjestö (1963) auttoi vielä taistelevia liikkeitä.
 
   ### Johtopäätös
-  Vastarintaa oli ollut aina, mutta vasta toinen maailmansota muutti voimasuhteet. Afrikkalaisten liikkeet nostivat hallitsemisen hintaa juuri silloin, kun emämaiden maksukyky ja kansainvälinen tuki vähenivät. Kaikki siteet eivät katkenneet. Useimmat Britannian siirtomaat liittyivät Kansainyhteisöön, Ranska säilytti tukikohtia ja omaan rahaansa sidotun CFA-frangin, ja moni talous jäi raaka-aineiden viennin varaan.
+  Vastarintaa oli ollut aina, mutta vasta toinen maailmansota muutti voimasuhteet. Afrikkalaisten liikkeet nostivat hallitsemisen hintaa juuri silloin, kun emämaiden maksukyky ja kansainvälinen tuki vähenivät. Kaikki siteet eivät katkenneet. Useimmat Britannian entiset siirtomaat liittyivät Kansainyhteisöön, Ranska säilytti tukikohtia ja omaan rahaansa sidotun CFA-frangin, ja moni talous jäi raaka-aineiden viennin varaan.
 
   ### Jos valitsit toisen alueen
   - **Etelä-Aasia.** Gandhi teki kongressipuolueesta väkivallattoman joukkoliikkeen (suolamarssi 1930). Toisessa maailmansodassa palveli noin 2,5 miljoonaa intialaista. Köyhtynyt Britannia vetäytyi 1947, ja alue jaettiin Intiaksi ja Pakistaniksi.

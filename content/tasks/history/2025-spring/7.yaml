@@ -90,9 +90,9 @@ explanation: |
   Kohdassa 7.1 ei riitä, että toteaa asenteen kielteiseksi. Erittely tarkoittaa sen osoittamista, että kone uhkaa joka aineistossa eri asiaa: **toimeentuloa, terveyttä tai ihmisyyttä**. Kohdassa 7.2 samoja huolia voi seurata nykypäivään ja käyttää ennusteen pohjana.
 
   ### 7.1
-  **Luddiiteille kone oli kilpailija.** Teollinen vallankumous oli alkanut Britannian tekstiilialalta 1700-luvun jälkipuolella. Kone teki vuosien ammattitaidosta arvottoman, eikä työttömän turvana ollut kuin köyhäinapu. Työläisillä ei ollut äänioikeutta ja ammattiyhdistykset oli kielletty, joten koneiden rikkominen oli harvoja painostuskeinoja. Käsityöläisten oma pelko oli aiheellinen. Koko taloudessa kävi kuitenkin toisin: kankaat halpenivat, kysyntä kasvoi ja teollisuus työllisti yhä enemmän väkeä.
+  **Luddiiteille kone oli kilpailija.** Heidän asenteensa on aineistojen jyrkin, sillä he uhkailivat tehtailijoita ja särkivät koneita kuolemanrangaistuksenkin uhalla (7.A). Teollinen vallankumous oli alkanut Britannian tekstiilialalta 1700-luvun jälkipuolella. Kone teki vuosien ammattitaidosta arvottoman, eikä työttömän turvana ollut kuin köyhäinapu. Työläisillä ei ollut äänioikeutta ja ammattiyhdistykset oli kielletty, joten koneiden rikkominen oli harvoja painostuskeinoja. Käsityöläisten oma pelko oli aiheellinen. Koko taloudessa kävi kuitenkin toisin: kankaat halpenivat, kysyntä kasvoi ja teollisuus työllisti yhä enemmän väkeä.
 
-  **Lääkäreille kone oli terveysriski.** Ihminen ei ollut ennen matkustanut maalla hevosta nopeammin, joten vauhdin vaikutuksista ei ollut kokemusta. Tiedon aukko täytettiin arvailulla. Pahimmat pelot hälvenivät, kun matkustaminen arkipäiväistyi.
+  **Lääkäreille kone oli terveysriski.** Heidän asenteensa on pikemmin epäluuloinen kuin vihamielinen: junan pelättiin vaikeuttavan hengitystä ja vahingoittavan hermoja ja silmiä (7.B). Ihminen ei ollut ennen matkustanut maalla hevosta nopeammin, joten vauhdin vaikutuksista ei ollut kokemusta. Tiedon aukko täytettiin arvailulla. Pahimmat pelot hälvenivät, kun matkustaminen arkipäiväistyi.
 
   **Chaplinille kone oli isäntä.** Frederick Taylorin opin mukaan työ pilkottiin kellotettuihin liikkeisiin, ja Henry Ford otti autotehtaassaan käyttöön liukuhihnan 1913. Elokuvassa kone määrää tahdin, ja jopa syöminen on hukka-aikaa. Rattaiden väliin joutuminen on vertauskuva: ihmisestä on tullut koneen osa, ja hänen mielensä murtuu. Elokuva valmistui 1930-luvun laman aikana, jolloin usko teolliseen edistykseen horjui. Arvostelu osuu myös johtajaan, joka käyttää tekniikkaa valvontaan ja voiton kasvattamiseen.
 
@@ -101,7 +101,7 @@ explanation: |
   **Kokonaiskuva.** Aineistoja yhdistää pelko nopeasta muutoksesta, jota ihminen ei itse hallitse. Aikalaiset valittivat myös savusta ja pilaantuneista joista. Kuva on silti yksipuolinen, sillä monelle koneet merkitsivät halvempia tavaroita ja parempaa elintasoa. Tämä näkyy aineistoissakin: tehtailijat ja hallitus puolustivat koneita, ja junat täyttyivät varoituksista huolimatta.
 
   ### 7.2
-  **1. Kone tuli kotiin (1950–1970-luku).** Pesukone, jääkaappi ja pölynimuri kevensivät kotitöitä, mikä helpotti naisten ansiotyötä. Auto mahdollisti lähiöasumisen, suihkukone massaturismin, ja televisio muutti illanvieton. Koneesta tuli palvelija ja elintason merkki. Kuulento 1969 vahvisti edistysuskoa, vaikka ydinase muistutti tekniikan tuhovoimasta.
+  **1. Kone tuli kotiin (1950–1970-luku).** Pesukone, jääkaappi ja pölynimuri kevensivät kotitöitä, mikä helpotti naisten ansiotyötä. Auto mahdollisti lähiöasumisen ja suihkukone massaturismin. Iltoja alettiin viettää television ääressä. Koneesta tuli palvelija ja elintason merkki. Kuulento 1969 vahvisti edistysuskoa, vaikka ydinase muistutti tekniikan tuhovoimasta.
 
   **2. Kone korvasi lihastyön.** Traktori ja moottorisaha vähensivät maaseudun työpaikkoja, ja teollisuusrobotit alkoivat yleistyä 1970-luvulla. Länsimaissa tehdastyöläinen siirtyi hihnan äärestä valvomoon ja näyttöpäätteelle. Kun tuottavuus kasvoi, ihmisillä oli varaa ostaa ja rahoittaa veroilla palveluja, ja työvoima siirtyi kauppaan, hoivaan, opetukseen ja tietotyöhön.
 
@@ -113,7 +113,7 @@ explanation: |
 
   **4. Kone alkoi tehdä ajatustyötä.** Tekoäly on 2020-luvulla oppinut tuottamaan sujuvaa tekstiä, kuvia ja ohjelmakoodia. Automaatio koskee siksi myös pitkälle koulutettuja.
 
-  **Arvio tulevaisuudesta.** Oikeaa ennustetta ei ole, vaan pisteet tulevat perusteluista. Nojaa aiempiin murroksiin ja megatrendeihin eli pitkiin, laajoihin kehityssuuntiin, kuten digitalisaatioon, väestön ikääntymiseen ja ilmastonmuutokseen. Keväällä 2025 saattoi päätellä esimerkiksi näin:
+  **Arvio tulevaisuudesta.** Yhtä oikeaa ennustetta ei ole, vaan pisteet tulevat perusteluista. Nojaa aiempiin murroksiin ja megatrendeihin eli pitkiin, laajoihin kehityssuuntiin, kuten digitalisaatioon, väestön ikääntymiseen ja ilmastonmuutokseen. Keväällä 2025 saattoi päätellä esimerkiksi näin:
 
   - **Työ.** Tekoäly hävittää tehtäviä mutta tuskin työtä, sillä aiemmatkin murrokset loivat uusia ammatteja. Luddiittien kohtalo osoittaa kuitenkin, että häviäjät ja voittajat ovat usein eri ihmisiä. Uudelleenkoulutuksen tarve kasvaa.
   - **Hyvinvointivaltio.** Robotit ja etähoito voivat helpottaa ikääntyvien maiden työvoimapulaa. Jos palkkatyö vähenee, myös verotulot pienenevät, ja siksi on ehdotettu koneiden verottamista.

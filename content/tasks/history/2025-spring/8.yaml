@@ -27,7 +27,7 @@ material: |
 
   *Sovelluksen oma selostus laeista ja niitä täydentäneestä asetuksesta.*
 
-  Johdannon mukaan Saksan kansa voi säilyä vain, jos saksalainen veri pysyy puhtaana. Avioliitot ja avioliiton ulkopuoliset suhteet juutalaisten ja saksalaista tai sille sukua olevaa verta olevien välillä kielletään. Juutalainen ei saa palkata kotiinsa alle 45-vuotiasta saksalaisnaista. Rikkomuksista tuomitaan kuritushuoneeseen, vankeuteen tai sakkoihin.
+  Johdannon mukaan Saksan kansa voi säilyä vain, jos saksalainen veri pysyy puhtaana. Juutalaisilta kielletään avioliitot ja avioliiton ulkopuoliset suhteet niiden kanssa, joiden veri on lain mukaan saksalaista tai sille sukua. Juutalainen ei saa palkata kotiinsa alle 45-vuotiasta saksalaisnaista. Rikkomuksista tuomitaan kuritushuoneeseen, vankeuteen tai sakkoihin.
 
   Juutalainen ei voi olla täysivaltainen kansalainen, äänestää eikä hoitaa julkista virkaa. Juutalaiseksi katsotaan omasta uskonnostaan riippumatta jokainen, jonka isovanhemmista vähintään kolme on juutalaisia.
 
@@ -41,7 +41,7 @@ material: |
 parts:
   - number: "8.1"
     points: 16
-    text: Aineistot 8.A ja 8.B kertovat siitä, mitä katolinen kirkko sääti keskiajalla juutalaisista, ja aineistot 8.C ja 8.D natsi-Saksan laeista ja viranomaisten määräyksistä. Vertaa näitä toisiinsa.
+    text: Aineistot 8.A ja 8.B kertovat siitä, mitä katolinen kirkko sääti keskiajalla juutalaisista, ja aineistot 8.C ja 8.D natsi-Saksan laeista ja viranomaisten määräyksistä. Vertaa kirkon ja natsihallinnon säädöksiä toisiinsa.
     criteria:
       - points: 4
         text: Sijoitit aineistot aikaansa.
@@ -90,14 +90,14 @@ explanation: |
   Kohdat liittyvät toisiinsa. Ensimmäisessä huomataan, että syrjinnän **keinot olivat samankaltaisia mutta perustelu erilainen**. Toisessa kysytään, mitä sellaista natsi-Saksassa oli, mikä aiemmilta vainoajilta puuttui.
 
   ### 8.1
-  **Taustat.** Vuonna 1215 paavin valta oli huipussaan. Elettiin ristiretkien aikaa, ja kirkko halusi varjella kristikunnan yhtenäisyyttä harhaoppisilta ja toisuskoisilta. Aineisto 8.B osoittaa, että vaatimus erottuvasta asusta eli Saksassa vielä uuden ajan alussa. Aineistot 8.C ja 8.D ovat Hitlerin valtakaudelta 1933–1945. Edellinen on rauhan vuosilta, jolloin juutalaisia eristettiin ja painostettiin muuttamaan. Jälkimmäinen annettiin sodan aikana, juuri ennen kuin Saksan juutalaisten joukkokuljetukset itään alkoivat.
+  **Taustat.** Vuonna 1215 paavin valta oli huipussaan. Elettiin ristiretkien aikaa, ja kirkko halusi varjella kristikunnan yhtenäisyyttä harhaoppisilta ja toisuskoisilta. Aineisto 8.B ei ole enää keskiajalta, mutta se osoittaa, että erottuvaa asua vaadittiin Saksassa vielä uuden ajan alussa. Aineistot 8.C ja 8.D ovat Hitlerin valtakaudelta 1933–1945. Edellinen on rauhan vuosilta, jolloin juutalaisia eristettiin ja painostettiin muuttamaan. Jälkimmäinen annettiin sodan aikana, juuri ennen kuin Saksan juutalaisten joukkokuljetukset itään alkoivat.
 
   **Yhtäläisyydet**
 
-  1. **Merkitseminen.** Kirkko vaati erottuvaa asua, joka tarkoitti Wormsissa keltaista rengasta. Natsit määräsivät keltaisen tähden. Tunnus nöyryytti ja altisti väkivallalle. Sen tarve paljastaa myös, ettei juutalaisia muuten erottanut naapureistaan.
+  1. **Merkitseminen.** Kirkko vaati erottuvaa asua, joka tarkoitti Wormsissa keltaista rengasta. Natsit määräsivät keltaisen tähden. Tunnus nöyryytti ja altisti väkivallalle. Sen tarve paljastaa myös, ettei juutalaisia voinut muuten erottaa valtaväestöstä.
   2. **Erottelu.** Kumpikin halusi estää sukupuolisuhteet enemmistön kanssa (8.A ja 8.C).
   3. **Vallan epääminen.** Kumpikin sulki juutalaiset julkisista viroista.
-  4. **Viholliskuva.** Pieni vähemmistö esitetään uhkana, jolta enemmistöä on suojeltava. Keskiajalla juutalaisia syytettiin Kristuksen surmasta ja perättömästi kaivojen myrkyttämisestä, natsi-Saksassa keksitystä maailmanlaajuisesta salaliitosta. Kuvan 8.B kukkaro toistaa stereotypiaa, jota natsitkin käyttivät. Sen taustalla on se, että juutalaisilta oli suljettu monet muut elinkeinot kuin kauppa ja rahanlainaus.
+  4. **Viholliskuva.** Pieni vähemmistö esitetään uhkana, jolta enemmistöä on suojeltava. Uhkakuvaa pidettiin yllä perättömillä syytöksillä: keskiajalla juutalaiset leimattiin Kristuksen surmaajiksi ja kaivojen myrkyttäjiksi, natsi-Saksassa maailmanlaajuisen salaliiton punojiksi. Kuvan 8.B kukkaro toistaa stereotypiaa juutalaisten rahanahneudesta, ja samaa mielikuvaa käyttivät natsitkin. Sen taustalla on se, että monet ammatit oli kielletty juutalaisilta, joten elanto oli usein hankittava kaupalla tai rahanlainauksella.
   5. **Hallitseva oppi.** Määräysten antaja, kirkko tai natsipuolue, katsoi omistavansa ainoan totuuden ja lujitti valtaansa osoittamalla ulkopuoliset.
 
   **Erot**
@@ -111,7 +111,7 @@ explanation: |
 
   Tärkein ero näkyy sanoissa. Kirkko puhuu Kristuksen pilkasta ja kasteesta, Nürnbergin lait verestä ja isovanhemmista. Uskonnollista juutalaisvastaisuutta kutsutaan **antijudaismiksi**, ja sen kohde saattoi periaatteessa kääntyä kristityksi. Natsien **rotuantisemitismi** piti juutalaisuutta perittynä ominaisuutena, josta ei päässyt eroon. Natsien määräykset ovat myös paljon tarkempia: niissä säädetään ikärajat, merkin koko ja rangaistukset.
 
-  Säädös kertoo, mitä vallanpitäjä tahtoi, ei sitä, miten sitä noudatettiin. Aineistosta 8.A voi päinvastoin päätellä, että ryhmät elivät monin paikoin läheisissä väleissä. Yksi kuva ei myöskään todista, että rengasta käytettiin kaikkialla.
+  Säädös kertoo, mitä vallanpitäjä tahtoi, ei sitä, miten sitä noudatettiin. Aineiston 8.A perusteluista voi jopa päätellä, että ryhmät olivat eläneet monin paikoin läheisissä väleissä, sillä muuten määräystä ei olisi tarvittu. Yksi kuva ei myöskään todista, että rengasta käytettiin kaikkialla.
 
   ### 8.2
   Vanha viha ei yksin riitä selitykseksi. Juutalaisia oli surmattu ristiretkien ja mustan surman aikana, karkotettu Espanjasta 1492 ja vainottu Venäjän pogromeissa. Vasta natsi-Saksa yritti tuhota koko kansan, ja se murhasi apureineen noin kuusi miljoonaa juutalaista. Siihen tarvittiin monta tekijää yhtä aikaa.
@@ -124,7 +124,7 @@ explanation: |
 
   **4. Moderni valtio antoi välineet.** Keskiajan ja uuden ajan alun Eurooppa koostui lukuisista valtakunnista ja ruhtinaskunnista. Tieto kulki hitaasti, väestöstä ei ollut kattavia luetteloita, ja hallitsijat sivuuttivat usein kirkon vaatimukset, koska hyötyivät juutalaisten veroista. Vainottu saattoi paeta toiseen maahan, kuten Puolaan. Natseilla oli väestörekisterit, passit, rajavalvonta, rautatiet ja kuuliainen virkakoneisto. Uhrit voitiin tunnistaa, koota ja kuljettaa keskitetysti.
 
-  **5. Sota antoi tilaisuuden.** Valloitukset toivat Saksan valtaan miljoonia juutalaisia, ja valtaosa uhreista oli kotoisin Puolasta, Neuvostoliitosta ja muualta Itä-Euroopasta. Sota sulki pakotiet, raaisti tekijät ja helpotti salailua. Järjestelmälliset joukkoampumiset alkoivat, kun Saksa hyökkäsi Neuvostoliittoon kesällä 1941. Wannseen kokouksessa tammikuussa 1942 viranomaiset sovittivat yhteen jo alkaneen murhaamisen, jota jatkettiin Auschwitzin ja Treblinkan kaltaisilla tuhoamisleireillä.
+  **5. Sota antoi tilaisuuden.** Valloitukset toivat Saksan valtaan miljoonia juutalaisia, ja valtaosa uhreista oli kotoisin Puolasta, Neuvostoliitosta ja muualta Itä-Euroopasta. Sota sulki pakotiet, raaisti tekijät ja helpotti salailua. Järjestelmälliset joukkoampumiset alkoivat, kun Saksa hyökkäsi Neuvostoliittoon kesällä 1941. Wannseen kokouksessa tammikuussa 1942 viranomaiset sopivat jo alkaneen kansanmurhan työnjaosta. Surmaamista jatkettiin Auschwitzin ja Treblinkan kaltaisilla tuhoamisleireillä.
 
   **6. Tavalliset ihmiset mukautuivat.** Kansanmurha tarvitsi virkailijoita, poliiseja ja rautatieläisiä sekä avustajia miehitetyissä maissa. Osa uskoi aatteeseen, osa hyötyi ryöstetystä omaisuudesta, osa totteli ryhmäpaineesta tai pelosta. Kuljetukset nähtiin ja surmista liikkui tietoja, mutta vain harva auttoi.
 
