@@ -46,7 +46,7 @@ parts:
     options: *trueOrFalse
     correct: b
     wrong: -1
-    why: Sosiaaliset taidot opitaan, joten ne eivät kuulu temperamenttiin. Ne sekoittuvat helposti sosiaalisuuteen eli haluun olla muiden seurassa, joka on temperamenttipiirre.
+    why: Sosiaaliset taidot opitaan, joten ne eivät kuulu temperamenttiin. Ne sekoittuvat helposti sosiaalisuuteen, joka on temperamenttipiirre ja tarkoittaa halua olla muiden seurassa.
   - number: "1.7"
     points: 1
     text: Ihmisen seksuaali-identiteetti voi muuttua vielä myöhäisaikuisuudessakin.
@@ -77,7 +77,7 @@ parts:
     why: Nimestään huolimatta mielen teoria ei vaadi teoreettista ajattelua. Sen perusta kehittyy leikki-iässä, vuosia ennen abstraktia ajattelua.
   - number: "1.11"
     points: 1
-    text: Koska tutkimustuloksia koetellaan ja arvioidaan tieteessä kriittisesti, esimerkiksi median julkinen keskustelu voi muuttaa tieteellistä tietoa.
+    text: Koska tutkimustuloksia koetellaan ja arvioidaan tieteessä kriittisesti, esimerkiksi mediassa käytävä julkinen keskustelu voi muuttaa tieteellistä tietoa.
     options: *trueOrFalse
     correct: b
     wrong: -1
@@ -159,7 +159,7 @@ explanation: |
 
   **1.5 Väärin.** Toiminnanohjausta ovat esimerkiksi suunnittelu, mielijohteiden hillintä ja toimintatavan joustava vaihtaminen. Taidot harppaavat eteenpäin jo noin 3–5 vuoden iässä. Selvimmin väitteen kaataa sen loppu: toiminnanohjauksessa tarvittavat etuotsalohkot kypsyvät vielä yli 20-vuotiaana.
 
-  **1.6 Väärin.** Temperamentti on synnynnäiseen pohjaan perustuva reagointityyli. Siihen kuuluvat esimerkiksi aktiivisuus, tunnereaktioiden voimakkuus ja häirittävyys, joten luettelon alku kuulostaa uskottavalta. Sosiaaliset taidot, kuten vuorottelu ja riidan sopiminen, sen sijaan opitaan. Ujokin lapsi voi olla sosiaalisesti taitava.
+  **1.6 Väärin.** Temperamentti on yksilöllinen reagointityyli, jonka perusta on synnynnäinen. Siihen kuuluvat esimerkiksi aktiivisuus, tunnereaktioiden voimakkuus ja häirittävyys, joten luettelon alku kuulostaa uskottavalta. Sosiaaliset taidot, kuten vuorottelu ja riidan sopiminen, sen sijaan opitaan. Ujokin lapsi voi olla sosiaalisesti taitava.
 
   **1.7 Oikein.** Seksuaali-identiteetti on ihmisen oma käsitys seksuaalisuudestaan. Uudet ihmissuhteet, itsetuntemuksen kasvu tai sallivampi ympäristö voivat saada iäkkäänkin määrittelemään itsensä uudella tavalla.
 
@@ -189,7 +189,7 @@ explanation: |
 
   Koti, päiväkoti ja harrastukset ovat puolestaan Urie Bronfenbrennerin ekologisen teorian mikrosysteemejä.
 
-  **1.18 Väärin.** Pintasuuntautunut opiskelija yrittää painaa yksityiskohdat mieleensä sellaisinaan, eikä kokonaista kirjaa ehdi opetella näin illassa. Syväsuuntautunut hahmottaa pääasiat ja liittää ne siihen, mitä jo tietää. Ymmärretty kokonaisuus jää paremmin muistiin, ja sitä voi myös soveltaa.
+  **1.18 Väärin.** Pintasuuntautunut opiskelija yrittää painaa yksityiskohdat mieleensä sellaisinaan, eikä kokonaista kirjaa ehdi opetella näin illassa. Syväsuuntautunut hahmottaa pääasiat ja liittää ne siihen, mitä jo tietää. Ymmärretty kokonaisuus jää paremmin muistiin, ja sitä voi myös soveltaa. Väite on hieman tulkinnanvarainen, sillä pelkkiä yksityiskohtia kysyvässä kokeessa pänttäämisestäkin voi olla hetkellistä hyötyä. Väitteessä puhutaan kuitenkin kokonaisen opintojakson opiskelemisesta, ja YTL hyväksyi vain vastauksen *väärin*.
 
   ### Arkiajattelu ja tiede
   **1.19 Oikein.** Jos nukut huonosti täydenkuun aikaan, mieli tekee kahdesta tapahtumasta helposti tarinan syystä ja seurauksesta. Hyvin nukutut täydenkuun yöt unohtuvat. Koska selitystä ei koetella, syntyy petollinen tunne siitä, että ilmiö on ymmärretty.

@@ -3,7 +3,7 @@ section: "1"
 points: 20
 topics: [PS4, PS3]
 prompt: |
-  Valitse toinen seuraavista psykologisen hoidon ja kuntoutuksen muodoista:
+  Valitse jompikumpi seuraavista psykologisen hoidon ja kuntoutuksen muodoista:
 
   - psykoterapia
   - neuropsykologinen kuntoutus.

@@ -23,7 +23,7 @@ material: |
 
   **Bussissa.** Kun tummaihoinen Grace istuutuu, vastapäätä istuva isä siirtää laukun syliinsä ja vaihtaa viisivuotiaan lapsensa kanssa paikkaa. Lapsi kysyy syytä. Isä käskee olla hiljaa.
 
-  **Työnhaussa.** Yusuf ja Juho ovat käyneet saman koulun Kuopiossa, ja heillä on yhtä paljon työkokemusta. Vain Juho kutsutaan haastatteluun. ”Meillä ei rasismia suvaita. Valitsen ihan vaistolla ne, jotka sopivat porukkaan”, esihenkilö kertoo. Tauolla hän ihmettelee, mikseivät maahanmuuttajat mene töihin. Hän itse on sentään saavuttanut kaiken ahkeruudella.
+  **Työnhaussa.** Yusuf ja Juho hakevat samaa työpaikkaa. He ovat käyneet saman koulun Kuopiossa, ja heillä on yhtä paljon työkokemusta. Vain Juho kutsutaan haastatteluun. ”Meillä ei rasismia suvaita. Valitsen ihan vaistolla ne, jotka sopivat porukkaan”, esihenkilö kertoo. Tauolla hän ihmettelee, mikseivät maahanmuuttajat mene töihin. Hän itse on sentään saavuttanut kaiken ahkeruudella.
 
   **Kaupassa.** Vartija kulkee romaninaisen perässä hyllyltä toiselle, kuten hänet on työpaikallaan neuvottu tekemään. Nainen maksaa ostoksensa niin kuin joka viikko. ”Tuo nyt on poikkeus”, vartija sanoo työtoverilleen.
 
@@ -61,7 +61,7 @@ explanation: |
 
   **Ennakkoluulot opitaan varhain.** Bussissa isä ei sano Gracesta mitään, mutta lapsi oppii **mallista**, että tietyn näköisiä ihmisiä varotaan. Isän jännittyneisyys voi liittää ihonväriin pelon tunteen, vaikka lapsella ei ole yhtään huonoa kokemusta. Pelko johtaa välttelyyn, ja välttely estää korjaavat kokemukset.
 
-  **Omia asenteita ei aina tiedosteta.** Työhönottaja tuomitsee rasismin, mutta hänen *vaistonsa* voi olla **implisiittinen asenne**, automaattinen mielleyhtymä, joka ohjaa nopeita valintoja. Syrjinnän myöntäminen uhkaisi hänen minäkuvaansa, joten hän kieltää sen ja järkeistää valinnan porukkaan sopimisella. Nimeen perustuva syrjintä on osoitettu myös kokeellisesti. Sosiologi Akhlaq Ahmad lähetti Suomessa vuosina 2016–2017 samantasoisia työhakemuksia eri nimillä. Tuhat hakemusta tuotti suomalaisella nimellä 390 haastattelukutsua ja somalialaisella 99.
+  **Omia asenteita ei aina tiedosteta.** Työnhakuesimerkin esihenkilö tuomitsee rasismin, mutta hänen *vaistonsa* voi olla **implisiittinen asenne**, automaattinen mielleyhtymä, joka ohjaa nopeita valintoja. Syrjinnän myöntäminen uhkaisi hänen minäkuvaansa, joten hän kieltää sen ja järkeistää valinnan porukkaan sopimisella. Nimeen perustuva syrjintä on osoitettu myös kokeellisesti. Sosiologi Akhlaq Ahmad lähetti Suomessa vuosina 2016–2017 samantasoisia työhakemuksia eri nimillä. Tuhat hakemusta tuotti suomalaisella nimellä 390 haastattelukutsua ja somalialaisella 99. Tällainen koe paljastaa syrjinnän mutta ei sitä, onko se tietoista vai tiedostamatonta.
 
   **Ihmiset eroavat toisistaan.** Vähäinen avoimuus, heikko epävarmuuden sieto ja autoritaariset asenteet ovat yhteydessä ennakkoluuloisuuteen. Piirteet eivät kuitenkaan selitä, miksi rasismi voi yleistyä yhteisössä nopeasti. Siihen tarvitaan sosiaalipsykologiaa.
 
@@ -75,7 +75,7 @@ explanation: |
   **Normit ohjaavat käytöstä.** Kapteeni näyttää, mikä ryhmässä on sallittua, ja muut kilpailevat hyväksynnästä yhä karkeammilla viesteillä. Näkemysten kärjistymistä samanmielisten kesken kutsutaan **ryhmäpolarisaatioksi**. Eetun hymiö taas on **konformisuutta**: hän mukautuu, jotta ei jäisi ulkopuolelle. Rasistinen teko ei siis aina vaadi rasistista vakaumusta. Muut tulkitsevat hymiön silti hyväksynnäksi, ja normi vahvistuu.
 
   ### 3. Kulttuuri ja rakenteet
-  Taipumus luokitella on kaikilla, mutta se ei määrää, keitä pidetään alempiarvoisina. Luokkien sisältö opitaan kulttuurista: historiasta, vitseistä, uutisista ja mainoksista. Suomessakin makeisia myytiin pitkään etnisillä pilakuvilla, joista on sittemmin luovuttu. Vartijan saama neuvo on esimerkki tekstin 8.A rakenteellisesta rasismista, sillä käytäntö jatkuu, vaikka työntekijä vaihtuisi. Enemmistön ennakkoluuloilla on erityisen suuret seuraukset, koska sen jäsenet päättävät useimmista työpaikoista ja asunnoista.
+  Taipumus luokitella on kaikilla, mutta se ei määrää, keitä pidetään alempiarvoisina. Luokkien sisältö opitaan kulttuurista: historiasta, vitseistä, uutisista ja mainoksista. Suomessakin makeisia markkinoitiin pitkään etnisillä pilakuvilla, joista on sittemmin luovuttu. Vartijan saama neuvo on esimerkki tekstin 8.A rakenteellisesta rasismista, sillä käytäntö jatkuu, vaikka työntekijä vaihtuisi. Enemmistön ennakkoluuloilla on erityisen suuret seuraukset, koska sen jäsenet päättävät useimmista työpaikoista ja asunnoista.
 
   ### 4. Tekijät vahvistavat toisiaan
   ![Kolme sisäkkäistä aluetta: sisimpänä A, sen ympärillä B ja uloimpana C. Nuoli 1 kulkee uloimmalta alueelta sisimpään ja nuoli 2 sisimmältä uloimpaan.](8-levels.svg)
@@ -91,7 +91,7 @@ goodAnswerFeatures: |
 
   - Hyvään vastaukseen tarvitaan molemmat näkökulmat.
   - Yksilön tasolle sopivat ennakkoluulot ja niiden tiedostamattomuus, mallioppiminen, minäkuvan suojelu, maailmankuva, stereotypiat, virheellinen yleistäminen ja pelko.
-  - Ryhmien tasolle sopivat sisä- ja ulkoryhmä, polarisaatio, empatian väheneminen, attribuutiot ja ennakkoluuloilla vallan käyttäminen.
+  - Ryhmien tasolle sopivat sisä- ja ulkoryhmä, polarisaatio, empatian väheneminen, attribuutiot ja ennakkoluuloihin vetoava vallankäyttö.
   - Kulttuurin merkityksen pohtiminen on ansio.
   - Selityksessä mainitut tutkimukset ovat esimerkkejä. Muutkin osuvat teoriat ja tutkimukset käyvät, eikä kaikkia tekijöitä tarvitse käsitellä.
   - Hyvä vastaus saa 13–18, kiitettävä 19–24 ja erinomainen 25–30 pistettä.

@@ -46,7 +46,7 @@ explanation: |
 
   Antonio Damasio tutki potilaita, joiden etuotsalohkon vaurio oli latistanut tunteet. Heidän älykkyytensä oli tallella, mutta he juuttuivat punnitsemaan pieniäkin valintoja ja tekivät elämässään tuhoisia ratkaisuja. Hänen ryhmänsä **korttipakkakokeessa** nostettiin kortteja neljästä pakasta. Kaksi pakkaa antoi suuria voittoja mutta vielä suurempia tappioita, ja kaksi muuta oli pienistä voitoistaan huolimatta ajan mittaan kannattavia. Terveiden osallistujien kädet alkoivat hikoilla huonon pakan kohdalla jo ennen kuin he osasivat selittää pakkojen eron, ja he siirtyivät hyviin pakkoihin. Potilaille ennakoivaa reaktiota ei syntynyt, ja he jatkoivat häviämistä.
 
-  Damasion tulkinnan mukaan kehon tunnereaktiot eli **somaattiset merkit** tiivistävät aiemmat kokemukset ja karsivat vaihtoehtoja. Leon hyvä tunne voi perustua vuosiin juniorivalmentajana, vaikka hän ei osaisi pukea sitä perusteluksi.
+  Damasion tulkinnan mukaan kehon tunnereaktiot eli **somaattiset merkit** tiivistävät aiemmat kokemukset ja karsivat vaihtoehtoja. Leon hyvä tunne voi perustua vuosiin juniorivalmentajana, vaikka hän ei osaisi pukea sitä perusteluksi. Korttipakkakokeen tulkinnasta tosin kiistellään. Kun osallistujilta on myöhemmissä kokeissa kysytty tarkemmin, he ovat tienneet pakoista enemmän kuin alun perin luultiin, joten valintoja on voinut ohjata myös tietoinen päättely.
 
   ### 4. Vaikutus kulkee molempiin suuntiin
   ![Kehä, jossa nuolet kulkevat kohdasta 1 kohtien 2 ja 3 kautta takaisin kohtaan 1. Keskellä on E, josta on kaksisuuntainen nuoli kehän jokaiseen kohtaan.](9-cycle.svg)
@@ -62,7 +62,7 @@ explanation: |
   ### 5. Kun arvio ja tunne ovat ristiriidassa
   Päättäminen on vaikeinta, kun paperilla paras ja vanhempien suosittelema vaihtoehto tuntuu pahalta. Tunne voi kertoa, että ala sotii omia arvoja vastaan, ja silloin sitä kannattaa kuunnella. Se voi olla myös väärä hälytys. Jos yksi nolo esitelmä on jättänyt Leolle esiintymispelon, hän saattaa hylätä sopivan alan vain välttääkseen ahdistuksen. Fobiat ja ahdistuneisuushäiriöt voivat näin kaventaa elämää.
 
-  Tunne on luotettavin opas silloin, kun sen takana on paljon kokemusta vastaavista tilanteista. Ainutkertaisissa päätöksissä kokemusta on vähän, ja ihmiset tapaavat yliarvioida, kuinka pitkään tuleva ilo tai pettymys kestää. Siksi tunnetta kannattaa kohdella tietona, jonka alkuperä tarkistetaan.
+  Tunne on luotettavin opas silloin, kun sen takana on paljon kokemusta vastaavista tilanteista. Ainutkertaisissa päätöksissä kokemusta on vähän, ja ihmisillä on taipumus yliarvioida, kuinka pitkään tuleva ilo tai pettymys kestää. Siksi tunnetta kannattaa kohdella tietona, jonka alkuperä tarkistetaan.
 
   ### 6. Päätöksen jälkeen
   Suuri päätös on myös toteutettava. Edistymisen ilo pitää yllä motivaatiota pääsykoekevään läpi. Jos ovi ei yrityksistä huolimatta aukea, suru auttaa irrottautumaan tavoitteesta ja suuntaamaan huomion uuteen.
