@@ -38,7 +38,7 @@ explanation: |
   - **Yhdenvertaisuus.** Ketään ei saa ilman hyväksyttävää syytä kohdella muita huonommin esimerkiksi sukupuolen, iän, alkuperän tai uskonnon vuoksi. Ilman tätä sääntöä muutkin oikeudet jäisivät joidenkin etuoikeuksiksi.
   - **Vapausoikeudet.** Oikeus elämään, sananvapaus, uskonnonvapaus, liikkumisvapaus sekä yksityiselämän ja omaisuuden suoja estävät valtiota puuttumasta ihmisen elämään perusteetta. Ilman sananvapautta hallituksen virheitä ei voisi paljastaa.
   - **Osallistumisoikeudet.** Äänioikeus sekä kokoontumis- ja yhdistymisvapaus tekevät vallanpitäjien vaihtamisen mahdolliseksi.
-  - **Taloudelliset, sosiaaliset ja sivistykselliset oikeudet.** Maksuton perusopetus, välttämätön toimeentulo ja riittävät terveyspalvelut velvoittavat julkista valtaa toimimaan. Vapauksista on vähän hyötyä sille, joka ei osaa lukea tai saa ruokaa.
+  - **Taloudelliset, sosiaaliset ja sivistykselliset oikeudet.** Maksuton perusopetus, välttämätön toimeentulo ja riittävät terveyspalvelut velvoittavat julkista valtaa toimimaan. Vapauksista on vähän hyötyä sille, joka näkee nälkää tai ei osaa lukea.
   - **Oikeusturva.** Jokainen voi viedä oikeuksiaan koskevan päätöksen riippumattoman tuomioistuimen tutkittavaksi. Näin oikeuksiin voi myös vedota.
 
   Sisällöltään perusoikeudet vastaavat pitkälti *ihmisoikeuksia*. Ero on lähteessä: ihmisoikeudet turvataan kansainvälisissä sopimuksissa, kuten Euroopan ihmisoikeussopimuksessa, ja perusoikeudet valtion omassa perustuslaissa.
@@ -48,7 +48,7 @@ explanation: |
 
   **Perustuslaki on muiden lakien yläpuolella.** Jos oikeudet olisivat tavallisessa laissa, mikä tahansa uusi laki voisi syrjäyttää ne. Nyt eduskunnan *perustuslakivaliokunta* tutkii ennalta, sopiiko lakiehdotus yhteen perustuslain kanssa. Jos lain soveltaminen olisi silti ilmeisessä ristiriidassa perustuslain kanssa, tuomioistuimen on annettava etusija perustuslaille.
 
-  **Perustuslakia on vaikea muuttaa.** Tavalliseen lakiin riittää enemmistö annetuista äänistä. Perustuslain muutos hyväksytään ensin enemmistöllä lepäämään vaalien yli, ja uuden eduskunnan on hyväksyttävä se kahden kolmasosan *määräenemmistöllä*. Äänestäjät pääsevät siis ottamaan välissä kantaa. Sama eduskunta voi tehdä muutoksen vain, jos asia julistetaan kiireelliseksi viiden kuudesosan enemmistöllä.
+  **Perustuslakia on vaikea muuttaa.** Tavalliseen lakiin riittää enemmistö annetuista äänistä. Ehdotus perustuslain muuttamisesta jätetään ensin enemmistön päätöksellä lepäämään vaalien yli, ja uuden eduskunnan on hyväksyttävä se kahden kolmasosan *määräenemmistöllä*. Äänestäjät pääsevät siis ottamaan välissä kantaa. Sama eduskunta voi tehdä muutoksen vain, jos asia julistetaan kiireelliseksi viiden kuudesosan enemmistöllä. Itse muutos on silloinkin hyväksyttävä kahden kolmasosan enemmistöllä.
 
   ![Kaksi reittiä. Reitillä A tarvitaan ensin yli puolet äänistä, sitten pidetään vaalit ja lopuksi tarvitaan vähintään kaksi kolmasosaa äänistä. Reitillä B tarvitaan ensin vähintään viisi kuudesosaa ja sitten vähintään kaksi kolmasosaa äänistä.](1-amendment.svg)
 

@@ -73,10 +73,10 @@ explanation: |
   ### Väkiluvun muutos
   Eteläsalmi kasvaa 2,0 ja Länsisalmi 1,1 prosenttia vuodessa. Uudet asukkaat tuovat verotuloja ja asiakkaita yrityksille. Kasvu myös maksaa, sillä kadut, päiväkodit ja koulut on rakennettava etukäteen ja usein velaksi.
 
-  Pohjoissalmi supistuu hitaasti, mutta ennestään pieni Itäsalmi menettää noin sata asukasta vuodessa. Samalla vauhdilla sen väestöstä katoaisi kymmenessä vuodessa lähes viidennes. Uhkana on kierre: verotulot vähenevät, palveluja karsitaan, asuntojen arvo laskee ja yhä useampi lähtee.
+  Pohjoissalmi ja Itäsalmi menettävät kumpikin noin sata asukasta vuodessa. Pohjoissalmessa se on vain 0,5 prosenttia väestöstä mutta pienessä Itäsalmessa 2,1 prosenttia. Samalla vauhdilla Itäsalmen väestöstä katoaisi kymmenessä vuodessa lähes viidennes. Uhkana on kierre: verotulot vähenevät, palveluja karsitaan, asuntojen arvo laskee ja yhä useampi lähtee.
 
   ### Ikärakenne
-  Eteläsalmessa ja Länsisalmessa noin joka viides asukas on lapsi, joten ne houkuttelevat perheitä. Varhaiskasvatus ja perusopetus ovat kalliita, mutta vanhemmat käyvät töissä, maksavat veroja ja kuluttavat. Itäsalmessa on neljä yli 64-vuotiasta jokaista lasta kohti, mikä viittaa nuorten pitkään jatkuneeseen poismuuttoon. Koulumenot ovat siellä pienet, mutta oppilasta kohti opetus tulee kalliiksi.
+  Eteläsalmessa ja Länsisalmessa noin joka viides asukas on lapsi, joten ne houkuttelevat perheitä. Varhaiskasvatus ja perusopetus ovat kalliita, mutta vanhemmat käyvät töissä, maksavat veroja ja kuluttavat. Itäsalmessa on neljä yli 64-vuotiasta jokaista lasta kohti, mikä viittaa nuorten pitkään jatkuneeseen poismuuttoon. Koulumenot ovat siellä pienet, mutta oppilasta kohti opetus tulee kalliiksi. Pohjoissalmessakin ikääntyneitä (28 %) on jo lähes kaksi kertaa niin paljon kuin lapsia (15 %), joten sen työpaikkoihin voi olla yhä vaikeampi löytää tekijöitä omasta kunnasta.
 
   Eron voi tiivistää *väestölliseen huoltosuhteeseen*, joka kertoo lasten ja ikääntyneiden määrän sataa työikäistä kohti. Itäsalmessa näitä ryhmiä on 10 + 40 = 50 prosenttia asukkaista eli yhtä paljon kuin työikäisiä, joten suhde on 100. Pohjoissalmessa se on 75, Länsisalmessa 64 ja Eteläsalmessa 59.
 

@@ -11,7 +11,7 @@ material: |
 
   ### 7.A Kokonaishedelmällisyysluku naisen koulutuksen mukaan 2006–2020
 
-  ![Viivakuvio. Arvot vuosina 2006, 2010, 2015, 2019 ja 2020. Ryhmä 1: 1,68, 1,68, 1,38, 1,08 ja 1,05. Ryhmä 2: 1,60, 1,64, 1,46, 1,20 ja 1,19. Ryhmä 3: 2,00, 2,04, 1,77, 1,48 ja 1,55. Kaikki naiset: 1,84, 1,87, 1,65, 1,35 ja 1,37.](7-education.svg)
+  ![Viivakuvio. Arvot vuosina 2006, 2010, 2015, 2019 ja 2020. Ryhmä 1: 1,68; 1,68; 1,38; 1,08 ja 1,05. Ryhmä 2: 1,60; 1,64; 1,46; 1,20 ja 1,19. Ryhmä 3: 2,00; 2,04; 1,77; 1,48 ja 1,55. Kaikki naiset: 1,84; 1,87; 1,65; 1,35 ja 1,37.](7-education.svg)
 
   Pystyakselilla on lasten määrä naista kohti.
 
@@ -92,7 +92,7 @@ explanation: |
 
   1. **1965–1975:** Hedelmällisyys laski nopeasti kaikissa ikäryhmissä.
   2. **1975–2010:** Synnytykset siirtyivät myöhemmäksi. Alle 25-vuotiaiden luku pieneni edelleen, mutta 30–34-vuotiaiden luku kaksinkertaistui 60:stä 120:een. Myös 35–44-vuotiaiden hedelmällisyys kasvoi tasaisesti. Pitkään kärjessä olleiden 25–29-vuotiaiden luku nousi vuoteen 1990 ja kääntyi sitten laskuun, ja 30–34-vuotiaat ohittivat heidät vähän ennen vuotta 2010.
-  3. **2010–2019:** Hedelmällisyys laski kaikissa alle 40-vuotiaiden ryhmissä, nyt siis myös 30–39-vuotiailla. Eniten pieneni 25–29-vuotiaiden luku, noin 117:stä 75:een.
+  3. **2010–2019:** Hedelmällisyys laski kaikissa alle 40-vuotiaiden ryhmissä, nyt siis myös 30–39-vuotiailla. Määrällisesti eniten pieneni 25–29-vuotiaiden luku, noin 117:stä 75:een. Suhteellisesti suurin lasku, noin 40 prosenttia, oli alle 25-vuotiailla.
   4. **2020:** Luvut nousivat hieman 25–44-vuotiailla. Alle 25-vuotiaiden lasku jatkui, ja heidän lukunsa oli enää runsas viidennes vuoden 1965 tasosta. Vain 40–44-vuotiaiden luku oli pienempi.
 
   ### 7.2
@@ -123,7 +123,7 @@ goodAnswerFeatures: |
   Koko tehtävässä hyvä vastaus saa 15–20 ja kiitettävä 21–30 pistettä.
 
   ### 7.1
-  **Hyvä vastaus (6–8 p.)** tekee kuvioista joitakin perusteltuja havaintoja. Sellaisia ovat 2010-luvun lasku ja sitä seurannut pieni nousu, korkeasti koulutettujen muita suurempi hedelmällisyys, nuorimpien naisten pitkä lasku ja ryhmien järjestyksen vaihtuminen.
+  **Hyvä vastaus (6–8 p.)** tekee kuvioista joitakin perusteltuja havaintoja. Sellaisia ovat 2010-luvun lasku ja sitä seurannut pieni nousu, korkeasti koulutettujen muita suurempi hedelmällisyys, nuorimpien naisten pitkä lasku ja ryhmien järjestyksen vaihtuminen. YTL ajoittaa käänteen vuoteen 2019. Se oli pohjavuosi, joten nousu näkyy vuoden 2020 luvussa.
 
   **Kiitettävä vastaus (9–12 p.)** kokoaa tärkeimmät muutokset jäsennellysti ja seuraa ikäryhmiä koko ajanjakson läpi. Se huomaa esimerkiksi, että 30–39-vuotiaiden pitkä nousu taittui vuoden 2010 paikkeilla.
 
