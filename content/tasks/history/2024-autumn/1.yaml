@@ -19,7 +19,7 @@ material: |
 
   *Sovelluksen oma selostus. Kertomus sisältyy 1300-luvulla koottuun teokseen Pyhän Franciscuksen kukkasia. Franciscus Assisilainen kuoli vuonna 1226.*
 
-  Italialaisen Gubbion kaupungin liepeillä liikkuu suuri susi, joka syö sekä eläimiä että ihmisiä. Asukkaat varustautuvat muurien ulkopuolelle kuin sotaan, ja lopulta kukaan ei uskalla lähteä portista. Franciscus menee suden luo Jumalaan luottaen. Kun peto syöksyy kohti, hän tekee ristinmerkin, kutsuu sitä veljekseen ja kieltää sitä Kristuksen nimessä tekemästä pahaa. Susi laskeutuu hänen jalkoihinsa kuin karitsa.
+  Italialaisen Gubbion kaupungin liepeillä liikkuu suuri susi, joka syö sekä eläimiä että ihmisiä. Asukkaat kulkevat muurien ulkopuolella aseistautuneina kuin sotaan lähtijät, ja lopulta kukaan ei uskalla poistua kaupungista. Franciscus menee suden luo Jumalaan luottaen. Kun peto syöksyy kohti, hän tekee ristinmerkin, kutsuu sitä veljekseen ja kieltää sitä Kristuksen nimessä tekemästä pahaa. Susi laskeutuu hänen jalkoihinsa kuin karitsa.
 
   Franciscus sanoo, että susi ansaitsisi hirsipuun, koska se on tappanut Jumalan kuvaksi luotuja ihmisiä. Hän kuitenkin tietää sen toimineen nälissään ja ehdottaa sovintoa: kaupunkilaiset ruokkivat suden, ja se jättää heidät rauhaan. Susi ojentaa lupauksen merkiksi käpälänsä. Torilla Franciscus saarnaa, että Jumala sallii tällaiset vitsaukset syntien tähden ja että helvettiä on pelättävä enemmän kuin suden kitaa. Susi elää kaupungissa kesynä vielä kaksi vuotta.
 parts:
@@ -49,7 +49,7 @@ explanation: |
   Suhde ympäristöön tarkoittaa kahta asiaa: mitä ihminen luonnolle **teki** ja mitä hän siitä **ajatteli**. Vastauksen pääväitteeksi sopii, että keskiajalla (noin 500–1500) luonto oli yhtä aikaa elannon lähde, uhka ja Jumalan luomus. Jäsennä vastaus näiden näkökulmien mukaan ja poimi teksteistä todisteet.
 
   ### Luonto elätti
-  Noin yhdeksän eurooppalaista kymmenestä asui maaseudulla, ja vuodenajat määräsivät työt. Pelto antoi leivän, ja metsästys ja kalastus täydensivät ruokavaliota. Tekstissä 1.A näkyy, moneenko metsää tarvittiin: se oli sikojen laidun, riistamaa sekä rakennuspuun ja polttoaineen varasto. Koskematonta luontoa ei ihailtu. Kertojasta metsä on synkkä ja sen kaataminen kiitettävä teko.
+  Noin yhdeksän eurooppalaista kymmenestä asui maaseudulla, ja vuodenajat määräsivät työt. Pelto antoi leivän, ja metsästys ja kalastus täydensivät ruokavaliota. Tekstissä 1.A näkyy, kuinka moneen tarkoitukseen metsää tarvittiin: se oli sikojen laidun, riistamaa sekä rakennuspuun ja polttoaineen varasto. Koskematonta luontoa ei ihailtu. Kertojasta metsä on synkkä ja sen kaataminen kiitettävä teko.
 
   ### Ihminen muokkasi luontoa
   Euroopan väkiluku suunnilleen kaksinkertaistui vuosina 1000–1300, jolloin ilmastokin oli suotuisa. Lisää ruokaa saatiin kahdella tavalla. Peltoalaa kasvatettiin raivaamalla metsiä ja kuivaamalla soita. Samalla viljely tehostui. Raskas **kääntöaura** pystyi Alppien pohjoispuolen savimaihin, länget tekivät hevosesta tehokkaan vetojuhdan, ja **vesi- ja tuulimyllyt** korvasivat lihasvoimaa.
@@ -62,7 +62,7 @@ explanation: |
   Teksti 1.A kuvaa syiden ketjun. Väestönkasvu johtaa hakkuisiin. Kun juuret eivät enää sido maata, sade huuhtoo mullan rinteiltä, eli alkaa **eroosio**. Sadot heikkenevät, joki liettyy ja tulvat pahenevat. Jokisuun rämeen kuume sopii malariaan, jonka uskottiin johtuvan pahasta ilmasta. Ympäristöongelmat ovat siis paljon teollistumista vanhempia. Ne myös huomattiin, kuten tekstin talonpoikien selitys osoittaa.
 
   ### Luonto pelotti
-  Varastot olivat pieniä ja kuljetukset hitaita, joten kato saattoi merkitä nälkäkuolemaa. Näin kävi sadekesinä 1315–1317. Tautien syitä ei tunnettu, ja 1347 alkanut musta surma tappoi ainakin kolmanneksen eurooppalaisista. Tekstissä 1.B muuri erottaa turvallisen kaupungin villistä luonnosta, ja yksi susi riittää sulkemaan asukkaat sen sisään. Asutuksen leviäminen vei pedoilta elintilaa ja toi ne lähelle karjaa.
+  Varastot olivat pieniä ja kuljetukset hitaita, joten kato saattoi merkitä nälkäkuolemaa. Näin kävi sadekesinä 1315–1317. Tautien syitä ei tunnettu, ja vuonna 1347 Eurooppaan levinnyt rutto, musta surma, tappoi ainakin kolmanneksen eurooppalaisista. Tekstissä 1.B muuri erottaa turvallisen kaupungin villistä luonnosta, ja yksi susi riittää sulkemaan asukkaat sen sisään. Asutuksen leviäminen vei pedoilta elintilaa ja toi ne lähelle karjaa.
 
   ### Usko selitti luonnon
   Raamatun mukaan ihminen on Jumalan kuva ja saanut maan hallintaansa. Tämä oikeuttaa hakkuut tekstissä 1.A ja tekee sudesta rikollisen tekstissä 1.B. Kummassakin onnettomuus tulkitaan **rangaistukseksi synneistä**, joten apua haetaan katumuksesta ja pyhiltä. Franciscus edustaa myös lempeämpää ajattelua, sillä hänelle susi on veli, saman Luojan työtä. Sovinto syntyy silti niin, että villi eläin alistuu ja kesyyntyy.

@@ -17,7 +17,7 @@ material: |
 
   Mantereen poikki, Itämeren Stettinistä Adrianmeren Triesteen, on hänen sanojensa mukaan laskeutunut rautaesirippu. Sen taakse ovat jääneet Varsova, Berliini, Praha, Wien, Budapest, Belgrad, Bukarest ja Sofia, ja Moskovan ote niistä kiristyy. Pienet kommunistipuolueet on nostettu asemaan, jota niiden koko ei selitä, ja ne tavoittelevat kaikkea valtaa. Todellista demokratiaa on alueella vain Tšekkoslovakiassa. Tällaisen Euroopan puolesta ei Churchillin mielestä taisteltu.
 
-  Hän ei usko Neuvostoliiton haluavan sotaa vaan sodan hedelmiä sekä valtansa ja oppiensa leviämistä. Venäläiset kunnioittavat hänen kokemuksensa mukaan voimaa ja halveksivat sotilaallista heikkoutta. Hän muistuttaa varoittaneensa aikanaan Saksasta, mutta kukaan ei kuunnellut. Uusi sota voidaan estää, jos englantia puhuvat kansat ja muut lännen demokratiat pysyvät yhdessä YK:n periaatteiden takana.
+  Hänen mukaansa Neuvostoliitto ei halua sotaa vaan sodan hedelmiä sekä valtansa ja oppiensa leviämistä. Hän sanoo nähneensä sodan aikana, että venäläiset kunnioittavat voimaa ja halveksivat sotilaallista heikkoutta. Hän muistuttaa varoittaneensa aikanaan Saksasta, mutta kukaan ei kuunnellut. Uusi sota voidaan estää, jos englantia puhuvat kansat ja muut lännen demokratiat pysyvät yhdessä YK:n periaatteiden takana.
 parts:
   - points: 20
     criteria:
@@ -53,7 +53,7 @@ explanation: |
   ### Mihin Churchill pyrki?
   1. **Varoittamaan.** Moni piti Neuvostoliittoa yhä liittolaisena. Siksi Churchill kehuu ensin Stalinia ja luettelee vasta sitten esiripun taakse jääneet pääkaupungit.
   2. **Sitomaan Yhdysvallat Eurooppaan.** Sodan köyhdyttämä Britannia ei riittänyt vastapainoksi. Amerikkalaiset kotiuttivat joukkojaan ja saattoivat vetäytyä, kuten ensimmäisen maailmansodan jälkeen. Puhe vastuusta on suunnattu heidän yleiselle mielipiteelleen.
-  3. **Torjumaan myöntyväisyyden.** Viittaus Saksaan muistuttaa, etteivät myönnytykset pysäyttäneet Hitleriä. Churchill ei vaadi sotaa vaan voimaa, joka estää sen.
+  3. **Torjumaan myönnytyspolitiikan.** Viittaus Saksaan muistuttaa, etteivät 1930-luvun myönnytykset, kuten Münchenin sopimus (1938), pysäyttäneet Hitleriä. Churchill ei vaadi sotaa vaan voimaa, joka estää sen.
 
   Churchill oli hävinnyt vaalit 1945 ja puhui oppositiojohtajana. Hän saattoi sanoa sen, mitä hallitukset eivät vielä voineet, ja palasi samalla itse maailmanpolitiikan näyttämölle. Puhetta pidettiin lännessäkin aluksi liian jyrkkänä, ja Stalin kutsui sitä sodanlietsonnaksi. Hänen näkökulmastaan etupiiri oli suoja uutta hyökkäystä vastaan.
 

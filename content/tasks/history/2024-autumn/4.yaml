@@ -36,7 +36,7 @@ parts:
       - points: 2
         text: Nimesit suuntauksen kansallisromantiikaksi tai liitit teokset perustellusti romantiikkaan, kansallisromantiikkaan ja jugendiin.
       - points: 1
-        text: Ajoitit suuntauksen suunnilleen 1800-luvun alusta 1900-luvun alkuun.
+        text: Ajoitit suuntauksen väljästi 1700- ja 1800-luvun vaihteesta 1900-luvun alkuun.
       - points: 2
         text: Selitit, että suuntaus korostaa ja ihannoi oman kansan erityisyyttä.
       - points: 6

@@ -29,7 +29,7 @@ material: |
 
   Augustus oli Suetoniuksen mukaan harvinaisen komea kaikenikäisenä, vaikka ei välittänyt ulkonäkönsä hoidosta. Hänen ilmeensä oli tyyni ja silmänsä kirkkaat. Hän toivoi ihmisten näkevän niissä jumalallista voimaa ja ilahtui, jos joku painoi katseensa kuin auringon edessä. Vanhana hän näki vasemmalla silmällään huonosti.
 
-  Hampaat olivat harvat, pienet ja huonot, tukka hieman kihara ja kellertävä, ja kulmakarvat olivat kasvaneet yhteen. Iholla oli läiskiä, ja välillä hän ontui. Hän oli lyhyt mutta niin sopusuhtainen, että sen huomasi vain pidemmän miehen rinnalla. Hän käytti paksupohjaisia kenkiä näyttääkseen kookkaammalta.
+  Hampaat olivat harvat, pienet ja huonot, tukka hieman kihara ja kellertävä, ja kulmakarvat olivat kasvaneet yhteen. Iholla oli läiskiä, ja välillä hän ontui. Hän oli lyhyt mutta niin sopusuhtainen, että lyhyyden huomasi vain pidemmän miehen rinnalla. Hän käytti paksupohjaisia kenkiä näyttääkseen kookkaammalta.
 
   ### 7.D Prima Portan Augustus
 
@@ -65,7 +65,7 @@ parts:
         items:
           - { points: 2, text: "Selitit, että Augustus esittää itsensä jälkipolville mahdollisimman edullisesti (7.A)." }
           - { points: 2, text: "Selitit, että Tacitus kuvaa hänet laskelmoivaksi vallantavoittelijaksi (7.B)." }
-          - { points: 2, text: "Selitit, että Suetonius kertoo sekä edut että viat (7.C)." }
+          - { points: 2, text: "Selitit, että Suetonius kertoo ulkonäöstä sekä hyvää että huonoa (7.C)." }
           - { points: 2, text: "Selitit, että patsas on virheetön ihannekuva (7.D)." }
       - points: 2
         text: Otit huomioon, että Tacitus ja Suetonius kirjoittivat vasta noin vuosisadan kuluttua Augustuksen kuolemasta.
@@ -102,7 +102,7 @@ explanation: |
 
   *Augustuksen valtakausi on sininen, ja miinusmerkki tarkoittaa aikaa ennen ajanlaskun alkua. Omaelämäkerta (A) ja patsas (D) ovat aikalaislähteitä, Tacitus (B) ja Suetonius (C) paljon myöhempiä. Patsaan tarkkaa ikää ei tiedetä.*
 
-  **7.A: vaatimaton pelastaja.** Augustus on armollinen voittaja, joka kunnioittaa perinteitä ja saa kunniaa pyytämättä. Teksti on ensikäden lähde, mutta se on julkinen muistomerkki, jolla vanha hallitsija määräsi, miten hänet muistettaisiin. Siitä tehtiin kopioita provinsseihinkin.
+  **7.A: vaatimaton pelastaja.** Augustus on armollinen voittaja, joka kunnioittaa perinteitä ja saa kunniaa pyytämättä. Teksti on ensi käden lähde, mutta se on julkinen muistomerkki, jolla vanha hallitsija määräsi, miten hänet muistettaisiin. Siitä tehtiin kopioita provinsseihinkin.
 
   Virat ja kunnianosoitukset pitänevät paikkansa, koska aikalaiset tunsivat ne. Harha syntyy **valikoinnista**. Augustus vaikenee vuoden 43 eaa. vainoista, joissa hän liittolaisineen surmautti joukoittain vastustajiaan. Vallasta luopumista kuvatessaan hän ei mainitse, että piti itsellään lähes koko armeijan ja tärkeimmät provinssit.
 
@@ -112,7 +112,7 @@ explanation: |
 
   **7.C: vaikuttava mutta vajavainen ihminen.** Suetonius kertoo sekä komeudesta että huonoista hampaista. Paksut kengänpohjat ja toive jumalallisesta katseesta näyttävät miehen, joka rakensi imagoaan tietoisesti.
 
-  Kiitoksen ja moitteen tasapaino herättää luottamusta, mutta yksityiskohtaisuus ei vielä todista mitään. Suetonius ei ollut nähnyt Augustusta. Keisarin sihteerinä hän pääsi arkistoihin ja luki tämän kirjeitä, mutta hän keräsi myös juoruja viihdyttääkseen lukijoita. Sadassa vuodessa kuvaus on voinut muuttua, ja tyyni ilme voi olla peräisin patsaista.
+  Kiitoksen ja moitteen tasapaino herättää luottamusta, mutta yksityiskohtaisuus ei vielä todista mitään. Suetonius ei ollut nähnyt Augustusta. Keisari Hadrianuksen sihteerinä hän pääsi arkistoihin ja luki Augustuksen kirjeitä, mutta hän keräsi myös juoruja viihdyttääkseen lukijoita. Sadassa vuodessa kuvaus on voinut muuttua, ja tyyni ilme voi olla peräisin patsaista.
 
   **7.D: jumalten sukuinen voittaja.** Ojennettu käsi kuuluu joukoilleen puhuvalle päällikölle. Panssarissa parthialainen palauttaa Rooman menettämän sotatunnuksen, joten vuoden 20 eaa. neuvottelutulos esitetään voittona. Paljain jaloin kuvattiin jumalia ja sankareita, ja Amor muistuttaa, että Caesarin suku väitti polveutuvansa Venuksesta. Asento ja mittasuhteet on lainattu **Kreikan klassisesta kuvanveistosta**, joka esitti jumalat ja urheilijat täydellisinä.
 

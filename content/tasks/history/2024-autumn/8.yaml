@@ -29,13 +29,13 @@ material: |
 
   ![Euroopan ja Aasian kartta, jossa Venäjän paikalla on musta mustekala. Sen lonkerot ulottuvat länteen kohteisiin 1–3, etelään kohteisiin 4–6 ja itään kohteeseen 7. Kohde 8 on saarivaltio idässä.](8-octopus.svg)
 
-  Venäjä on kuvattu mustekalaksi. Sen lonkerot ulottuvat Suomeen (1), Puolaan (2), Balkanille (3) ja Krimille, jotka on alkuteoksessa merkitty pääkalloin. Ne tarttuvat myös Turkkiin (4), Persiaan (5) ja Tiibetiin (6). Itäisin lonkero kulkee Mantšurian halki Port Arthurin satamaan (7). Japani (8) on alkuteoksessa aseistettu sotilas.
+  Venäjä on kuvattu mustekalaksi. Sen lonkerot ulottuvat Suomeen (1), Puolaan (2), Balkanille (3) ja Krimille (numeroimaton lonkero). Nämä alueet on alkuteoksessa merkitty pääkalloin. Lonkerot tarttuvat myös Turkkiin (4), Persiaan (5) ja Tiibetiin (6). Itäisin lonkero kulkee Mantšurian halki Port Arthurin satamaan (7). Japani (8) on alkuteoksessa aseistettu sotilas.
 
   Kartan englanninkielisen tekstin mukaan ahne mustekala sieppaa kaiken, mihin ylettyy, mutta pienikin kala voi haavoittaa sitä pahasti. Teksti ennustaa Japanille voittoa.
 parts:
   - number: "8.1"
     points: 14
-    text: Analysoi aineistoja 8.A ja 8.B hyödyntäen Venäjän ulkopolitiikan kehitystä 1900-luvun alusta siihen asti, kun ensimmäinen maailmansota päättyi. Mitä vaikutuksia kehityksellä oli kansainvälisiin suhteisiin?
+    text: Analysoi Venäjän ulkopolitiikan kehitystä 1900-luvun alusta siihen asti, kun ensimmäinen maailmansota päättyi. Mitä vaikutuksia kehityksellä oli kansainvälisiin suhteisiin? Käytä apunasi aineistoja 8.A ja 8.B.
     criteria:
       - points: 2
         text: Kuvasit lähtökohdat.
@@ -69,10 +69,11 @@ parts:
       - points: 2
         text: Kommentoit kolumnin tulkintaa ja sidoit vastauksesi siihen.
       - points: 6
-        text: Käsittelit eri aikakausia.
+        text: Käsittelit eri aikakausia. Kuusi kohtaa riittää.
         items:
           - { points: 1, text: "Kerroit keskiajasta, kuten Kiovasta, mongoleista tai Moskovan noususta." }
           - { points: 1, text: "Kerroit pyrkimyksestä länteen ja kamppailusta Ruotsin kanssa." }
+          - { points: 1, text: "Kerroit, että laajentuminen länteen onnistui 1700-luvulla ja 1800-luvun alussa (esimerkiksi Suomen valtaus)." }
           - { points: 1, text: "Kerroit 1800-luvun laajentumisesta Balkanin, Kaukasian tai Aasian suuntaan." }
           - { points: 1, text: "Kerroit toisen maailmansodan tuomasta valta-asemasta Euroopassa." }
           - { points: 1, text: "Kerroit Neuvostoliiton hajoamisesta ja Putinin suhtautumisesta siihen." }
@@ -93,11 +94,11 @@ explanation: |
   Kohdat vaativat eri otteen. Kohdassa 8.1 rakennat **syiden ja seurausten ketjun** vuosille 1900–1918. Kohdassa 8.2 etsit **jatkuvuutta ja muutosta** ja koettelet kolumnin väitettä, ettei mikään ole muuttunut. Kolumni vain vihjaa tapahtumiin, joten ne on nimettävä itse.
 
   ### 8.1
-  **1. Laajeneva imperiumi.** Venäjä oli 1800-luvulla vallannut Kaukasian ja Keski-Aasian ja kilpaili Britannian kanssa vaikutusvallasta Persiassa ja Tiibetissä. Pilakartan lonkerot näyttävät nämä suunnat. Vuosisadan vaihteessa painopiste oli Kaukoidässä, jossa Venäjä rakensi Siperian rataa, vuokrasi Kiinalta jäättömän Port Arthurin ja miehitti Mantšurian.
+  **1. Laajeneva imperiumi.** Venäjä oli 1800-luvulla vallannut Kaukasian ja Keski-Aasian ja kilpaili Britannian kanssa vaikutusvallasta Persiassa ja Tiibetissä. Pilakartan lonkerot näyttävät nämä suunnat. Pääkallot voi tulkita mustekalan aiemmiksi uhreiksi: esimerkiksi Suomea ja Puolaa venäläistettiin parhaillaan. Vuosisadan vaihteessa painopiste oli Kaukoidässä, jossa Venäjä rakensi Siperian rataa, vuokrasi Kiinalta jäättömän Port Arthurin ja miehitti Mantšurian.
 
   **2. Tappio Japanille 1904–1905.** Japani tavoitteli samoja alueita ja löi Venäjän maalla ja merellä. Tätä kolumni tarkoittaa sormille saamisella. Japani nousi suurvallaksi, ja Venäjällä puhkesi vuoden 1905 vallankumous. Heikentynyt Venäjä sopi Aasian-kiistansa Britannian kanssa 1907. Koska se oli jo liitossa Ranskan kanssa, syntyi **ympärysvaltojen** ryhmä, ja Saksa koki jäävänsä saarroksiin.
 
-  **3. Käänne Balkanille.** Venäjä halusi hallita Turkin salmia, joiden kautta sen vilja kulki Välimerelle ja joista sen sotalaivat eivät päässeet. Tavoitetta perusteltiin ortodoksien suojelulla ja **panslavismilla**, jonka mukaan slaavien tuli yhdistyä Venäjän johdolla. Serbian tukeminen vei törmäykseen Itävalta-Unkarin kanssa. Kun tämä liitti Bosnian itseensä 1908, Venäjä joutui nielemään tappion. Sarajevon laukausten jälkeen 1914 se ei enää perääntynyt vaan määräsi liikekannallepanon. Saksa julisti sodan, ja liitot laajensivat kriisin maailmansodaksi.
+  **3. Käänne Balkanille.** Venäjä halusi hallita Turkin salmia, joiden kautta sen vilja vietiin Välimerelle mutta joista sen sotalaivat eivät saaneet kulkea. Tavoitetta perusteltiin ortodoksien suojelulla ja **panslavismilla**, jonka mukaan slaavien tuli yhdistyä Venäjän johdolla. Serbian tukeminen vei törmäykseen Itävalta-Unkarin kanssa. Kun tämä liitti Bosnian itseensä 1908, Venäjä joutui nielemään tappion. Balkanin sodat 1912–1913 vahvistivat Serbiaa ja kiristivät välejä lisää. Kun Itävalta-Unkari julisti Sarajevon laukausten jälkeen 1914 sodan Serbialle, Venäjä ei enää perääntynyt vaan määräsi liikekannallepanon. Saksa julisti sodan, ja liitot laajensivat kriisin maailmansodaksi.
 
   **4. Sota ja romahdus.** Venäjä pakotti Saksan kahden rintaman sotaan ja sai liittolaisiltaan 1915 lupauksen salmista. Tappiot ja elintarvikepula kaatoivat kuitenkin keisarin maaliskuussa 1917. Väliaikainen hallitus jatkoi sotaa, ja rauhaa luvanneet bolševikit kaappasivat vallan marraskuussa. He tekivät keskusvaltojen kanssa **Brest-Litovskin erillisrauhan** maaliskuussa 1918.
 
@@ -139,7 +140,7 @@ goodAnswerFeatures: |
 
   **8.1, kiitettävä (10–14 p.):** Aineistoja käytetään lähdekriittisesti, ja kansainvälisten suhteiden muutoksesta syntyy kokonaiskuva. Balkan ja Välimeri nähdään strategisina tavoitteina. Vallankumouksen ymmärretään vähentäneen Venäjän painoarvoa ja lisänneen aatteellisia jännitteitä.
 
-  **8.2, hyvä (8–11 p.):** Vastaus keskustelee kolumnin kanssa ja seuraa kehitystä Kiovasta ja Moskovasta Ruotsin-sotien ja 1800-luvun laajentumisen kautta Neuvostoliiton nousuun ja hajoamiseen. Mukana on esimerkki historian käytöstä Ukrainan sodan perusteluna.
+  **8.2, hyvä (8–11 p.):** Vastaus keskustelee kolumnin kanssa ja seuraa kehitystä Kiovasta ja Moskovasta Ruotsin-sotien, 1700-luvun voittojen ja 1800-luvun laajentumisen kautta Neuvostoliiton nousuun ja hajoamiseen. Mukana on esimerkki historian käytöstä Ukrainan sodan perusteluna.
 
   **8.2, kiitettävä (12–16 p.):** Koko ajanjakso hahmottuu, ja väitteitä tuetaan esimerkeillä, kuten Iivana IV:n, Pietari Suuren, Aleksanteri I:n ja Stalinin politiikalla. Vastaus analysoi aatteita, autoritaarista johtamista ja historiapolitiikkaa. Kolumnia arvioidaan asiantuntijan kirjoittamana mutta kärjistävänä tekstinä.
 

@@ -17,7 +17,7 @@ material: |
 
   ### 9.B Ratatyömaiden työvoima 1857–1939
 
-  *Havainnollistava kuvio. Pylväs kuvaa työntekijöiden suurinta määrää kunakin vuonna.*
+  *Sovelluksen oma kuvio. Pylväs kuvaa työntekijöiden suurinta määrää kunakin vuonna. Vuoden 1868 luku on todellinen, muut ovat havainnollistavia.*
 
   ![Pylväskuvio. Työntekijöitä on vuoden 1860 tienoilla enimmillään noin 4 000, vuosina 1863–1867 ei lainkaan ja vuosina 1868–1869 noin 11 000–12 000. Sen jälkeen määrä aaltoilee muutamasta sadasta noin 8 000:een. Vuosina 1920–1939 se pysyy noin 4 000:n ja 5 000:n välillä.](9-workers.svg)
 
@@ -84,7 +84,8 @@ parts:
         items:
           - { points: 2, text: "Selitit satamaratojen merkityksen puutavaran viennille." }
           - { points: 2, text: "Selitit, että rata liitti Suomen Pietarin talousalueeseen." }
-          - { points: 2, text: "Liitit työvoiman huipun nälkävuosiin ja vertasit sitä myöhempään, tasaisempaan rakentamiseen." }
+          - { points: 2, text: "Liitit työvoiman huipun nälkävuosien ratatöihin." }
+          - { points: 1, text: "Huomasit, että 1920- ja 1930-luvuilla ratoja rakennettiin tasaisesti ilman työllistämisen piikkejä." }
           - { points: 2, text: "Huomasit, että laaja teollistuminen tapahtui vasta kauan pääratojen valmistumisen jälkeen." }
           - { points: 2, text: "Otit huomioon, että juhlapuhe voi liioitella radan merkitystä." }
           - { points: 1, text: "Mainitsit ratojen merkityksen sisällissodan kuljetuksissa." }
@@ -98,17 +99,17 @@ explanation: |
 
   **Sisävesiä käytettiin kesällä.** Kainuun terva laskettiin pitkillä veneillä Oulujokea rannikolle, ja tukit uitettiin sahoille. Kosket ja kannakset katkoivat reittejä, joten 1800-luvulla rakennettiin kanavia. Tärkein oli Saimaan kanava (1856), joka avasi Itä-Suomelle tien Viipuriin ja merelle. Ensimmäiset höyrylaivat tulivat 1830-luvulla.
 
-  **Talvi pysäytti laivat** jopa puoleksi vuodeksi, ja kuljetusten kokonaismäärä pieneni. Tavara kulki silloin reellä jäätyneitä järviä, soita ja tiepohjia pitkin. Reki liukui kevyemmin kuin kärryt, joten sisämaan talonpojat tekivät kauppamatkansa mielellään talvella. Kevään ja syksyn **kelirikon** aikana eivät kantaneet tiet eivätkä jäät. Järjestelmän heikkous näkyi nälkävuosina 1866–1868, kun viljaa ei saatu ajoissa jäätyviin satamiin eikä niistä sisämaahan.
+  **Talvi pysäytti laivat** jopa puoleksi vuodeksi, ja kuljetusten kokonaismäärä pieneni. Tavara kulki silloin reellä jäätyneitä järviä, soita ja tiepohjia pitkin. Reki liukui kevyemmin kuin kärryt, joten sisämaan talonpojat tekivät kauppamatkansa mielellään talvella. Kevään ja syksyn **kelirikon** aikana eivät kantaneet tiet eivätkä jäät. Järjestelmän heikkous näkyi nälkävuosina 1866–1868, kun meri jäätyi ennen kuin tuontiviljaa oli saatu riittävästi ja kuljetus satamista sisämaahan oli hidasta.
 
   ### 9.2
-  **Verkon synty (9.A).** Ensimmäiset radat yhdistivät etelän kaupungit toisiinsa ja Pietariin. Vuosisadan loppuun mennessä valmistui kolme pohjoiseen vievää runkorataa: Pohjanmaan rata Ouluun 1886, Savon rata Kuopioon 1889 ja Karjalan rata Joensuuhun 1894. Kartasta näkee rakentajien tavoitteen, sillä radat johtavat sisämaan metsistä ja järviltä satamiin. Vuosina 1918–1939 verkkoa lähinnä täydennettiin poikittaisradoilla.
+  **Verkon synty (9.A).** Ensimmäiset radat yhdistivät etelän kaupungit toisiinsa ja Pietariin. Vuosisadan loppuun mennessä valmistui kolme pohjoiseen vievää runkorataa: Pohjanmaan rata Ouluun 1886, Savon rata Kuopioon 1889 ja Karjalan rata Joensuuhun 1894. Kartasta näkee rakentajien tavoitteen, sillä radat johtavat sisämaasta rannikon satamiin, esimerkiksi Kuopiosta Kotkaan ja Joensuusta Viipuriin. Vuosina 1918–1939 verkkoa lähinnä täydennettiin poikittaisradoilla.
 
   **Taloudellinen merkitys**
 
   1. **Teollisuus pääsi sisämaahan.** Siellä oli puuta ja koskivoimaa, mutta tuotteita oli ollut vaikea saada ostajille. Juna vei sahatavaran ja paperin esimerkiksi Kotkan, Porin ja Viipurin satamiin ympäri vuoden. Tampere ja Kymenlaakson tehdaspaikkakunnat kasvoivat. Metsien arvo nousi, mikä toi talollisille myyntituloja ja tilattomille töitä.
   2. **Markkinat laajenivat.** Vuonna 1870 valmistunut rata liitti Suomen Pietariin, jonne myytiin paperia, voita ja halkoja. Hangon talvisatamasta vietiin voita Britanniaan. Kun halpaa tuontiviljaa sai sisämaahankin, viljelijät saattoivat erikoistua lypsykarjaan. Omavaraistalous väistyi **rahatalouden** tieltä.
   3. **Asutus siirtyi radan varteen.** Tehtaat tarvitsivat työväkeä, ja juna helpotti muuttoa. Riihimäki, Kouvola ja Seinäjoki kasvoivat risteysasemien ympärille. Radatta jääneet paikkakunnat jäivät usein kehityksestä jälkeen.
-  4. **Rakentaminen työllisti (9.B).** Korkein huippu osuu vuosiin 1868–1869, jolloin Riihimäen ja Pietarin välistä rataa tehtiin nälkävuosien **hätäaputyönä**. Lähes 12 000 työntekijää oli noin 0,7 % koko väestöstä, mikä vastaisi nyky-Suomessa noin 37 000:ta ihmistä. Työ toi leipää, mutta työmailla levinneet taudit tappoivat monia. Sotien välisenä aikana vastaavaa piikkiä ei näy, vaan ratoja rakennettiin tasaisesti. Valmiit radat tarjosivat lisäksi vakinaisia töitä asemilla, junissa ja konepajoissa.
+  4. **Rakentaminen työllisti (9.B).** Kuvion korkein huippu osuu vuosiin 1868–1869, jolloin Riihimäen ja Pietarin välistä rataa tehtiin nälkävuosien **hätäaputyönä**. Lähes 12 000 työntekijää oli noin 0,7 % maan 1,8 miljoonasta asukkaasta. Nyky-Suomessa sama osuus olisi lähes 40 000 ihmistä. Työ toi leipää, mutta työmailla levinneet taudit tappoivat monia. Sotien välisenä aikana vastaavaa piikkiä ei näy, vaan ratoja rakennettiin tasaisesti. Valmiit radat tarjosivat lisäksi vakinaisia töitä asemilla, junissa ja konepajoissa.
 
   **Kulttuurinen merkitys**
 
