@@ -53,7 +53,7 @@ parts:
     options: *trueOrFalse
     correct: a
     wrong: -1
-    why: Mittari voi antaa kerrasta toiseen saman tuloksen ja mitata silti väärää asiaa. Mahdoton on päinvastainen yhdistelmä, sillä sattumanvaraisia tuloksia antava mittari ei voi olla pätevä.
+    why: Mittari voi antaa kerrasta toiseen saman tuloksen ja mitata silti väärää asiaa. Päinvastainen yhdistelmä sen sijaan on mahdoton, sillä sattumanvaraisia tuloksia antava mittari ei voi olla pätevä.
   - number: "2.8"
     points: 2
     text: Hyvässä tieteellisessä teoriassa oletukset on laadittu niin tarkoin, ettei niiden osoittaminen vääriksi ole kokeellisella tutkimuksella mahdollista.

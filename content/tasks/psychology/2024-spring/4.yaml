@@ -3,7 +3,7 @@ section: "2"
 points: 20
 topics: [PS5, PS1]
 prompt: |
-  Euroopan energiakriisi nosti talvella 2022–2023 sähkön hintaa myös Suomessa, ja kulutusta oli tarpeen vähentää tuntuvasti. Kallis hinta saa usein säästämään, mutta se ei ole ainoa keino. Säästämiseen voi kannustaa myös psykologisilla interventioilla eli toimilla, jotka on suunniteltu psykologisen tiedon pohjalta.
+  Euroopan energiakriisi nosti talvella 2022–2023 sähkön hintaa myös Suomessa, ja kulutusta oli tarpeen vähentää tuntuvasti. Korkea hinta saa usein säästämään, mutta se ei ole ainoa keino. Säästämiseen voi kannustaa myös psykologisilla interventioilla eli toimilla, jotka on suunniteltu psykologisen tiedon pohjalta.
 
   Aineisto 4.A kertoo yhdestä tällaisesta interventiosta ja tutkimuksesta, jossa sen tehoa mitattiin. Analysoi, mitkä psykologiset ilmiöt saavat aikaan intervention vaikutuksen.
 substitutionNote: Kokeen aineiston 4.A tilalla on sovelluksen oma selostus naapurivertailuun perustuvasta interventiosta. Tulokset ovat Hunt Allcottin tutkimuksesta Social norms and energy conservation (2011). Raportin kuva on sovelluksen oma, ja sen kulutusluvut ovat havainnollistavia.
@@ -21,7 +21,7 @@ material: |
 
   Raportissa oli myös arvio. Säästäväisimpiin kuuluva koti sai maininnan ”erinomainen” ja kaksi hymynaamaa. Muut keskiarvon alittaneet saivat maininnan ”hyvä” ja yhden hymynaaman. Keskiarvon ylittäneet jäivät ilman kehuja. Lopuksi annettiin säästövinkkejä. Raportti ei muuttanut sähkön hintaa eikä velvoittanut mihinkään.
 
-  Taloustieteilijä Hunt Allcott tutki raporttien vaikutusta kenttäkokeista, joissa oli mukana yhteensä noin 600 000 kotitaloutta. Kodit oli arvottu koeryhmään, joka sai raportteja, ja kontrolliryhmään, joka ei niitä saanut. Taulukko kertoo, kuinka paljon raportit vähensivät sähkönkulutusta.
+  Taloustieteilijä Hunt Allcott tutki raporttien vaikutusta analysoimalla kenttäkokeita, joissa oli mukana yhteensä noin 600 000 kotitaloutta. Kodit oli arvottu koeryhmään, joka sai raportteja, ja kontrolliryhmään, joka ei niitä saanut. Taulukko kertoo, kuinka paljon raportit vähensivät sähkönkulutusta.
 
   | Kotitaloudet | Vähennys |
   | --- | --- |
@@ -56,9 +56,9 @@ explanation: |
   Raportti laajentaa ryhmän koko naapurustoksi. Se käynnistää **sosiaalisen vertailun** eli itsen arvioimisen muiden avulla. Pelkkä 680 kilowattituntia ei kerro useimmille mitään, mutta naapurien pylvään vieressä luku saa merkityksen.
 
   ### 2. Poikkeaminen synnyttää paineen mukautua
-  Konformismi eli yhdenmukaisuus on mukautumista ryhmän normiin ilman pakkoa. Solomon Aschin janakokeessa moni antoi helppoon tehtävään selvästi väärän vastauksen, kun muut olivat ensin vastanneet samoin. Ihminen mukautuu, koska hän haluaa kuulua joukkoon ja koska hän pitää muiden toimintaa vihjeenä siitä, mikä on järkevää.
+  Konformismi eli konformisuus on mukautumista ryhmän normiin ilman pakkoa. Solomon Aschin janakokeessa piti kertoa, mikä kolmesta janasta oli mallijanan pituinen. Kun tutkijan avustajat valitsivat ensin yksimielisesti selvästi väärän janan, moni koehenkilö vastasi samoin, vaikka kukaan ei painostanut häntä. Ihminen mukautuu, koska hän haluaa kuulua joukkoon (**normatiivinen vaikutus**) ja koska hän pitää muiden toimintaa vihjeenä siitä, mikä on järkevää (**informatiivinen vaikutus**).
 
-  Keskiarvon ylittäjä saa tietää rikkovansa normia. Samalla hän näkee, että samanlaisessa kodissa pärjää vähemmällä. Tulokset sopivat tähän selitykseen: eniten kuluttaneet säästivät 6,3 prosenttia eli suhteessa noin kolme kertaa niin paljon kuin kodit keskimäärin. Heillä oli tosin myös eniten, mistä karsia.
+  Raportti vetoaa kumpaankin syyhyn. Keskiarvon ylittäjä saa tietää rikkovansa normia, ja samalla hän näkee, että samanlaisessa kodissa pärjää vähemmällä. Tulokset sopivat tähän selitykseen: eniten kuluttaneet säästivät 6,3 prosenttia eli suhteessa noin kolme kertaa niin paljon kuin kodit keskimäärin. Heillä oli tosin myös eniten, mistä karsia.
 
   ### 3. Naapurit ovat sopiva viiteryhmä
   **Viiteryhmä** on ryhmä, johon ihminen vertaa itseään ja jonka normeilla on hänelle väliä. Naapureihin on helppo **samastua**, sillä he asuvat samalla seudulla samankaltaisissa kodeissa. Vieraan tai vastenmielisen ryhmän kulutuksen voisi ohittaa olankohautuksella.
@@ -68,13 +68,13 @@ explanation: |
 
   ![Kulutusakseli, jonka keskellä on katkoviiva N. Oikealla olevasta kodista 1 osoittaa nuoli kohti viivaa. Vasemmalla olevasta kodista 2 osoittaa punainen katkonuoli kohti viivaa ja hymynaamalla merkitty vihreä nuoli siitä poispäin.](4-norm.svg)
 
-  Naapurien keskiarvo (N) vetää puoleensa sekä suurkuluttajaa (1) että säästäjää (2). Kehujen ja hymynaamojen tarkoitus on kumota jälkimmäinen veto. Keskiarvo on **kuvaileva normi**, joka kertoo, miten yleensä toimitaan. Hymynaama välittää **ohjaavan normin** eli sen, mikä on toivottavaa. Vähiten kuluttaneet eivät lisänneetkään kulutustaan, vaan se pysyi lähes ennallaan. Aineisto ei silti todista tätä hymynaamojen ansioksi, koska siitä puuttuu vertailu raporttiin, jossa niitä ei olisi.
+  Naapurien keskiarvo (N) vetää puoleensa sekä suurkuluttajaa (1) että säästäjää (2). Kehujen ja hymynaamojen tarkoitus on kumota jälkimmäinen veto. Keskiarvo on **kuvaileva normi**, joka kertoo, miten yleensä toimitaan. Hymynaama välittää **ohjaavan normin** eli sen, mikä on toivottavaa. Vähiten kuluttaneet eivät lisänneetkään kulutustaan, vaan se pysyi lähes ennallaan. Aineisto ei silti todista tätä hymynaamojen ansioksi, koska siitä puuttuu vertailu raporttiin, jossa niitä ei olisi. Allcottin tarkemmassa analyysissa sillä, minkä arvion koti sai, ei ollut juuri merkitystä. Tätä ei tarvitse kokeessa tietää: riittää, että selität, mihin kehuilla pyritään.
 
   ### 5. Raportti herättää muitakin motiiveja
   - **Palkitseminen.** Kehu on sosiaalinen palkkio, joka vahvistaa säästämistä välineellisen ehdollistumisen tapaan.
   - **Kilpailu ja tavoitteet.** Säästäväisten naapurien pylväs on selvä tavoite, ja seuraava raportti näyttää, onko heidät saatu kiinni.
   - **Minäpystyvyys.** Vinkit vahvistavat uskoa siihen, että omaan kulutukseen pystyy vaikuttamaan.
-  - **Arvot ja raha.** Ympäristöä arvostavassa suurkuluttajassa herää **kognitiivinen dissonanssi** eli epämukava ristiriita arvojen ja tekojen välillä. Sen voi purkaa säästämällä. Toista raportti muistuttaa siitä, että rahaa kuluu turhaan.
+  - **Arvot ja raha.** Ympäristöä arvostavassa suurkuluttajassa herää **kognitiivinen dissonanssi** eli epämukava ristiriita arvojen ja tekojen välillä. Sen voi purkaa säästämällä. Joku toinen taas havahtuu siihen, että rahaa kuluu turhaan.
 
   ### 6. Kuinka tehokas keino on?
   Koska kodit arvottiin ryhmiin, eroa voi pitää raporttien aiheuttamana. Kahden prosentin säästö on halvalla keinolla saatuna hyödyllinen, mutta energiakriisiin se tuskin yksin riittää. Sosiaalinen paine jäi lieväksi, sillä naapurit eivät nähneet toistensa lukuja, kun taas Aschin kokeessa vastattiin ääneen. Kulutustietojen julkistaminen luultavasti tehostaisi vaikutusta, mutta se loukkaisi yksityisyyttä ja olisi eettisesti arveluttavaa.
