@@ -42,7 +42,7 @@ explanation: |
 
   ![Kaksi pylvästä parlamentin paikoista. Suomessa hallituksella on 109 ja oppositiolla 91 paikkaa. Ruotsissa hallituksella on 103, tukipuolueella 73 ja muilla 173 paikkaa. Katkoviiva osoittaa puolet paikoista.](1-seats.svg)
 
-  *Petteri Orpon hallituksen (FI, 2023) ja Ulf Kristerssonin hallituksen (SE, 2022) eduskuntaryhmien paikat kauden alussa. Hallitus on sininen, tukipuolue oranssi ja oppositio harmaa.*
+  *Parlamentin paikkajako Petteri Orpon hallituksen (FI, 2023) ja Ulf Kristerssonin hallituksen (SE, 2022) aloittaessa. Hallitusryhmät ovat sinisellä, tukipuolue oranssilla ja oppositio harmaalla. Ruotsissa enemmistö syntyi vasta tukipuolueen kanssa, ja se oli niukka: 176 paikkaa 349:stä.*
 
   ### Enemmistöhallituksen vahvuudet
   - **Vakaus.** Kun *ryhmäkuri* pitää eli edustajat äänestävät ryhmänsä linjan mukaan, hallitus voittaa kaikki luottamusäänestykset. Se voi istua koko nelivuotisen vaalikauden.
@@ -54,8 +54,8 @@ explanation: |
   - **Eduskunta jää sivuun.** Asiat ratkaistaan hallituksen suljetuissa neuvotteluissa. Oppositio voi edustaa lähes puolta äänestäjistä ja jäädä silti vaille vaikutusvaltaa.
 
   ### Vähemmistöhallituksen vahvuudet
-  - **Yhtenäinen linja.** Hallituksen voi muodostaa yksi puolue tai muutama samanmielinen, joten sisäisiä riitoja on vähemmän. Se on myös ulospääsy, jos enemmistöä ei saada koolle.
-  - **Eduskunnan valta kasvaa.** Neuvottelut ulottuvat hallituksesta eduskuntaan, ja oppositiopuolue voi vaihtaa äänensä omien tavoitteidensa toteutumiseen. Yli hallitusrajan sovittu ratkaisu voi myös kestää paremmin seuraavien vaalien yli.
+  - **Yhtenäinen linja.** Hallituksen voi muodostaa yksi puolue tai muutama samanmielinen, joten sisäisiä riitoja on vähemmän. Vähemmistöhallitus on myös tie ulos umpikujasta, jos enemmistöä ei saada koolle.
+  - **Eduskunnan valta kasvaa.** Neuvottelut ulottuvat hallituksesta eduskuntaan, ja oppositiopuolue voi vaihtaa äänensä omien tavoitteidensa toteutumiseen. Opposition kanssa sovittu ratkaisu pysyy myös todennäköisemmin voimassa, kun hallitus vaihtuu.
 
   ### Vähemmistöhallituksen heikkoudet
   Asema on jatkuvasti epävarma, ja se houkuttelee lykkäämään vaikeita päätöksiä. Tukea voi hankkia kahdella tavalla, ja kummallakin on hintansa.

@@ -60,7 +60,7 @@ explanation: |
   2. **Länsi-Eurooppa**, esimerkiksi Britannia, Ranska, Saksa ja Espanja, jää väliin. Jyrkkä roolijako torjutaan kuten pohjoisessa, mutta äidin työssäkäynti epäilyttää useampaa.
   3. **Itä-Eurooppa sekä Italia ja Portugali** ovat konservatiivisimpia. Useimmissa näistä maista 40–59 prosenttia uskoo lasten kärsivän äidin työstä, ja selvä enemmistö pitää vanhempien hoitamista velvollisuutena.
 
-  **Hajonta on suurin kartassa 3.C**, jossa ovat käytössä kaikki viisi luokkaa: Alankomaissa osuus on alle 20, Venäjällä ja Albaniassa vähintään 80 prosenttia. Eniten yhteistä on kartassa 3.A: enemmistö ei yhdy sen väittämään missään Pohjois- tai Länsi-Euroopan maassa eikä myöskään Italiassa tai Puolassa. Ryhmät eivät ole tarkkarajaisia, sillä Ranska muistuttaa vanhempien hoidossa itää ja Viro monessa länttä.
+  **Hajonta on suurin kartassa 3.C**, jossa ovat käytössä kaikki viisi luokkaa: Alankomaissa osuus on alle 20, Venäjällä ja Albaniassa vähintään 80 prosenttia. Eniten yhteistä on kartassa 3.A: enemmistö ei yhdy sen väittämään missään Pohjois- tai Länsi-Euroopan maassa eikä myöskään Italiassa tai Puolassa. Ryhmät eivät ole tarkkarajaisia, sillä Ranska kuuluu kartassa 3.C samaan luokkaan kuin Puola ja Italia, Viro taas kartoissa 3.B ja 3.C samaan kuin Saksa.
 
   ### Hyvinvointivaltion malli
   Vahva selitys eroille on se, kuka hoivasta käytännössä vastaa.

@@ -24,8 +24,9 @@ parts:
       - points: 3
         text: Osoitit kuviosta, että naisilla on korkea-asteen tutkinto selvästi useammin kuin miehillä.
       - points: 4
-        text: Tarkensit kuvion tulkintaa.
+        text: Tarkensit kuvion tulkintaa. Kaikkia kohtia ei tarvita täysiin pisteisiin.
         items:
+          - { points: 1, text: "Totesit, että tutkinnon suorittaneiden osuus kasvoi jokaisessa ikäluokassa iän myötä." }
           - { points: 2, text: "Selitit vuonna 1985 syntyneiden matalan lähtötason sillä, että moni heistä vielä opiskeli." }
           - { points: 2, text: "Totesit, että kuvio kertoo osuuksista eikä koulutettujen lukumääristä." }
       - points: 5
@@ -46,7 +47,7 @@ explanation: |
   ### Mitä kuvio kertoo?
   1. **Jokaisen ikäluokan osuus kasvaa.** Vuonna 1975 syntyneillä kasvua on vain 2–3 prosenttiyksikköä, koska harva valmistuu enää nelikymppisenä.
   2. **Nuorin ikäluokka nousee aluksi jyrkästi.** Vuonna 1985 syntyneet olivat kuvion alussa 26-vuotiaita, ja moni heistä valmistui vuosina 2011–2013. Koko jakson aikana naisten osuus nousee 31 prosentista 52:een ja miesten 18:sta 34:ään.
-  3. **Nuoremmat eivät saa vanhempia kiinni.** Vielä vuonna 2021 vanhin ikäluokka on koulutetuin sekä naisissa että miehissä.
+  3. **Nuoremmat ikäluokat eivät kuro eroa umpeen.** Vielä vuonna 2021 vanhin ikäluokka on koulutetuin sekä naisissa että miehissä.
   4. **Naiset ovat selvästi miehiä koulutetumpia.** Ero on lopussa 18–19 prosenttiyksikköä eli paljon suurempi kuin ikäluokkien väliset erot.
 
   Reiluinta on verrata ikäluokkia samanikäisinä. Ne täyttivät 36 vuotta vuosina 2011, 2016 ja 2021.

@@ -101,7 +101,7 @@ explanation: |
 
   **Toiminimi** eli yksityinen elinkeinonharjoittaja toimii omissa nimissään. Aloittamiseen riittää ilmoitus, alkupääomaa ei vaadita, ja pienen toiminnan kirjanpito on kevyttä. Yrittäjä päättää kaikesta yksin, ja voitto verotetaan hänen tulonaan. Hän myös vastaa veloista *koko omaisuudellaan*, eikä mukaan voi ottaa sijoittajia omistajiksi.
 
-  Siksi toiminimi sopii aloittelijalle ja yksinyrittäjälle, joka myy omaa työtään eikä tarvitse suuria lainoja, esimerkiksi kampaajalle, kääntäjälle tai remonttimaalarille.
+  Siksi toiminimi sopii yritystoiminnan aloittamiseen ja yksinyrittäjälle, joka myy omaa työtään eikä tarvitse suuria lainoja, esimerkiksi kampaajalle, kääntäjälle tai remonttimaalarille.
 
   **Osakeyhtiö** on omistajistaan erillinen *oikeushenkilö*, jolla on omat varat ja velat. Se kerää pääomaa myymällä osakkeita, tavoittelee voittoa ja jakaa sitä osinkoina. Osakas voi menettää vain sijoituksensa, ellei hän ole taannut yhtiön lainoja. Ylintä valtaa käyttää yhtiökokous, jossa äänet jakautuvat osakkeiden mukaan ja joka valitsee hallituksen. Vastapainona hallinto on raskaampaa: tarvitaan kahdenkertainen kirjanpito ja julkinen tilinpäätös, eikä omistaja saa nostaa rahaa vapaasti. Yksityisen osakeyhtiön vähimmäispääoman vaatimus poistettiin vuonna 2019.
 
@@ -114,18 +114,18 @@ explanation: |
   ### 8.2
   *Kansantalous* on maan kotitalouksien, yritysten ja julkisen sektorin muodostama kokonaisuus. Yritykset tuottavat siinä hyödykkeet, maksavat palkat, investoivat ja hankkivat vientitulot. Julkisia palveluja ne rahoittavat suoraan yhteisöverolla, joka oli 20 prosenttia voitosta, ja välillisesti palkoista ja kulutuksesta kertyvillä veroilla. Arvioi siis, kuinka hyvin yrityskenttä hoitaa nämä tehtävät.
 
-  **Yrityskentän piirteet** saat esiin muuttamalla taulukon luvut osuuksiksi.
+  **Yrityskentän piirteet** saat esiin muuttamalla taulukon luvut osuuksiksi. Luvut ovat havainnollistavia, joten paina niistä mieleen vain suuruusluokka.
 
   ![Pylväskuvio kokoluokkien osuuksista. Luokassa 0–4 on 91 prosenttia pk-yrityksistä ja 20 prosenttia henkilöstöstä, luokassa 5–9 osuudet ovat 4 ja 13, luokassa 10–49 ne ovat 4 ja 34 ja luokassa 50–249 ne ovat 1 ja 32 prosenttia.](8-shares.svg)
 
   *Sininen pylväs on kokoluokan osuus pk-yrityksistä ja oranssi sen osuus niiden henkilöstöstä. Osuudet on pyöristetty.*
 
-  1. **Tyypillinen yritys on hyvin pieni.** Alle viiden hengen yrityksiä on 405 000 eli 91 prosenttia pk-yrityksistä, mutta henkilöstöstä niissä on vain 20 prosenttia. Yritystä kohti tehdään alle puoli henkilötyövuotta, mikä sopii tekstin tietoon sivutoimisista yrittäjistä.
+  1. **Tyypillinen yritys on hyvin pieni.** Alle viiden hengen yrityksiä on 405 000 eli 91 prosenttia pk-yrityksistä, mutta henkilöstöstä niissä on vain 20 prosenttia. Yritystä kohti tehdään alle puoli henkilötyövuotta, mikä sopii tekstin tietoon sivutoimisista yrittäjistä. *Mikroyrityksiä* eli alle kymmenen hengen yrityksiä on kaikkiaan 96 prosenttia.
   2. **Työpaikat keskittyvät.** Keskisuuria eli 50–249 hengen yrityksiä on alle prosentti, mutta niissä on lähes kolmannes pk-yritysten henkilöstöstä.
   3. **Suomi on palveluyhteiskunta.** Kaupan ja muiden palvelujen osuus on 82 prosenttia pk-yrityksistä ja kaksi kolmasosaa henkilöstöstä. Teollisuusyrityksiä on vähän, mutta ne ovat suurempia, koska kalliit koneet kannattavat vasta suuressa tuotannossa. Niiden keskikoko on 6,5 henkeä, muiden palvelujen 1,5.
   4. **Taulukko näyttää vain osan kentästä.** Kun 1,5 miljoonasta henkilötyövuodesta vähennetään pk-yritysten 930 000, suuryrityksille jää 570 000. Noin 700 yritystä eli alle 0,2 prosenttia kaikista teettää siis 38 prosenttia työstä. Etujärjestö jättää tämän sanomatta, koska se ajaa pienten yritysten asiaa.
 
-  **Miksi yritykset ovat pieniä?** Palveluyrityksen voi perustaa nopeasti ja lähes ilman pääomaa, ja suuret yritykset ostavat yhä enemmän työtä ulkopuolelta. Kasvua jarruttavat palkkaamisen riski, rahoituksen ja osaajien puute (8.A) sekä pienet kotimarkkinat. Moni yrittäjä ei edes halua kasvaa vaan työllistää itsensä.
+  **Miksi yritykset ovat pieniä?** Palveluyrityksen voi perustaa nopeasti ja lähes ilman pääomaa, ja suuret yritykset ostavat yhä enemmän työtä ulkopuolelta. Kasvua jarruttavat palkkaamisen riski, rahoituksen ja osaajien puute (8.A) sekä pienet kotimarkkinat. Moni yrittäjä ei edes tavoittele kasvua vaan haluaa vain työllistää itsensä.
 
   **Vahvuudet**
 
