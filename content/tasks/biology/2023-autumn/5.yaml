@@ -48,7 +48,7 @@ explanation: |
   Jokaisesta muutoksesta kysytään kahta asiaa. **Ympäristön tila** tarkoittaa esimerkiksi veden ja ilman laatua sekä hiilen ja ravinteiden kiertoa. **Monimuotoisuutta** on kolmella tasolla: geeneissä, lajeissa ja ekosysteemeissä. Kirjoita kustakin muutoksesta syiden ja seurausten ketju ja päätä se arvioon.
 
   ### Moottoritie
-  Tie vie metsää altaan, mutta suurempi haitta on **pirstoutuminen**: yhdestä laajasta elinympäristöstä tulee kaksi pientä. Samalla syntyy valoisaa ja tuulista reunametsää, joten metsän sisäosien lajit menettävät paljon enemmän alaa kuin tien leveyden verran.
+  Tien alle jää metsää, mutta suurempi haitta on **pirstoutuminen**: yhdestä laajasta elinympäristöstä tulee kaksi pientä. Samalla syntyy valoisaa ja tuulista reunametsää, joten metsän sisäosien lajit menettävät paljon enemmän alaa kuin tien leveyden verran.
 
   ![Metsä ylhäältä ennen tien rakentamista (A) ja sen jälkeen (B). Aluksi tumma sisäosa on yhtenäinen ja kaksipäinen nuoli kulkee sen poikki. Tie jakaa sisäosan kahdeksi kapeaksi laikuksi, vaalea reunavyöhyke laajenee ja nuolet pysähtyvät tiehen.](5-fragmentation.svg)
 
@@ -68,7 +68,7 @@ explanation: |
   - **Lajisto palautuu.** Puiden juuret kärsivät hapenpuutteesta, ja puuston kasvu hiipuu. Rahkasammalet, sarat ja muut suokasvit valtaavat alaa, ja lakka- ja karpalosadot paranevat. Suoperhoset, kahlaajat ja riekko saavat elinympäristönsä takaisin. Monimuotoisuus kasvaa sekä lajien että ekosysteemien tasolla, kun talousmetsien keskelle palaa erilainen luontotyyppi.
   - **Hiiltä varastoituu.** Ojitetussa turpeessa on happea, joten se hajoaa hiilidioksidiksi. Märässä ja hapettomassa turpeessa hajotus on hidasta. Kasvinjäänteet kertyvät uudeksi turpeeksi, ja suo toimii pitkäaikaisena **hiilinieluna**.
   - **Metaania syntyy enemmän.** Hapettomassa hajotuksessa muodostuu metaania, joka on voimakas kasvihuonekaasu. Ilmastohyöty tulee siksi vasta pitkän ajan kuluessa.
-  - **Vesistöt hyötyvät.** Vesi ei enää virtaa ojia pitkin vaan suodattuu suon läpi, joten humusta ja ravinteita huuhtoutuu vähemmän. Heti kaivutöiden jälkeen kuormitus voi tosin hetkeksi kasvaa.
+  - **Vesistöt hyötyvät.** Vesi ei enää virtaa ojia pitkin vaan suodattuu suon läpi, joten humusta ja ravinteita huuhtoutuu vähemmän. Ensimmäisinä vuosina kuormitus voi tosin kasvaa, kun kaivetusta ja uudelleen vettyneestä turpeesta liukenee ravinteita.
 
   Kokonaisuutena ennallistaminen on hyödyksi, mutta suon toipuminen vie vuosikymmeniä.
 

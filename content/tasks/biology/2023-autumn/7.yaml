@@ -4,7 +4,7 @@ points: 15
 topics: [BI5]
 prompt: |
   Tehtävässä tarkastellaan ihmisen hapensaantia ensin tavallisissa oloissa ja sitten vuoristossa. Aineisto liittyy kohtaan 7.2.
-substitutionNote: Kokeen aineiston tilalla on sovelluksen oma taulukko ja kuvaaja. Luvut ovat havainnollistavia likiarvoja, ja niistä voi tehdä samat päätelmät kuin YTL esittää.
+substitutionNote: Kokeen aineiston tilalla on sovelluksen oma taulukko ja kuvaaja. Luvut ovat havainnollistavia likiarvoja, ja niistä voi tehdä ne päätelmät, jotka YTL esittää.
 material: |
   Osapaine on yhden kaasun osuus kaasuseoksen paineesta. Myös vereen liuenneen hapen määrää kuvataan osapaineella.
 
@@ -16,7 +16,7 @@ material: |
   | 6 | 49 | 21 % |
   | 8 | 38 | 21 % |
 
-  ![Hapen osapaine kilopascaleina 0, 2, 4, 6 ja 8 kilometrin korkeudessa. Käyrän A arvot ovat 21,2, 17,0, 13,2, 10,3 ja 8,0. Käyrän B arvot ovat 13,3, 10,0, 7,5, 5,8 ja 4,8. Käyrän C arvot ovat 5,3, 4,8, 4,3, 3,6 ja 3,0.](7-oxygen-pressure.svg)
+  ![Hapen osapaine kilopascaleina 0, 2, 4, 6 ja 8 kilometrin korkeudessa. Käyrän A arvot ovat 21,2; 17,0; 13,2; 10,3 ja 8,0. Käyrän B arvot ovat 13,3; 10,0; 7,5; 5,8 ja 4,8. Käyrän C arvot ovat 5,3; 4,8; 4,3; 3,6 ja 3,0.](7-oxygen-pressure.svg)
 
   Kuvaaja esittää hapen osapaineen ulkoilmassa (A), keuhkorakkuloissa (B) ja kudoksista palaavassa laskimoveressä (C). Vaaka-akselilla on korkeus merenpinnasta.
 parts:
@@ -71,9 +71,9 @@ explanation: |
   Kuvassa 1 on keuhkorakkula, 2 keuhkon hiussuoni, 3 sydämen vasen puoli, 4 kudoksen hiussuoni ja 5 solu. Punainen tarkoittaa runsashappista ja sininen vähähappista verta.
 
   ### 7.2
-  **Lue ensin aineisto.** Hapen osuus ilmasta pysyy samana, mutta ilmanpaine laskee, eli sama tilavuus sisältää vähemmän molekyylejä. Hapen osapaine on 21 % ilmanpaineesta: merenpinnan tasolla noin 21 kPa ja kahdeksan kilometrin korkeudessa vain noin 8 kPa.
+  **Lue ensin aineisto.** Hapen osuus ilmasta pysyy samana, mutta ilmanpaine laskee, eli sama tilavuus sisältää vähemmän molekyylejä. Hapen osapaine on 21 % ilmanpaineesta: merenpinnan tasolla noin 21 kPa ja kahdeksan kilometrin korkeudessa vain noin 8 kPa (käyrä A). Keuhkorakkuloissa (B) osapaine on vielä pienempi, koska sisään hengitetty ilma kostuu ja sekoittuu keuhkoihin jääneeseen ilmaan, josta veri ottaa koko ajan happea.
 
-  Diffuusion nopeuden ratkaisee käyrien B ja C välimatka. Keuhkorakkuloiden ja laskimoveren **osapaine-ero** on merenpinnan tasolla noin 8 kPa, neljässä kilometrissä noin 3 kPa ja kahdeksassa kilometrissä enää vajaat 2 kPa. Mitä ylemmäs kiipeilijä nousee, sitä hitaammin happi siirtyy vereen ja sitä pienempi osa hemoglobiinista saa happea. Kevytkin ponnistus hengästyttää.
+  Diffuusion nopeus riippuu keuhkorakkuloiden ja keuhkoihin saapuvan laskimoveren **osapaine-erosta**, joka näkyy kuvaajassa käyrien B ja C pystysuorana välimatkana. Ero on merenpinnan tasolla noin 8 kPa, neljässä kilometrissä noin 3 kPa ja kahdeksassa kilometrissä enää vajaat 2 kPa. Mitä ylemmäs kiipeilijä nousee, sitä hitaammin happi siirtyy vereen ja sitä pienempi osa hemoglobiinista saa happea. Kevytkin ponnistus hengästyttää.
 
   **Kerro sitten, miten elimistö reagoi.**
 

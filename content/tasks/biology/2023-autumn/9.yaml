@@ -141,7 +141,7 @@ explanation: |
   - Tarhamehiläinen tuottaa hunajaa ja vahaa ja silkkiperhosen toukka silkkiä. Kotisirkat ovat proteiinipitoista ruokaa, jonka kasvatus vie vähän rehua ja tilaa.
   - Nopeasti lisääntyvä banaanikärpänen on perinnöllisyystieteen mallieliö. Rikostutkinnassa kärpästoukkien iästä voi päätellä vainajan kuolinajan. Sauvasirkkoja pidetään lemmikkeinä.
 
-  **Haitoista** vakavimpia ovat taudit. Verta imevät hyönteiset toimivat loisten isäntinä ja siirtävät taudinaiheuttajia ihmisiin ja kotieläimiin. Horkkahyttyset levittävät malariaa, tsetsekärpäset unitautia ja vaatetäi pilkkukuumetta.
+  **Haitoista** vakavimpia ovat taudit. Verta imevät hyönteiset toimivat loisten isäntinä ja siirtävät taudinaiheuttajia ihmisiin ja kotieläimiin. Horkkahyttyset levittävät malariaa, tsetsekärpäset unitautia ja vaatetäit pilkkukuumetta. YTL kutsuu verta imeviä hyönteisiä loisten väli-isänniksi. Tarkkaan ottaen hyttynen on malarialoision pääisäntä, koska loisio lisääntyy siinä suvullisesti.
 
   - **Tuholaiset** syövät sitä, mitä ihminenkin tarvitsee. Kulkusirkat ja kaalikoi tuhoavat satoa, kirjanpainaja tappaa kuusia, jauhopukki pilaa elintarvikkeita ja vaatekoin toukka syö villaa.
   - Ampiaisen tai mehiläisen **pisto** voi aiheuttaa allergiselle hengenvaarallisen reaktion.
