@@ -3,7 +3,7 @@ section: "1"
 points: 20
 topics: [HI4, HI1]
 prompt: |
-  Kirjailija ja aktivisti Emma Goldman (1869–1940) syntyi Venäjään kuuluneessa Liettuassa ja lähti Yhdysvaltoihin välttääkseen järjestetyn avioliiton. Siellä hän joutui monesti vankilaan, esimerkiksi kiihotettuaan työläisiä ja jaettuaan tietoa ehkäisystä. Vuoden 1919 lopussa hänet karkotettiin anarkistina Venäjälle. Aluksi hän kannatti bolševikkeja mutta pettyi nähtyään sorron, pakkotyön ja virkavaltaisuuden. Hän kuoli Torontossa.
+  Kirjailija ja aktivisti Emma Goldman (1869–1940) syntyi Venäjään kuuluneessa Liettuassa ja lähti Yhdysvaltoihin välttääkseen järjestetyn avioliiton. Siellä hän joutui monesti vankilaan, esimerkiksi yllytettyään työläisiä vastarintaan ja jaettuaan tietoa ehkäisystä. Vuoden 1919 lopussa hänet karkotettiin anarkistina Venäjälle. Aluksi hän kannatti bolševikkeja mutta pettyi nähtyään sorron, pakkotyön ja virkavaltaisuuden. Hän kuoli Torontossa.
 
   Miksi sosiaaliset ongelmat Goldmanin mielestä (aineisto 4.A) yleistyivät ja pahenivat 1800-luvun lopulla ja 1900-luvun alussa? Pohdi, kuinka osuva hänen selityksensä on.
 substitutionNote: Kokeessa luettiin katkelma Goldmanin tekstistä. Sen tilalla on sovelluksen oma selostus hänen esseestään ja puheestaan, jotka on valittu YTL:n kuvaamien aiheiden perusteella. Selostus ei ole lainaus, ja kokeen katkelma on voinut olla toisesta kirjoituksesta.
@@ -55,7 +55,7 @@ explanation: |
   Pidä erillään kaksi ääntä. Kerro ensin, miten **Goldman** selittää ongelmat, ja arvioi vasta sitten selitystä **omilla tiedoillasi** teollistumisen ajasta.
 
   ### Goldmanin selitys
-  1. **Vika on jaossa.** Tuotanto riittäisi kaikille, mutta yksityisomistus ohjaa tuoton harvoille. Siitä seuraavat pienet palkat ja jyrkkä eriarvoisuus.
+  1. **Vauraus jakautuu epäoikeudenmukaisesti.** Tuotanto riittäisi kaikille, mutta yksityisomistus ohjaa tuoton harvoille. Siitä seuraavat pienet palkat ja jyrkkä eriarvoisuus.
   2. **Voitontavoittelu kuluttaa ihmiset.** Työ on vaarallista ja konemaista, ja työtön jää nälkään ja vaille kotia.
   3. **Kurjuus synnyttää rikokset.** Rikollinen ei ole luonnostaan paha vaan olojen tuote. Kehotus ottaa leipä itse tekee lain rikkomisesta jopa oikeutetun vaihtoehdon alistumiselle.
   4. **Valtio ylläpitää vääryyttä.** Se rankaisee köyhiä ja suojelee omistajia, joten uudistuksista ei ole apua.

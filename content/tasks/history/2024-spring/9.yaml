@@ -13,13 +13,13 @@ material: |
 
   **Puhe maaliskuussa 1953**
 
-  Pääministeri Kekkonen puhuu julkisesti heti Stalinin kuoleman jälkeen. Hän muistelee vainajaa kunnioittavasti ja esittää tämän suurena ystävänä, joka suhtautui hyväntahtoisesti sekä Suomen valtioon että sen kansaan.
+  Pääministeri Kekkonen puhuu julkisesti heti Stalinin kuoleman jälkeen. Hän muistelee ystävyyttä, jota vainaja hänen mukaansa osoitti Suomea ja suomalaisia kohtaan.
 
   Puhe julkaistiin uudelleen Kekkosen puheiden kokoelmassa vuonna 1967.
 
   **Täydennys: tapaaminen kesäkuussa 1950**
 
-  Kekkonen oli tavannut Stalinin Kremlissä, kun maiden viisivuotinen kauppasopimus allekirjoitettiin. Omien muistiinpanojensa mukaan hän puhutteli isäntäänsä generalissimukseksi ja kiitti Neuvostoliiton viranomaisia ystävällisyydestä ja myötämielisyydestä. Sopimusta hän kuvasi molemmille edulliseksi ja tärkeäksi osaksi maiden ystävyyden ja rauhan politiikkaa.
+  Kekkonen oli tavannut Stalinin Kremlissä, kun maiden viisivuotinen kauppasopimus allekirjoitettiin. Omien muistiinpanojensa mukaan hän oli suunnitellut sanottavansa etukäteen ja neuvotellut siitä ministeri Sakari Tuomiojan kanssa. Kekkonen puhutteli isäntäänsä generalissimukseksi ja kiitti Neuvostoliiton viranomaisia ystävällisyydestä ja myötämielisyydestä. Sopimusta hän kuvasi molemmille edulliseksi ja tärkeäksi osaksi maiden ystävyyden ja rauhan politiikkaa.
 
   Kekkonen sanoi suomalaisten huomanneen monessa yhteydessä, että Stalinin sydämessä on paikka Suomelle, ja katsoi kauppasopimuksenkin syntyneen tältä pohjalta. Stalin puolestaan tiedusteli, hyötyykö Suomi sopimuksesta.
 parts:
@@ -28,7 +28,10 @@ parts:
     text: Millaisena Kekkonen esittää Stalinin asenteen Suomea kohtaan (aineisto 9.A)? Analysoi hänen antamaansa kuvaa ja pohdi, kuinka hyvin se vastaa todellisuutta.
     criteria:
       - points: 2
-        text: Havaitsit, että Kekkonen esittää Stalinin Suomen hyväntahtoisena ystävänä.
+        text: Analysoit Kekkosen antamaa kuvaa.
+        levels:
+          - { points: 1, text: "Totesit, että Kekkonen esittää Stalinin Suomen hyväntahtoisena ystävänä." }
+          - { points: 2, text: "Osoitit lisäksi aineistosta, miten kuva syntyy tai mitä se jättää kertomatta." }
       - points: 6
         text: Perustelit, miksi kuva ei vastaa Stalinin tekoja.
         items:
@@ -69,13 +72,13 @@ explanation: |
   Valtiomiehen muistopuhe on **poliittinen teko**. Siitä ei voi päätellä, millainen vainaja oli, eikä edes sitä, mitä puhuja hänestä ajatteli. Kohdassa 9.1 vertaat puhetta Stalinin tekoihin. Kohdassa 9.2 kysyt, mitä Kekkonen tavoitteli kahtena eri ajankohtana.
 
   ### 9.1
-  **Kekkosen Stalin on pienen naapurin suopea ystävä.** Hyvät suhteet näyttävät johtuvan johtajan henkilökohtaisesta kiintymyksestä: jo 1950 Kekkonen selitti kauppasopimusta sillä, että Stalinin sydämessä on paikka Suomelle. Suomen osaksi jää kiitollisuus, ja suurvallan pakkokeinot peittyvät näkyvistä.
+  **Kekkosen Stalin on pienen naapurin suopea ystävä.** Hyvät suhteet näyttävät johtuvan johtajan henkilökohtaisesta kiintymyksestä: jo 1950 Kekkonen selitti kauppasopimusta sillä, että Stalinin sydämessä on paikka Suomelle. Suomen osaksi jää kiitollisuus, ja suurvallan pakkokeinot peittyvät näkyvistä. Kremlissä lausutut sanat oli valmisteltu etukäteen, joten niitä on luettava harkittuna diplomatiana.
 
   **Teot kertovat muuta.**
 
   1. **Vainot.** Neuvostoliitossa asui sisällissodan jälkeen paenneita punaisia, pula-ajan loikkareita, amerikansuomalaisia ja inkeriläisiä. Suuressa terrorissa 1937–1938 heitä teloitettiin tuhansittain, usein pelkän kansallisuuden perusteella. Kymmeniätuhansia inkeriläisiä karkotettiin 1930-luvulla kotiseudultaan.
   2. **Talvisota.** Elokuussa 1939 Stalin sopi Hitlerin kanssa, että Suomi kuuluu Neuvostoliiton etupiiriin, ja 30.11.1939 puna-armeija hyökkäsi. O. W. Kuusisen johtama Terijoen nukkehallitus viittaa siihen, että tavoitteena oli koko maan alistaminen. Samaan etupiiriin joutuneet Baltian maat liitettiin Neuvostoliittoon 1940.
-  3. **Rauhanehdot.** Jatkosodan jälkeen Suomi menetti Karjalan uudelleen, luovutti Petsamon, vuokrasi Porkkalan tukikohdaksi ja maksoi raskaat sotakorvaukset. Yli 400 000 ihmistä jäi vaille kotia.
+  3. **Rauhanehdot.** Jatkosodan jälkeen Suomi menetti Karjalan uudelleen, luovutti Petsamon, vuokrasi Porkkalan tukikohdaksi ja maksoi raskaat sotakorvaukset. Yli 400 000 ihmistä menetti kotiseutunsa.
   4. **Painostus.** Neuvostojohtoinen valvontakomissio toimi Helsingissä 1944–1947. Sen vaatimuksesta Risto Ryti ja seitsemän muuta sota-ajan päättäjää tuomittiin sotasyyllisinä taannehtivalla lailla, ja muitakin poliitikkoja joutui väistymään. Moskova tuki Suomen kommunisteja samaan aikaan, kun Itä-Euroopan maita muutettiin kansandemokratioiksi.
 
   **Jotakin Kekkosen kuvan tueksi voi silti sanoa.** Suomea ei miehitetty, ja se säilytti demokratiansa. Stalin alensi sotakorvauksia ja hyväksyi 1948 YYA-sopimuksen, joka oli väljempi kuin Unkarin ja Romanian sopimukset. Hän näyttää arvostaneen suomalaisten puolustustahtoa. Terrorikaan ei johtunut erityisestä suomalaisvihasta, sillä se iski kaikkiin epäluotettavina pidettyihin, niin puolalaisiin kuin venäläisiin.
@@ -83,7 +86,7 @@ explanation: |
   **Arvio.** Kuva on harhaanjohtava, koska se esittää laskelmoinnin ystävyytenä. Talvisota ja kesän 1944 torjuntataistelut olivat osoittaneet miehityksen kalliiksi. Stalinille riitti Suomi, joka maksoi korvauksensa eikä uhannut Leningradia.
 
   ### 9.2
-  Sama teksti palveli eri tarkoitusta vuosina 1953 ja 1967, sillä sekä Suomen että Kekkosen asema oli välissä muuttunut.
+  Sama teksti palveli eri tarkoitusta vuosina 1953 ja 1967, sillä sekä Suomen että Kekkosen asema oli sillä välin muuttunut.
 
   ![Aikajana vuodesta 1944 vuoteen 1970. A on vuoden 1953 ja B vuoden 1967 kohdalla. Jakso 1 on 1944–1948, jakso 2 on 1944–1956 ja jakso 3 alkaa 1956. Tapahtuma 4 on vuonna 1958, tapahtuma 5 vuonna 1961 ja tapahtuma 6 vuonna 1968.](9-timeline.svg)
 
@@ -98,7 +101,7 @@ explanation: |
 
   **Vuonna 1967 pelko ei enää riitä selitykseksi.** Porkkala oli palautettu 1956, Suomi kuului YK:hon ja Pohjoismaiden neuvostoon, eikä hyökkäys näyttänyt todennäköiseltä. Hruštšov oli lisäksi tuominnut Stalinin rikoksia jo 1956. Kekkonen olisi voinut jättää puheen pois, joten julkaiseminen oli valinta.
 
-  1. **Idänsuhteet olivat hänen valtansa perusta.** Yöpakkasissa 1958 Neuvostoliitto jäädytti suhteet, kunnes sen vieroksuma Fagerholmin hallitus kaatui. Noottikriisissä 1961 se ehdotti sotilaallisia neuvotteluja mutta luopui niistä Kekkosen tavattua Hruštšovin Novosibirskissä. Vastaehdokas Olavi Honka vetäytyi, ja Kekkonen valittiin uudelleen. Kriisit saivat hänet näyttämään korvaamattomalta.
+  1. **Idänsuhteet olivat hänen valtansa perusta.** Yöpakkasissa 1958 Neuvostoliitto jäädytti suhteet, kunnes sen vieroksuma Fagerholmin hallitus kaatui. Noottikriisissä 1961 se ehdotti sotilaallisia neuvotteluja mutta luopui niistä Kekkosen tavattua Hruštšovin Novosibirskissä. Vastaehdokas Olavi Honka vetäytyi presidentinvaalista kesken kriisin, ja Kekkonen valittiin 1962 uudelleen. Kriisit saivat hänet näyttämään korvaamattomalta.
   2. **Vaali oli tulossa.** Kokoelma ilmestyi vuoden 1968 presidentinvaalin alla. Vanha puhe todisti äänestäjille, että Kekkonen oli hoitanut idänsuhteita johdonmukaisesti vaikeinakin hetkinä.
   3. **Moskovalle luvattiin jatkuvuutta.** Kekkosen hyvin tuntema Hruštšov oli syrjäytetty 1964, ja Leonid Brežnevin kaudella Stalinin arvostelu vaimeni. Puhe kertoi uudelle johdolle, ettei Suomen linja riipu henkilövaihdoksista. Pois jättäminenkin olisi voitu lukea kannanotoksi.
   4. **Suomettuminen syveni.** Käsite tarkoittaa Neuvostoliiton myötäilyä, itsesensuuria ja idänsuhteiden käyttöä sisäpolitiikan aseena. 1960-luvun lopulla ystävyyden vakuuttelusta oli tulossa poliittisen uran ehto, joten Stalinin kehumisesta ei ollut Kekkoselle suurta haittaa.
