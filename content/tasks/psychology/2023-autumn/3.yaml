@@ -31,7 +31,7 @@ explanation: |
   Pisteet tulevat siitä, että rakennat ketjun **aivoista toimintaan**: mitä alue tai aine tekee ja miksi ihminen sen vuoksi ryhtyy johonkin tai jaksaa jatkaa. Valitse vain yksi kohde, sillä 2 000 merkkiä ei riitä monen selittämiseen. Tässä esimerkkinä on dopamiini.
 
   ### 1. Kerro, mitä motivaatio on
-  **Motivaatio** käynnistää toiminnan, suuntaa sen kohti tavoitetta ja pitää sitä yllä. Se kytkeytyy tunteisiin, sillä tavoittelemme sitä, minkä odotamme tuntuvan hyvältä, ja vältämme epämiellyttävää. Määritelmästä saat myös jäsennyksen: ensin synty, sitten ylläpito. Tehtävässä riittää näistä toinenkin.
+  **Motivaatio** käynnistää toiminnan, suuntaa sen kohti tavoitetta ja pitää sitä yllä. Se kytkeytyy tunteisiin, sillä tavoittelemme sitä, minkä odotamme tuntuvan hyvältä, ja vältämme epämiellyttävää. Määritelmästä saat myös jäsennyksen: ensin synty, sitten ylläpito. Riittää myös, että käsittelet vain jompaakumpaa.
 
   ### 2. Nimeä aine ja sen paikka
   **Välittäjäaine** siirtää viestin hermosolulta toiselle synapsissa. **Dopamiini** on keskeinen aivojen **palkkiojärjestelmässä**. Sitä tuottavat keskiaivojen hermosolut, joiden radat ulottuvat muun muassa syvällä aivoissa sijaitsevaan accumbens-tumakkeeseen ja etuotsalohkoihin.
@@ -41,8 +41,8 @@ explanation: |
 
   ![Kolme käyrää allekkain. Käyrässä A on huippu heti kohdan 2 jälkeen ja käyrässä B heti kohdan 1 jälkeen. Käyrässä C kohtaa 1 seuraa huippu ja kohtaa 2 kuoppa.](3-dopamine.svg)
 
-  - **A. Palkinto tulee yllättäen.** Solut aktivoituvat palkinnosta. Viesti ”parempaa kuin odotin” vahvistaa palkintoon johtanutta toimintaa.
-  - **B. Merkki on opittu.** Solut aktivoituvat jo palkintoa ennustavasta vihjeestä. Näin syntyy halu toimia, ennen kuin mitään on saatu.
+  - **A. Palkinto tulee yllättäen.** Merkki ei vielä kerro eläimelle mitään, joten solut aktivoituvat vasta palkinnosta. Viesti ”parempaa kuin odotin” vahvistaa palkintoon johtanutta toimintaa.
+  - **B. Merkki on opittu.** Solut aktivoituvat jo palkintoa ennustavasta vihjeestä. Näin syntyy halu toimia, ennen kuin mitään on saatu. Itse palkinto ei enää nosta käyrää, koska se on juuri odotetun kaltainen.
   - **C. Odotettu palkinto jää pois.** Solujen toiminta vaimenee hetkeksi. Jos pettymys toistuu, vihje lakkaa houkuttelemasta.
 
   Dopamiini liittyy siis enemmän **haluamiseen ja oppimiseen** kuin itse nautintoon. Tutkimusta ei tarvitse tuntea, mutta sen ajatus tekee vastauksesta täsmällisen.

@@ -50,15 +50,15 @@ explanation: |
   ### 3. Mikä vääristää muistikuvia kuulustelussa?
   **Johdattelevat kysymykset** tarjoavat valmiita rakennusaineita. Kysymys ”minkä värinen huppu tekijällä oli?” sisältää oletuksen hupusta.
 
-  Elizabeth Loftus ja John Palmer näyttivät vuonna 1974 julkaistussa kokeessa osallistujille filmin kolarista. Yhdeltä ryhmältä kysyttiin autojen nopeutta niiden *rysähtäessä* yhteen ja toiselta niiden *osuessa* toisiinsa. Kolmannelta nopeutta ei kysytty. Raju verbi tuotti suuremmat nopeusarviot. Viikon kuluttua kaikilta kysyttiin, olivatko he nähneet lasinsiruja, joita filmissä ei ollut.
+  Elizabeth Loftus ja John Palmer näyttivät vuonna 1974 julkaistussa kokeessa osallistujille filmin kolarista. Yhdeltä ryhmältä kysyttiin autojen nopeutta niiden *rysähtäessä* yhteen ja toiselta niiden *osuessa* toisiinsa. Kolmannelta nopeutta ei kysytty. Raju verbi tuotti suuremmat nopeusarviot. Viikon kuluttua kaikilta kysyttiin, olivatko he nähneet lasinsiruja, joita filmissä ei ollut. Taulukko kertoo, kuinka suuri osa kustakin 50 hengen ryhmästä vastasi myöntävästi.
 
-  | Kysymyksen verbi | Muisti lasinsiruja |
+  | Kysymyksen verbi | Kyllä-vastauksia |
   | --- | --- |
   | rysähtää (*smash*) | 32 % |
   | osua (*hit*) | 14 % |
   | ei kysymystä | 12 % |
 
-  Yksi sana herätti vakavan kolarin skeeman, ja muisto täydentyi sen mukaiseksi.
+  Enemmistö vastasi kaikissa ryhmissä oikein, mutta yhden sanan vaihtaminen yli kaksinkertaisti virheiden määrän. Tuloksen voi selittää niin, että raju verbi herätti vakavan kolarin skeeman ja osalla muisto täydentyi sen mukaiseksi.
 
   **Muistivihjeet** sekä auttavat että harhauttavat. Tunnistaminen on helpompaa kuin vapaa muistelu, ja kuva tapahtumapaikasta voi tuoda mieleen kokonaisen ketjun yksityiskohtia. Tuttuuden tunne ei kuitenkaan kerro, mistä tuttuus johtuu. Jos todistajalle on näytetty epäillyn valokuva, hän voi myöhemmin poimia tämän tunnistusrivistä pelkän kuvan perusteella ja olla asiastaan varma.
 
