@@ -86,8 +86,8 @@ explanation: |
   **Sukupuoli.** Naisten osuuden saat laskemalla palkin kolme ensimmäistä osaa yhteen. Kaikista valituista heitä on 14 + 27 + 12 = 53 prosenttia. Käytä tätä vertailukohtana ja ryhmittele puolueet.
 
   - Vihreät ovat omaa luokkaansa: naisia on 83 %.
-  - Naiset ovat enemmistönä myös SDP:ssä, vasemmistoliitossa ja RKP:ssä (58–63 %).
-  - Kokoomuksessa, keskustassa ja kristillisdemokraateissa on niukka miesenemmistö.
+  - Naisia on enemmistö myös SDP:n, vasemmistoliiton ja RKP:n valtuutetuista (58–63 %).
+  - Kokoomuksen, keskustan ja kristillisdemokraattien valtuutetuista niukka enemmistö on miehiä (52–53 %).
   - Perussuomalaisten ryhmä on selvästi miesvaltaisin: naisia on noin kolmannes.
 
   **Ikä.** Laske samanikäiset naiset ja miehet yhteen. Kaikista valituista alle 40-vuotiaita on noin viidennes ja 60 vuotta täyttäneitä 30 %.
@@ -111,7 +111,7 @@ explanation: |
 
   - **Niukka raha on jaettava.** Aluevaltuusto punnitsee vanhusten hoivaa, neuvoloita ja opiskeluhuoltoa, kunnanvaltuusto kouluja, liikuntapaikkoja ja joukkoliikennettä. Päättäjä tunnistaa parhaiten tarpeet, jotka hän on itse kohdannut. Vuoden 2022 aluevaaleissa valituista vain noin 5 % oli alle 30-vuotiaita, joten esimerkiksi koulupsykologien puute voi jäädä vähälle huomiolle.
   - **Päätökset osuvat sukupuoliin eri tavoin.** Jos vanhuspalveluja karsitaan, hoiva siirtyy omaisille, useimmiten naisille. Naisten edustuksen kasvu on tuonut tällaiset vaikutukset esiin ja edistänyt tasa-arvoa. Vastaavasti poikien syrjäytyminen tai miesten terveysongelmat voivat unohtua, jos miehiä on vähän.
-  - **Edustavuus luo luottamusta.** Päätösten *legitimiteetti* eli hyväksyttävyys heikkenee, jos jokin ryhmä ei näe valtuustossa kaltaisiaan. Syntyy kierre: nuoret äänestävät vähän, nuoria valitaan vähän, puolueet puhuvat vanhemmille, ja politiikka tuntuu nuorista yhä vieraammalta.
+  - **Edustavuus luo luottamusta.** Päätösten *legitimiteetti* eli hyväksyttävyys heikkenee, jos jokin ryhmä ei näe valtuustossa kaltaisiaan. Syntyy kierre: nuoret äänestävät vähän, nuoria valitaan vähän, puolueet suuntaavat viestinsä iäkkäämmille, ja politiikka tuntuu nuorista yhä vieraammalta.
   - **Puolue voi leimautua.** Miesten, naisten tai eläkeläisten puolueena pidetyn on vaikea saada muita äänestäjiä ja ehdokkaita.
 
   Ikä ja sukupuoli eivät silti määrää mielipiteitä. Eläkeläinen voi ajaa nuorten asiaa, ja puoluekanta ennustaa päätöksiä usein paremmin. Hyvinvointialueella tärkeää on myös asuinpaikka, sillä pieni kunta voi jäädä kokonaan ilman valtuutettua, kun sen terveysaseman kohtalosta päätetään.
@@ -120,7 +120,7 @@ explanation: |
 
   1. **Monipuolistamalla ehdokaslistoja.** Puolueet voivat pyytää ehdokkaita nuorisojärjestöistä, oppilaitoksista ja urheiluseuroista. Pelkkä paikka listalla ei riitä, koska Suomessa äänestetään henkilöä ja tunnetut ehdokkaat ovat etulyöntiasemassa. Ensikertalainen tarvitsee koulutusta, näkyvyyttä ja kampanjarahaa. Etäkokoukset ja lastenhoitoapu helpottavat tehtävän hoitamista.
   2. **Nostamalla äänestysaktiivisuutta.** Aluevaaleissa äänesti vain 47,5 % äänioikeutetuista ja nuorista selvästi harvempi. Koulujen demokratiakasvatus, vaalikoneet, sosiaalisen median kampanjat ja ennakkoäänestys oppilaitoksissa madaltavat kynnystä. Yleinen kampanja tavoittaa helposti vain jo kiinnostuneet, joten toimet pitää kohdentaa.
-  3. **Kiintiöillä.** Tasa-arvolain mukaan esimerkiksi kunnan- ja aluehallituksissa ja lautakunnissa on oltava sekä naisia että miehiä vähintään 40 %. Vaaleilla valittuja valtuustoja sääntö ei koske. Niissä kiintiö tehoaisi nopeasti mutta rajoittaisi äänestäjien valtaa. Lievempi keino olisi ehdokaslistojen kiintiö.
+  3. **Kiintiöillä.** Tasa-arvolain mukaan esimerkiksi kunnan- ja aluehallituksissa ja lautakunnissa on pääsääntöisesti oltava sekä naisia että miehiä vähintään 40 %. Vaaleilla valittuja valtuustoja sääntö ei koske. Niissä kiintiö tehoaisi nopeasti mutta rajoittaisi äänestäjien valtaa. Lievempi keino olisi ehdokaslistojen kiintiö.
   4. **Avaamalla nuorille väyliä.** Vuonna 2015 säädetty kuntalaki vaatii joka kuntaan *nuorisovaltuuston* tai vastaavan ryhmän, ja sellainen on myös hyvinvointialueilla. Se tekee aloitteita ja kasvattaa tulevia ehdokkaita, mutta varsinaista päätösvaltaa sillä ei ole. Äänestysikärajan laskeminen 16 vuoteen kasvattaisi nuorten painoarvoa, jos uutta oikeutta myös käytettäisiin.
 
   **Johtopäätös.** Aluevaltuustojen sukupuolijakauma on kokonaisuutena melko tasainen, ja suurempi vinouma on nuorten vähyys. Vapaiden vaalien tulosta ei voi määrätä ennalta, joten kestävimmin siihen vaikutetaan ehdokkaiden ja äänestäjien kautta.

@@ -30,7 +30,7 @@ material: |
 parts:
   - number: "8.1"
     points: 10
-    text: Euroopan keskuspankilla (EKP) on tavoite sille, kuinka nopeaa euroalueen inflaation tulisi ajan mittaan olla. Selitä, mitä EKP haluaa tavoitteellaan saavuttaa. Arvioi myös, kuinka hyvin Suomen hintakehitys oli tavoitteen mukaista vuosina 2020–2022.
+    text: Euroopan keskuspankilla (EKP) on tavoite sille, kuinka nopeaa euroalueen inflaation tulisi ajan mittaan olla. Selitä, mitä EKP haluaa tavoitteellaan saavuttaa. Arvioi myös, kuinka hyvin Suomen hintakehitys vastasi tavoitetta vuosina 2020–2022.
     criteria:
       - points: 2
         text: Kerroit tavoitteen tason.
@@ -54,7 +54,7 @@ parts:
           - { points: 1, text: "Huomasit, että energiaan liittyvät ryhmät kallistuivat rajusti mutta tavoite ylittyi muissakin ryhmissä." }
   - number: "8.2"
     points: 20
-    text: Mitkä väestöryhmät ja millaiset kotitaloudet tunsivat kesän 2022 inflaation Suomessa voimakkaimmin? Analysoi asiaa taulukon 8.A avulla. Pohdi sitten, millaisia juuri näille ryhmille kohdennettuja talouspolitiikan toimia hallitus olisi tuolloin voinut käyttää.
+    text: Mihin väestöryhmiin ja millaisiin kotitalouksiin kesän 2022 inflaatio osui Suomessa kovimmin? Analysoi asiaa taulukon 8.A avulla. Pohdi sitten, millaisia juuri näille ryhmille kohdennettuja talouspolitiikan toimia hallitus olisi tuolloin voinut käyttää.
     criteria:
       - points: 6
         text: Päättelit taulukosta, keitä inflaatio rasitti eniten.

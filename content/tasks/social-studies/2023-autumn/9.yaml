@@ -132,7 +132,7 @@ explanation: |
 
   **Kohdemaa**
 
-  - **Työvoima kasvaa.** Suomen kaltaisessa ikääntyvässä maassa tulijat parantavat *huoltosuhdetta* eli lasten ja vanhusten määrää työikäisiin nähden. He paikkaavat hoiva-alan työvoimapulaa, perustavat yrityksiä ja maksavat veroja. Joillakin matalapalkka-aloilla kilpailu työstä voi kiristyä.
+  - **Työvoima kasvaa.** Suomen kaltaisessa ikääntyvässä maassa tulijat parantavat *huoltosuhdetta*: lapsia ja vanhuksia on vähemmän yhtä työikäistä kohti. He paikkaavat hoiva-alan työvoimapulaa, perustavat yrityksiä ja maksavat veroja. Joillakin matalapalkka-aloilla kilpailu työstä voi kiristyä.
   - **Vastaanotto maksaa.** Asuminen, kielenopetus ja terveydenhuolto vaativat rahaa ennen kuin tulija työllistyy. Raskain taakka on kriisialueiden usein köyhillä naapurimailla, joihin useimmat pakolaiset jäävät. Esimerkiksi Libanonin koulut ja sairaalat ovat kuormittuneet Syyrian sodan vuoksi.
   - **Kotoutuminen ratkaisee paljon.** *Kotoutuminen* tarkoittaa, että tulija oppii kielen ja pääsee mukaan työelämään ja yhteiskuntaan. Syrjintä ja työttömyys voivat johtaa *segregaatioon*, jossa maahanmuuttajat ja huono-osaisuus keskittyvät samoille asuinalueille. Silloin syrjäytyminen voi periytyä ja turvattomuus lisääntyä.
   - **Politiikka voi kärjistyä.** Maahanmuutto jakaa mielipiteitä ja on kasvattanut sitä vastustavien puolueiden kannatusta. Vastakkainasettelu voi ruokkia rasismia ja kansallismielisiä ääriliikkeitä, ja ulkopuolisuus voi altistaa myös tulijoita radikalisoitumiselle.
