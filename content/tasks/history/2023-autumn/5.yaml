@@ -54,11 +54,11 @@ explanation: |
 
   ![Suuntaa antava Itämeren kartta. Ruotsi, Suomi ja Pohjois-Viro ovat vaaleansinisiä. Tummansiniset alueet 1–5 ovat Suomen itäpuolella, Baltiassa, Norjan rajalla, Itämeren saarilla, Pohjois-Saksassa sekä Ruotsin etelä- ja länsirannikolla.](5-map.svg)
 
-  Vaaleansininen alue on valtakunta ennen valloituksia. Tärkeimmät uudet alueet olivat nämä:
+  Vaaleansininen alue on valtakunta vuoden 1600 tienoilla. Tärkeimmät uudet alueet olivat nämä:
 
   1. Käkisalmen lääni ja Inkeri Venäjältä (Stolbovan rauha 1617)
-  2. Liivinmaa Puolalta (1629)
-  3. Jämtlanti, Härjedalen, Gotlanti ja Saarenmaa Tanskalta (1645)
+  2. Liivinmaa Puolalta (Altmarkin välirauha 1629)
+  3. Jämtlanti, Härjedalen, Gotlanti ja Saarenmaa Tanskalta (Brömsebron rauha 1645)
   4. Etu-Pommeri ja muita Pohjois-Saksan alueita (Westfalenin rauha 1648)
   5. Skåne, Blekinge, Bohuslän ja pysyvästi myös Halland Tanskalta (Roskilden rauha 1658).
 

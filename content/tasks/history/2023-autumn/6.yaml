@@ -13,7 +13,7 @@ material: |
 
   *Sovelluksen oma selostus. Smith (1919–2007) syntyi Rhodesiassa brittiläiseen siirtolaisperheeseen ja omisti siellä maatilan. Muistelmien nimi The Great Betrayal tarkoittaa suurta petosta.*
 
-  Smith pitää siirtomaavaltaa saavutuksena, jota ei tarvitse pyytää anteeksi. Hänen mukaansa sivistys saapui hänen kotiseudulleen Afrikkaan vasta eurooppalaisten mukana. Sitä ennen asukkaat elivät heimoina vailla kouluja ja lukutaitoa, ja maan kehitys on hänestä tulijoiden ansiota.
+  Smith pitää siirtomaavaltaa saavutuksena, jota ei tarvitse pyytää anteeksi. Hänen mukaansa sivistys saapui hänen kotiseudulleen Afrikkaan vasta eurooppalaisten mukana. Alueen aiempia asukkaita hän kuvaa heimoiksi, joilla ei ollut kouluja eikä lukutaitoa, ja maan kehitys on hänestä tulijoiden ansiota.
 
   Smith katsoo, että Rhodesian mustalla väestöllä oli paremmat koulut, sairaalat ja asunnot kuin ympäröivien maiden asukkailla. Afrikkalaiset olisi hänen mielestään pitänyt nostaa länsimaisen sivistyksen tasolle vähitellen, sillä eurooppalaisiltakin sama kehitys oli vienyt hyvin kauan. Hän ei pidä itseään rasistina.
 parts:
@@ -61,7 +61,7 @@ explanation: |
 
   Kun Afrikan siirtomaat itsenäistyivät, Britannia vaati Rhodesialta etenemistä kohti enemmistövaltaa. Smithin hallitus esti sen julistamalla maan yksipuolisesti itsenäiseksi 1965. Seurasi YK:n pakotteita ja pitkä sissisota. Jos Smith olisi myöntänyt kolonialismin vääräksi, hän olisi tuominnut oman elämäntyönsä.
 
-  **Hän kirjoitti häviäjänä.** Vähemmistövalta murtui, ja Zimbabwe itsenäistyi 1980 Robert Mugaben johdolla. Etelä-Afrikan rotuerottelukin päättyi 1994. Kirjan nimi kertoo katkeruudesta: Smith koki liittolaistensa pettäneen hänet. Mugaben hallinnon väkivalta ja korruptio vahvistivat hänen uskoaan siihen, että hän oli ollut oikeassa. Muistelmat ovat puolustuspuhe, joten ne ovat hyvä lähde Smithin ajattelusta mutta heikko lähde afrikkalaisten oloista.
+  **Hän kirjoitti häviäjänä.** Vähemmistövalta murtui, ja Zimbabwe itsenäistyi 1980 Robert Mugaben johdolla. Etelä-Afrikan rotuerottelukin päättyi 1994. Kirjan nimi kertoo katkeruudesta: Smith koki Britannian ja Etelä-Afrikan pettäneen Rhodesian. Mugaben hallinnon väkivalta ja korruptio vahvistivat hänen uskoaan siihen, että hän oli ollut oikeassa. Muistelmat ovat puolustuspuhe, joten ne ovat hyvä lähde Smithin ajattelusta mutta heikko lähde afrikkalaisten oloista.
 
   ### Miten puheisiin suhtauduttaisiin nyt?
   **Useimmat pitäisivät niitä rasistisina ja loukkaavina.** Siihen on kolme painavaa syytä.

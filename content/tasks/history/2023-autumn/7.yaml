@@ -13,7 +13,7 @@ material: |
 
   Agrippina meni naimisiin keisari Claudiuksen kanssa vuonna 49. Tacituksen mukaan kaikki tottelivat siitä lähtien naista, joka piti valtiota ankarassa, miltei miehisessä otteessa. Agrippina hankki karkotetulle Senecalle paluuluvan ja korkean viran ja teki hänestä poikansa Neron opettajan. Liittolaisensa avulla hän sai Claudiuksen adoptoimaan Neron, joka ohitti näin keisarin oman pojan. Henkivartiokaartin johtoon hän järjesti Burruksen, joka tiesi hyvin, ketä oli nimityksestä kiittäminen.
 
-  Nerosta tuli keisari vuonna 54. Tacitus kertoo, että senaatti kutsuttiin koolle palatsiin, jotta Agrippina voisi kuunnella istuntoa verhon takaa. Kun hän kerran aikoi nousta keisarin viereen ottamaan vastaan lähettiläitä, Nero kiirehti Senecan neuvosta häntä vastaan. Näin vältettiin Tacituksen mielestä häpeä.
+  Nerosta tuli keisari vuonna 54. Tacitus kertoo, että senaatti kutsuttiin koolle palatsiin, jotta Agrippina voisi kuunnella istuntoa verhon takaa. Kun hän kerran aikoi nousta keisarin viereen ottamaan vastaan lähettiläitä, Nero esti aikeen kiirehtimällä Senecan neuvosta tervehtimään häntä. Tacituksen mielestä näin vältyttiin häpeältä.
 
   ### 7.B Eumachian rakennus Pompejissa
 
@@ -48,7 +48,7 @@ parts:
           - { points: 2, text: "Kuvasit yhden eron, esimerkiksi liikkumisessa tai omaisuuden hallinnassa." }
           - { points: 3, text: "Erittelit useita eroja." }
       - points: 2
-        text: Vältit liian yleistämisen.
+        text: Vältit liiallista yleistämistä.
         items:
           - { points: 1, text: "Huomasit, että Kreikan kaupunkivaltiot olivat erilaisia tai että useimmista tiedetään vähän." }
           - { points: 1, text: "Huomasit, että asemaan vaikuttivat myös varallisuus ja se, oliko ihminen vapaa vai orja." }
@@ -83,7 +83,7 @@ explanation: |
   ### 7.1
   **Politiikka kuului miehille.** Ateenan demokratiassa kansankokoukseen, virkoihin ja tuomioistuimiin pääsivät vain miespuoliset kansalaiset. Roomassakaan nainen ei voinut äänestää, hoitaa valtion virkaa eikä istua senaatissa. Poliittiset oikeudet liittyivät asepalvelukseen, ja järjestystä pidettiin luonnollisena. Aristoteleen mukaan mies oli luonnostaan hallitsija ja nainen hallittava.
 
-  **Perhettä johti isäntä.** Ateenalainen nainen oli koko ikänsä isänsä, miehensä tai muun miessukulaisen holhouksessa. Hänet naitettiin usein noin 15-vuotiaana, ja hänen tärkein tehtävänsä oli synnyttää laillisia perillisiä. Roomassa perheen päällä (*pater familias*) oli valta orjiinsa ja aikuisiinkin lapsiinsa. Hän päätti avioliitoista ja siitä, otettiinko vastasyntynyt perheeseen. Uskollisuutta vaadittiin kummassakin kulttuurissa ennen kaikkea vaimolta.
+  **Perhettä johti isäntä.** Ateenalainen nainen oli koko ikänsä isänsä, miehensä tai muun miessukulaisen holhouksessa. Hänet naitettiin usein noin 15-vuotiaana, ja hänen tärkein tehtävänsä oli synnyttää laillisia perillisiä. Roomassa perheen päämiehellä (*pater familias*) oli valta orjiinsa ja aikuisiinkin lapsiinsa. Hän päätti avioliitoista ja siitä, otettiinko vastasyntynyt perheeseen. Uskollisuutta vaadittiin kummassakin kulttuurissa ennen kaikkea vaimolta.
 
   **Roomalainen nainen oli vapaampi.** Ateenassa kunniallisen vaimon kuului pysytellä kotona, eikä hän voinut tehdä merkittäviä kauppoja. Roomatar osallistui pitoihin ja kävi kylpylöissä ja kisoissa. Hän saattoi periä ja omistaa, ja varsinkin leski saattoi hoitaa omaisuuttaan ja liiketoimiaan itse. Keisariajalla holhous oli usein enää muodollisuus.
 
