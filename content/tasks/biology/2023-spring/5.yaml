@@ -45,7 +45,7 @@ parts:
           - { points: 1, text: "Totesit, että muutos oli hitaasti lisääntyvälle lajille poikkeuksellisen nopea." }
   - number: "5.2"
     points: 5
-    text: Oletetaan, että naaras 1 on heterotsygootti syöksyhampaattomuuden alleelin suhteen. Mikä sukupuista A, B ja C voi silloin kuvata ominaisuuden periytymistä? Perustele kummastakin muusta sukupuusta, miksi se ei sovi.
+    text: Oletetaan, että naaras 1 on heterotsygootti syöksyhampaattomuuden alleelin suhteen. Mikä sukupuista A, B ja C voi silloin kuvata ominaisuuden periytymistä? Perustele, miksi hylkäät muut kaksi.
     criteria:
       - { points: 1, text: "Valitsit sukupuun B." }
       - { points: 1, text: "Hylkäsit sukupuun A sillä perusteella, että alleeli tappaa koiraan ennen syntymää." }
@@ -53,7 +53,7 @@ parts:
       - { points: 2, text: "Hylkäsit sukupuun C alleelin dominoivuuden perusteella: heterotsygootilla naaraalla 1 ei voisi olla syöksyhampaita, tai syöksyhampaalliset vanhemmat eivät voisi saada syöksyhampaatonta tytärtä 5." }
   - number: "5.3"
     points: 4
-    text: Pohdi tekstin 5.A pohjalta, mitä salametsästyksen yleistämästä syöksyhampaattomuudesta on voinut seurata populaation sukupuolijakaumalle ja yksilöiden kelpoisuudelle.
+    text: Salametsästyksen vuoksi entistä suurempi osa norsuista on syöksyhampaattomia. Pohdi tekstin 5.A pohjalta, mitä tästä on voinut seurata populaation sukupuolijakaumalle ja yksilöiden kelpoisuudelle.
     criteria:
       - points: 1
         text: Selitit, että naaraita syntyi enemmän kuin koiraita, koska entistä useampi koiras kuoli ennen syntymäänsä.
@@ -75,11 +75,11 @@ explanation: |
   1. **Muuntelu oli olemassa ensin.** Alleeli oli syntynyt sattumanvaraisessa mutaatiossa kauan ennen sotaa: vajaa viidennes naaraista oli jo syöksyhampaattomia. Valinnan ei siis tarvinnut odottaa uutta mutaatiota.
   2. **Ihminen aiheutti valintapaineen.** Salametsästäjät tappoivat ennen kaikkea norsuja, joista sai norsunluuta. Valinta oli **suuntaavaa**, koska se suosi yhtä ilmiasua, syöksyhampaattomuutta, ja muutti populaatiota sen suuntaan.
   3. **Kelpoisuuteen syntyi ero.** Syöksyhampaattomat naaraat jäivät muita useammin henkiin, ehtivät saada enemmän poikasia ja siirsivät alleelin keskimäärin joka toiselle tyttärelleen.
-  4. **Alleelien lukusuhteet muuttuivat.** Alleelipoolin muutos näkyy ilmiasujen osuuksissa: selvinneistä naaraista puolet ja niiden tyttäristäkin kolmannes oli syöksyhampaattomia. Muutos siis periytyi seuraavaan sukupolveen.
+  4. **Alleelien lukusuhteet muuttuivat.** Alleelipoolin muutos näkyy ilmiasujen osuuksissa: selvinneistä naaraista puolet ja niiden tyttäristäkin kolmannes oli syöksyhampaattomia. Tyttärilläkin osuus on suurempi kuin ennen sotaa, joten muutos periytyi. Emojen tasolle se ei yllä, koska alleelin voi saada vain emolta ja syöksyhampaattomankin emon tyttäristä noin puolet jää sitä vaille.
   5. **Kyse on mikroevoluutiosta** eli populaation perimän muuttumisesta lajin sisällä. Yleensä siihen kuluu monta sukupolvea, ja norsu lisääntyy hitaasti. Nyt valinta oli niin ankara, että 15 vuotta riitti.
 
   ### 5.2
-  Merkitään syöksyhampaattomuuden alleelia $X^A$ ja tavallista alleelia $X^a$. Jokainen elävä koiras on $X^aY$. Heterotsygootin naaraan jälkeläiset näet risteytyskaaviosta, jossa emon sukusolut ovat ylhäällä ja isän vasemmalla.
+  Merkitään syöksyhampaattomuuden alleelia $X^A$ ja tavallista alleelia $X^a$. Jokainen elävä koiras on $X^aY$, joten tytär saa isältään aina tavallisen alleelin. Kaikki syöksyhampaattomat naaraat ovat siksi heterotsygootteja. Niiden jälkeläiset näet risteytyskaaviosta, jossa emon sukusolut ovat ylhäällä ja isän vasemmalla.
 
   ![Risteytyskaavio. Emon sukusoluissa on X-kromosomi, jossa on joko iso A tai pieni a. Isän sukusoluissa on joko X ja pieni a tai Y. Ylärivissä ovat tumma ja valkoinen ympyrä, alarivissä yli rastittu neliö ja valkoinen neliö.](5-cross.svg)
 

@@ -43,7 +43,7 @@ parts:
         text: Arvioit hajotuksen nopeammaksi ekosysteemissä 2. Saat kaksi pistettä kustakin perustellusta tekijästä, yhteensä enintään kymmenen.
         items:
           - { points: 2, text: "Selitit, että lämpö nopeuttaa hajotusta ja että ekosysteemi 2 on lämpimämpi." }
-          - { points: 2, text: "Selitit, että ekosysteemin 1 pitkä talvi hidastaa hajotusta, vaikka se voikin jatkua eristävän lumen alla." }
+          - { points: 2, text: "Selitit, että ekosysteemin 1 pitkä talvi hidastaa hajotusta (eristävän lumen alla hajotus voi tosin jatkua)." }
           - { points: 2, text: "Selitit, että vaihtolämpöiset hajottajaeläimet voivat ekosysteemissä 2 toimia suurimman osan vuotta." }
           - { points: 2, text: "Selitit, että ekosysteemin 2 suurempi perustuotanto tuottaa enemmän hajotettavaa." }
           - { points: 2, text: "Selitit, että lehtipuiden ja ruohojen karike hajoaa helpommin kuin paljakan varpujen." }
@@ -69,7 +69,7 @@ explanation: |
   4. **Karikkeen määrä.** Puut ja tiheä aluskasvillisuus yhteyttävät paljon, eli lehdon perustuotanto on suuri. Runsas karike elättää suuren hajottajayhteisön. Paljakalla kariketta syntyy vähän.
   5. **Karikkeen laatu.** Ruohojen ja lehtipuiden lehdet ovat pehmeitä ja ravinteikkaita. Variksenmarjan ja puolukan kovat, vahapintaiset lehdet ja puutuneet varret hajoavat hitaasti ja happamoittavat maata.
   6. **Maaperä ja sen eliöt.** Lehdon ravinteikkaassa, vain lievästi happamassa mullassa on paljon bakteereja ja lieroja. Lierot hienontavat karikkeen ja sekoittavat sen maahan, jolloin mikrobit pääsevät siihen paremmin käsiksi. Paljakan karussa ja happamassa maassa hajottajia on vähemmän.
-  7. **Kosteus.** Kuivassa maassa hajottajat eivät pysty toimimaan. Kummallakin alueella sataa kuitenkin joka kuukausi, ja viileällä paljakalla vettä haihtuu vähän. Kuivuus ei siis selitä eroa.
+  7. **Kosteus.** Kuivassa maassa hajottajat eivät pysty toimimaan. Kummallakin alueella sataa kuitenkin joka kuukausi vähintään 25 mm, ja viileällä paljakalla vettä haihtuu vähän. Kuivuus ei siis selitä eroa.
   8. **Happi.** Tehokas hajotus perustuu soluhengitykseen. Vettyneellä suolla hapen puute hidastaa hajotusta niin, että kertyy turvetta, mutta lehdon ja paljakan maassa happea riittää.
 
   Ero johtuu siis ennen kaikkea lämpötilasta, karikkeesta ja hajottajien määrästä. Se myös vahvistaa itseään: nopea hajotus palauttaa ravinteet pian kasveille, mikä pitää lehdon rehevänä.

@@ -90,7 +90,7 @@ explanation: |
   - **Roskista murenemalla.** Auringon UV-säteily haurastuttaa veteen ja rannoille joutuneet pussit, pullot ja kalaverkot, ja aallokko jauhaa ne pieniksi.
 
   ### 7.2
-  Kokeessa kysytään, riippuuko syödyn muovin määrä katkan koosta. Pituus on selittävä muuttuja, joten se tulee vaaka-akselille. Yksilön numero on pelkkä tunniste, eikä sitä tarvita diagrammissa.
+  Tutkimuskysymys on, riippuuko syödyn muovin määrä katkan koosta. Pituus on selittävä muuttuja, joten se tulee vaaka-akselille. Yksilön numero on pelkkä tunniste, eikä sitä tarvita diagrammissa.
 
   1. Piirrä vaaka-akselille ($x$) tasavälinen asteikko, esimerkiksi 0–25, ja kirjoita selitteeksi **Katkan pituus (mm)**.
   2. Piirrä pystyakselille ($y$) asteikko 0–5 ja kirjoita selitteeksi **Syödyt mikromuovikappaleet (kpl)**.
@@ -99,12 +99,14 @@ explanation: |
 
   ![Pistediagrammi, jossa x on pituus millimetreinä ja y kappalemäärä. Pisteet ovat (5, 0), (6, 0), (7, 0), (10, 1), (13, 1), (14, 2), (17, 3), (18, 2), (19, 3) ja (22, 4).](7-scatter.svg)
 
+  Vertaa pisteidesi paikkoja kuvaan. Siinä akselit on merkitty pelkillä kirjaimilla, mutta omaan diagrammiisi tarvitset sanalliset selitteet ja otsikon.
+
   **Tulokset.** Seitsemän katkaa kymmenestä söi muovia, vaikka tarjolla oli oikeaakin ravintoa. Määrät olivat pieniä, enintään neljä kappaletta yksilöä kohti. Kolmessa pienimmässä katkassa (5–7 mm) muovia ei ollut. Pisteet nousevat oikealle, eli **suuret katkat söivät muovia enemmän kuin pienet**. Syy voi olla se, että suuri katka syö enemmän tai etteivät kappaleet mahdu pienen suuhun, mutta sitä koe ei ratkaise. Kymmenen yksilön otos on pieni, joten sattumakin voi vaikuttaa tulokseen.
 
   ### 7.3
   Etene yksilöstä eliöyhteisöön.
 
-  - **Mekaaninen haitta.** Sulamaton muovi vie suolessa tilaa ravinnolta ja voi tukkia sen. Eläin saa vähemmän energiaa, jolloin sen kasvu hidastuu ja jälkeläisten määrä pienenee.
+  - **Mekaaninen haitta.** Sulamaton muovi vie tilaa ravinnolta ja voi tukkia suolen. Eläin saa vähemmän energiaa, jolloin sen kasvu hidastuu ja jälkeläisten määrä pienenee.
   - **Kemiallinen haitta.** Muovista liukenee lisäaineita, kuten pehmentimiä. Osa niistä on hormonihäiriköitä, jotka sekoittavat lisääntymistä ja aineenvaihduntaa. Lisäksi hiukkasten pintaan tarttuu vedestä rasvaliukoisia ympäristömyrkkyjä, esimerkiksi PCB-yhdisteitä.
   - **Kertyminen ja rikastuminen.** Jos eläin saa hiukkasia tai myrkkyjä nopeammin kuin ne poistuvat, niitä kertyy siihen iän myötä. Kala syö suuren määrän katkoja ja hylje suuren määrän kaloja, joten pitoisuus voi kasvaa porras portaalta. Tätä sanotaan rikastumiseksi. Pysyvien myrkkyjen rikastumisesta on vahva näyttö, itse hiukkasten rikastumisesta epävarmempi.
   - **Eliöyhteisö.** Jos herkät pohjaeläimet tai eläinplankton vähenevät, niitä syövien kalojen ja lintujen ravinto niukkenee. Lajien runsaussuhteet voivat muuttua koko ravintoverkossa.

@@ -17,7 +17,7 @@ parts:
       e: "Liittää selkäytimen muihin aivojen osiin."
       f: "Isoaivojen osa, jota tarvitaan uusien muistojen tallentamiseen."
     correct: c
-    why: Aivolisäke erittää vereen muun muassa kasvuhormonia ja muita umpirauhasia ohjaavia hormoneja. Se riippuu aivojen alapinnalla hypotalamuksen alla, mutta yhteys selkäytimeen ei kulje sen kautta.
+    why: Aivolisäke erittää vereen muun muassa kasvuhormonia ja muita umpirauhasia ohjaavia hormoneja. Se sijaitsee aivojen alapinnalla hypotalamuksen alla, mutta yhteys selkäytimeen ei kulje sen kautta.
   - number: "8.1.2"
     points: 1
     text: Aivorunko
@@ -35,7 +35,7 @@ parts:
     text: Ohimolohko
     options: *descriptions
     correct: a
-    why: Kuuloaivokuori on ohimolohkon yläosassa. Lohko osallistuu myös muistamiseen, mutta se kuvaus sopii täsmällisemmin hippokampukseen.
+    why: Kuuloaivokuori on ohimolohkon yläosassa. Lohko osallistuu myös muistamiseen, mutta uusien muistojen tallentaminen on nimenomaan sen sisällä olevan hippokampuksen tehtävä.
   - number: "8.1.5"
     points: 1
     text: Pikkuaivot
@@ -95,7 +95,7 @@ explanation: |
 
   **Ruoat ärsyttävät eri reseptoreita.** Jäätelön sokeri aktivoi makeaa aistivia soluja ja kaakao hieman myös karvasta aistivia. Hampurilaisessa suolan natriumionit maistuvat suolaiselta, pihvin glutamaatti umamilta ja etikkakurkun vetyionit happamalta.
 
-  **Aistimus syntyy aivoissa.** Ärtynyt reseptorisolu saa aikaan impulsseja hermosyissä (5). Ne kulkevat aivohermoja pitkin aivorunkoon ja talamuksen kautta isoaivokuoren makualueelle. Aivot tunnistavat ruoan siitä, missä suhteessa eri reseptoreista tulee impulsseja.
+  **Aistimus syntyy aivoissa.** Aktivoitunut reseptorisolu saa aikaan impulsseja hermosyissä (5). Ne kulkevat aivohermoja pitkin aivorunkoon ja talamuksen kautta isoaivokuoren makualueelle. Aivot tunnistavat ruoan siitä, missä suhteessa eri reseptoreista tulee impulsseja.
 
   **Muut aistit täydentävät maun.** Tärkein niistä on hajuaisti. Pureskeltaessa haihtuvia aineita nousee nielun kautta nenäonteloon, jossa on satoja erilaisia hajureseptoreita. Niiden yhdistelmät selittävät makujen suuren määrän, ja siksi ruoka maistuu nuhaisena laimealta.
 
