@@ -70,10 +70,10 @@ explanation: |
 
   ### Miksi malli toimii
 
-  1. **Tekstin tunnistaa heti puheeksi.** Se alkaa yleisön puhuttelulla, tervetulotoivotuksella ja esittäytymisellä ja päättyy kiitokseen. Kuulijat pysyvät mukana myös keskellä: *let me warn you*, *judge for yourselves*, *we could learn from you*.
+  1. **Tekstin tunnistaa heti puheeksi.** Se alkaa yleisön puhuttelulla, tervetulotoivotuksella ja esittäytymisellä ja päättyy kiitokseen. Kuulijat pysyvät mukana myös keskellä: *let me warn you*, *you may judge the fish soup for yourselves*, *we could learn from you*.
   2. **Omat näkemykset ovat runkona.** Kolmella keskimmäisellä kappaleella on kullakin yksi ajatus: luottamus, tasa-arvo ja vapauden varjopuoli. *I believe* ja *I am also proud* erottavat ne pelkästä koulun esittelystä.
   3. **Väite saa esimerkin.** Kemian koe näyttää, mitä luottamus käytännössä tarkoittaa. *That said* kääntää puheen kritiikkiin, joka tekee kehuistakin uskottavampia.
-  4. **Kieli on monipuolista mutta puhuttavaa.** Mukana on vakiintuneita ilmauksia (*on behalf of*, *meet deadlines*, *be put off*), painokas *do have*, passiivin ing-muoto *without being chased* ja käänteinen sanajärjestys *Never had I felt*. Lyhyet virkkeet rytmittävät pitkiä.
+  4. **Kieli on monipuolista mutta sopii puhuttavaksi.** Mukana on vakiintuneita ilmauksia (*on behalf of*, *meet deadlines*, *be put off*), painokas *do have*, passiivin ing-muoto *without being chased* ja käänteinen sanajärjestys *Never had I felt*. Lyhyet virkkeet rytmittävät pitkiä.
   5. **Huumori sopii vieraille.** Villasukat, kalakeitto ja ujous naurattavat puhujan omalla kustannuksella, joten sävy pysyy kohteliaana.
 
   ### Aihe 17.1: motivaatiokirje

@@ -26,7 +26,7 @@ material: |
 
   ### Part 4
 
-  **Mark:** Your allergy, of course! Pizza it is. There's just one more thing, and it's a bit embarrassing. I'd meant the film to be my treat, but I've just had the bill for the car insurance, and it's pretty much cleaned me out until the end of the month. I feel awful even bringing it up. Would you mind paying for your own ticket?
+  **Mark:** Your allergy, of course! Forget I mentioned it. There's just one more thing, and it's a bit embarrassing. I'd meant the film to be my treat, but I've just had the bill for the car insurance, and it's pretty much cleaned me out until the end of the month. I feel awful even bringing it up. Would you mind paying for your own ticket?
 
   **Ellie:** (5.4) ____
 parts:
