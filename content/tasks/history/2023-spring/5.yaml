@@ -27,7 +27,7 @@ material: |
 
   Lappalainen käsittelee nuijasotaa osana koko valtakunnan sisällissotaa, jossa kamppailtiin kruunusta ja uskonnosta. Kuningas Sigismund asui Puolassa, ja sekä Kaarle-herttua että Klaus Fleming väittivät edustavansa oikeaa esivaltaa.
 
-  Talonpojat tiesivät, mistä mahtimiehet riitelivät. He veivät valituksensa herttualle, hakivat hänen tukeaan ja valitsivat puolensa. Aseisiin tarttuessaan he eivät Lappalaisen tulkinnassa vain purkaneet hätäänsä. Heillä oli päämäärä: Fleming miehineen oli saatava pois Suomen johdosta ja tilalle toiset vallanpitäjät.
+  Myös talonpojat olivat kamppailun osapuoli. He veivät valituksensa herttualle, hakivat hänen tukeaan ja valitsivat puolensa. Aseisiin tarttuessaan he eivät Lappalaisen tulkinnassa vain purkaneet hätäänsä. Heillä oli päämäärä: Fleming miehineen oli saatava pois Suomen johdosta ja tilalle toiset vallanpitäjät.
 parts:
   - points: 20
     criteria:

@@ -11,7 +11,7 @@ material: |
 
   ### 8.A Suomalainen merimies muistelee vuonna 1976
 
-  Olin syksyllä 1936 jäänyt Antwerpenissä maihin, eikä uutta laivaa löytynyt. Kotiin ei ollut kiirettä. Isä oli kuollut Tammisaaren vankileirillä, ja veljeni olivat lapualaiset kyydinneet itärajalle. Merimiesten kerholla puhui mies, jonka kaikki tiesivät Kominternin asiamieheksi. Hän sanoi, että Italian ja Saksan työläiset oli jo nujerrettu ja että Madridin jälkeen tulisi meidän vuoromme. Lontoo ja Pariisi katselivat kuulemma vierestä, ja vain yksi maa auttoi.
+  Olin syksyllä 1936 jäänyt Antwerpenissä maihin, eikä uutta laivaa löytynyt. Kotiin ei ollut kiirettä. Isä oli kuollut Tammisaaren vankileirillä, ja lapualaiset olivat kyydinneet isoveljeni itärajalle. Merimiesten kerholla puhui mies, jonka kaikki tiesivät Kominternin asiamieheksi. Hän sanoi, että Italian ja Saksan työläiset oli jo nujerrettu ja että Madridin jälkeen tulisi meidän vuoromme. Lontoo ja Pariisi katselivat kuulemma vierestä, ja vain yksi maa auttoi.
 
   Puolue maksoi junalipun, ja perillä luvattiin ruoka ja saappaat. Komppaniassamme oli puolalaisia kaivosmiehiä, englantilainen ylioppilas ja Berliinistä paennut juutalainen kirjaltaja, joka sanoi kotimatkansa kulkevan Madridin kautta. Espanjasta en tiennyt muuta kuin että siellä kasvaa appelsiineja, ja olihan nekin kaksikymmenvuotiaan nähtävä. Mutta aatteen vuoksi minä lähdin. Me ymmärsimme jo silloin, mitä Hitleristä seuraisi.
 
@@ -84,7 +84,7 @@ explanation: |
 
   ![Euroopan kartta, jossa on punaisia vuosilukuja: Italia 1922, Portugali, Puola ja Liettua 1926, Jugoslavia 1929, Saksa ja Itävalta 1933, Viro, Latvia ja Bulgaria 1934, Kreikka 1936, Romania 1938 ja Espanja 1939. Siniset pisteet ovat Pohjois- ja Länsi-Euroopassa sekä Tšekkoslovakiassa.](8-map.svg)
 
-  Punainen luku kertoo, minä vuonna diktaattori tai autoritaarinen hallinto nousi valtaan (22 on 1922). Kaikkia diktatuureja ei ole merkitty. Siniset pisteet ovat demokratioita vuoden 1938 alussa.
+  Punainen luku kertoo, minä vuonna diktaattori tai autoritaarinen hallinto nousi valtaan: Italiassa 1922, Portugalissa, Puolassa ja Liettuassa 1926, Jugoslaviassa 1929, Saksassa ja Itävallassa 1933, Virossa, Latviassa ja Bulgariassa 1934, Kreikassa 1936, Romaniassa 1938 ja koko Espanjassa 1939. Esimerkiksi Neuvostoliittoa, Unkaria ja Espanjan 1920-luvun diktatuuria ei ole merkitty. Siniset pisteet ovat demokratioita vuoden 1938 alussa.
 
   **Ilmiö koski suurinta osaa maanosaa.** Useimmat diktatuurit eivät olleet fasistisia vaan armeijaan nojaavia autoritaarisia hallintoja, kuten Józef Piłsudskin Puola ja Konstantin Pätsin Viro. Manner-Euroopan uusista valtioista demokratioina pysyivät vain Suomi ja Tšekkoslovakia, jälkimmäinen siihen asti, kun Saksa pilkkoi sen 1938–1939. Suomessa presidentti Svinhufvud taltutti Mäntsälän kapinan 1932, ja maalaisliitto ja sosiaalidemokraatit menivät samaan hallitukseen 1937. Lama ei siis yksin kaatanut demokratiaa. Ratkaisevaa oli, puolustivatko maltilliset puolueet ja valtion johto sitä.
 
@@ -98,12 +98,12 @@ explanation: |
 
   - **Saksa** lähetti Francolle aseita ja Condor-legioonan lentäjineen. Se halusi torjua kommunismin ja saada ystävän Ranskan selustaan. Tekstin 8.B malmilaivat kertovat, että aseteollisuus tarvitsi raaka-aineita. Uudet koneet ja lentoselostukset paljastavat, että Espanja oli myös koekenttä. Guernican pommitus 1937 ennakoi tulevaa, ja sotaa on sanottu toisen maailmansodan kenraaliharjoitukseksi.
   - **Italia** lähetti Francon avuksi lentokoneita ja kymmeniätuhansia sotilaita. Mussolini tavoitteli Välimeren herruutta ja kunniaa fasismille. Yhteinen sota lähensi häntä Hitleriin.
-  - **Neuvostoliitto** on tekstin 8.A ainoa auttava maa. Se toimitti tasavallalle aseita ja upseereita neuvonantajiksi ja otti maksuksi suuren osan Espanjan kultavarannosta. Stalin halusi padota fasismia, vahvistaa kommunistien asemaa ja kokeilla hänkin kalustoaan.
-  - **Britannia ja Ranska** pysyivät syrjässä, koska ne pelkäsivät suursotaa ja Britannia myös vallankumousta. Saksa, Italia ja Neuvostoliitto olivat nekin sitoutuneet puuttumattomuuteen, mikä selittää lentäjien siviilipuvut.
+  - **Neuvostoliittoon** viittaa tekstin 8.A väite, että vain yksi maa auttoi. Se toimitti tasavallalle aseita ja upseereita neuvonantajiksi ja otti maksuksi suuren osan Espanjan kultavarannosta. Stalin halusi padota fasismia, vahvistaa kommunistien asemaa ja kokeilla hänkin kalustoaan.
+  - **Britannia ja Ranska** pysyivät syrjässä, koska ne pelkäsivät suursotaa ja Britannia myös vallankumousta. Niiden aloitteesta Euroopan valtiot sopivat 1936, ettei sotaan puututa. Saksa, Italia ja Neuvostoliitto liittyivät sopimukseen mutta rikkoivat sitä, mikä selittää tekstin 8.B salailun ja siviilipuvut.
 
   **Yksilöillä oli yleensä monta syytä.**
 
-  - **Aate.** Kommunististen puolueiden järjestö Komintern värväsi tasavallan kansainvälisiin prikaateihin noin 35 000 vapaaehtoista. Merimiehelle (8.A) Espanja on jatkoa Suomen vuodelle 1918 ja Lapuan liikkeen väkivallalle, juutalaiselle pakolaiselle taas tilaisuus taistella Hitleriä vastaan. Francon puolelle veivät kommunismin vastustus ja halu puolustaa katolista kirkkoa, kuten tekstin 8.B irlantilaisen.
+  - **Aate.** Kommunististen puolueiden järjestö Komintern värväsi tasavallan kansainvälisiin prikaateihin noin 35 000 vapaaehtoista. Merimiehen (8.A) isä on kuollut punavankien leirillä ja veli joutunut äärioikeistolaisen Lapuan liikkeen kyyditsemäksi, joten hänelle Espanjassa jatkuu kotimaasta tuttu taistelu. Juutalainen pakolainen taas voi palata Berliiniin vasta, kun fasismi on lyöty. Francon puolelle lähdettiin vastustamaan kommunismia ja puolustamaan katolista kirkkoa, kuten tekstin 8.B irlantilainen teki.
   - **Toimeentulo.** Työttömälle merimiehelle jo ruoka ja saappaat merkitsivät jotakin. Lentäjää houkuttelevat palkka ja ylennys.
   - **Seikkailunhalu.** Toinen haluaa nähdä appelsiinien maan, toinen päästä pois yksitoikkoisesta varuskunnasta.
 

@@ -17,7 +17,7 @@ material: |
 parts:
   - number: "9.1"
     points: 14
-    text: Vasta itsenäistyneessä Suomessa kiisteltiin siitä, millainen valtiomuoto maalle tulisi. Tarkastele kiistan kulkua ja sitä, mihin eri osapuolet pyrkivät.
+    text: Pian itsenäistymisen jälkeen Suomessa kiisteltiin siitä, millainen valtiomuoto maalle tulisi. Tarkastele kiistan kulkua ja sitä, mihin eri osapuolet pyrkivät.
     criteria:
       - points: 2
         text: Kerroit, että vastakkain olivat monarkia ja tasavalta ja että tasavaltaa oli aluksi kannatettu laajasti.
@@ -35,7 +35,7 @@ parts:
           - { points: 1, text: "Taustoitit kiistaa eduskuntauudistuksella, valtalailla tai itsenäisyysjulistuksella." }
           - { points: 1, text: "Kerroit, että kiista synnytti kokoomuksen ja edistyspuolueen." }
           - { points: 1, text: "Selitit, että kuningasmieliset hakivat Saksasta turvaa." }
-          - { points: 1, text: "Tulkitsit vahvan presidentin osapuolten kompromissiksi." }
+          - { points: 1, text: "Selitit, mitkä kummankin osapuolen tavoitteista toteutuivat vuoden 1919 hallitusmuodossa." }
   - number: "9.2"
     points: 16
     text: Tekstin 9.A ensimmäinen virke esittää väitteen presidentin suhteesta eduskuntaan ja valtioneuvostoon. Arvioi, kuinka hyvin väite pitää paikkansa, kun tarkastellaan aikaa Kekkosen presidentiksi tulosta nykyaikaan.
@@ -43,12 +43,12 @@ parts:
       - points: 3
         text: Hahmotit koko ajanjakson vuodesta 1956 nykyaikaan ja vallan siirtymisen presidentiltä hallitukselle ja eduskunnalle.
       - points: 4
-        text: Koettelit väitettä Kekkosen kaudella.
+        text: Arvioit väitettä Kekkosen kauden tapahtumien avulla.
         levels:
           - { points: 2, text: "Kerroit, että Kekkonen ohjasi hallitusten muodostamista tai hajotti eduskunnan." }
           - { points: 4, text: "Kuvasit täsmällisesti tapauksen, kuten yöpakkaset tai poikkeuslain, ja päättelit, mitä se kertoo väitteestä." }
       - points: 4
-        text: Koettelit väitettä Kekkosen jälkeisellä ajalla.
+        text: Arvioit väitettä Kekkosen jälkeisen ajan tapahtumien avulla.
         levels:
           - { points: 2, text: "Kerroit Koiviston pidättyvyydestä tai vuoden 2000 perustuslain vaikutuksesta." }
           - { points: 4, text: "Kuvasit täsmällisesti tapauksen, kuten vuoden 1987 hallitusratkaisun tai lautaskiistan, ja päättelit, mitä se kertoo väitteestä." }
@@ -69,7 +69,7 @@ explanation: |
   **Sisällissota 1918 muutti asetelman.** Moni porvari päätteli, että kansanvalta oli johtanut kapinaan. Voittajat jakautuivat kahtia.
 
   - **Monarkisteja** olivat useimmat vanhasuomalaiset ja ruotsalaisen kansanpuolueen edustajat sekä osa nuorsuomalaisista, johdossaan P. E. Svinhufvud ja J. K. Paasikivi. He halusivat puolueiden yläpuolelle kuninkaan, joka hillitsisi eduskunnan äkkiliikkeitä. Heidän mielestään Ruotsin ajan hallitusmuoto vuodelta 1772 oli yhä voimassa. Saksalainen kuningas sitoisi lisäksi Saksan puolustamaan Suomea Venäjää vastaan.
-  - **Tasavaltalaisia** olivat Santeri Alkion maalaisliitto ja K. J. Ståhlbergin ympärille ryhmittyneet nuorsuomalaiset. Heistä kansan eheyttäisivät kansanvalta ja uudistukset, kun taas hovi vahvistaisi vanhaa yläluokkaa. Myös sosiaalidemokraatit halusivat vahvan eduskunnan, jonka kautta tasa-arvoa voisi edistää. He olivat kuitenkin yhtä lukuun ottamatta poissa niin sanotusta tynkäeduskunnasta.
+  - **Tasavaltalaisia** olivat Santeri Alkion maalaisliitto ja K. J. Ståhlbergin ympärille ryhmittyneet nuorsuomalaiset. Heistä kansan eheyttäisivät kansanvalta ja uudistukset, kun taas hovi vahvistaisi vanhaa yläluokkaa. Myös sosiaalidemokraatit halusivat vahvan eduskunnan, jonka kautta tasa-arvoa voisi edistää. Lähes kaikki heidän kansanedustajansa kuitenkin puuttuivat niin sanotusta tynkäeduskunnasta, sillä useimmat olivat vankeina tai maanpaossa.
 
   **Kuningashanke kaatui ulkopolitiikkaan.** Monarkistit eivät saaneet uuden hallitusmuodon kiireelliseen säätämiseen tarvittavaa määräenemmistöä. Niinpä Hessenin prinssi Friedrich Karl valittiin lokakuussa 1918 kuninkaaksi vanhan hallitusmuodon nojalla. Kuukautta myöhemmin Saksa hävisi maailmansodan. Voittajavallat eivät hyväksyneet saksalaista hallitsijaa, ja prinssi kieltäytyi kruunusta joulukuussa. Kiista järjesti puolueetkin uudelleen: suomenkieliset monarkistit perustivat kokoomuksen ja tasavaltalaiset edistyspuolueen.
 
@@ -86,7 +86,7 @@ explanation: |
   **Urho Kekkosen kaudella (1956–1982) parlamentarismi väistyi.** Idänsuhteiden hoito antoi presidentille otteen myös sisäpolitiikasta.
 
   - Vuoden 1958 **yöpakkasissa** Neuvostoliitto painosti K.-A. Fagerholmin hallitusta. Kekkonen ei tukenut hallitusta, ja se kaatui, vaikka sillä oli ollut takanaan eduskunnan selvä enemmistö.
-  - Kekkonen hajotti eduskunnan kolmesti, ensimmäisen kerran noottikriisin aikana 1961. Hän valitsi pääministereitä ja painosti 1975 puolueet hätätilahallitukseen. Kokoomus pysyi oppositiossa vuodesta 1966, vaikka se menestyi vaaleissa.
+  - Kekkonen hajotti eduskunnan kolmesti, ensimmäisen kerran noottikriisin aikana 1961. Hän valitsi pääministereitä ja painosti 1975 puolueet hätätilahallitukseen. Kokoomus pidettiin vaalimenestyksestään huolimatta oppositiossa vuodesta 1966, paljolti siksi, ettei Neuvostoliiton katsottu luottavan siihen.
   - Eduskunta jatkoi 1973 hänen kauttaan neljällä vuodella **poikkeuslailla** ilman vaaleja.
 
   Poikkeuslaki sai taakseen viiden kuudesosan enemmistön, joten se näyttää tukevan väitettä. Sopu johtui kuitenkin paljolti siitä, että hallitukseen haluavan puolueen ei kannattanut uhmata presidenttiä.
