@@ -62,13 +62,15 @@ explanation: |
 
   Lähtötilanteessa A yhteen kohteeseen kuluu 15 tuntia. Hinnankorotus (B) kasvattaa voittoa, vaikka työ ei tehostu lainkaan. Tilanteessa C kohde valmistuu 12 tunnissa, joten sekä tuottavuus että kannattavuus paranevat. Jos kilpailu samalla painaa hintaa (D), yritys on tehokkaampi kuin alussa mutta ansaitsee vähemmän.
 
+  Hinnankorotus kasvattaa tosin myös euromääräistä arvonlisäystä. Tuottavuuden muutos lasketaan kuitenkin *kiintein hinnoin* eli niin, että pelkän hinnanmuutoksen vaikutus poistetaan. Saman työn myyminen kalliimmalla ei siis nosta tuottavuutta, mutta arvokkaamman tuotteen tekeminen samalla panoksella nostaa.
+
   ### Metsäyhtiö
   **Tuottavuus.** Ala on pääomavaltainen, eli koneet ratkaisevat. Automaatio ja uusi tuotantolinja lisäävät tuotantoa työtuntia kohti. Ennakoiva huolto ja vuorotyö pitävät kalliit koneet käynnissä. Samasta puusta saa myös enemmän arvoa, kun sellu jalostetaan pakkauskartongiksi tai tekstiilikuiduksi ja sivuvirroista tehdään energiaa. Tämä vaatii tuotekehitystä ja henkilöstön koulutusta.
 
   **Kannattavuus.** Hinnat määräytyvät pitkälti maailmanmarkkinoilla, joten yhtiö vaikuttaa ennen kaikkea kuluihinsa. Se voi kilpailuttaa puun ja kuljetukset ja suojautua energian kallistumiselta omalla sähköntuotannolla. Kansainvälinen yhtiö voi keskittää tuotantoa maihin, joissa puu tai työ on halpaa. Kun painopaperin kysyntä vähenee, suuri valmistaja voi sulkea koneita: kulut pienenevät, ja niukempi tarjonta pitää hintaa yllä. Kilpailijoiden kanssa supistuksista ei saa sopia, sillä se olisi kartelli.
 
   ### Vesieristysyritys
-  **Tuottavuus.** Työ tehdään käsin ja joka kerta eri paikassa, joten sitä on vaikea automatisoida. Eniten voitetaan hukka-ajasta. Kun eriste kuivuu yhdessä kylpyhuoneessa, tekijä voi siirtyä saman talon seuraavaan. Paremmat työvälineet ja hyvä ergonomia nopeuttavat työtä, ja koulutus vähentää virheitä. Kirjanpidon voi ulkoistaa tilitoimistolle, jolloin kaikki neljä ehtivät tehdä sitä, minkä osaavat parhaiten. Tulospalkkaus kannustaa, mutta hätäilystä syntyvä vesivahinko tulee kalliiksi.
+  **Tuottavuus.** Työ tehdään käsin ja joka kerta eri paikassa, joten sitä on vaikea automatisoida. Suurin hyöty saadaan karsimalla hukka-aikaa. Kun eriste kuivuu yhdessä kylpyhuoneessa, tekijä voi siirtyä saman talon seuraavaan. Paremmat työvälineet ja hyvä ergonomia nopeuttavat työtä, ja koulutus vähentää virheitä. Kirjanpidon voi ulkoistaa tilitoimistolle, jolloin kaikki neljä ehtivät tehdä sitä, minkä osaavat parhaiten. Tulospalkkaus kannustaa, mutta hätäilystä syntyvä vesivahinko tulee kalliiksi.
 
   **Kannattavuus.** Tarvikkeet saa halvemmalla kilpailuttamalla ja ostamalla suuria eriä. Sopimus taloyhtiön putkiremontista tuo töitä kuukausiksi, eikä palkkaa tarvitse maksaa tyhjistä päivistä. Samalle asiakkaalle voi myydä myös laatoituksen. Kilpailijoita on paljon, joten hintaa voi nostaa lähinnä hyvän maineen turvin. Jos materiaalit kallistuvat kesken kiinteähintaisen urakan, kate pienenee.
 

@@ -46,6 +46,8 @@ explanation: |
   ### Syyntakeettomuus
   **Sisältö.** Rikoksesta voidaan rangaista vain, jos tekijä on tekohetkellä täyttänyt 15 vuotta ja on syyntakeinen. **Syyntakeeton ei kykene ymmärtämään, mitä hän tekee tai että teko on väärin, tai hänen kykynsä hallita toimintaansa on ratkaisevasti heikentynyt.** Syynä voi olla mielisairaus, syvä kehitysvamma tai vakava mielenterveyden tai tajunnan häiriö. Esimerkiksi psykoosissa oleva ihminen voi pahoinpidellä naapuriaan, koska uskoo harhoissaan tämän vainoavan häntä. Itse hankittu humala ei yleensä poista eikä vähennä vastuuta.
 
+  Myös alle 15-vuotiasta sanotaan usein syyntakeettomaksi, vaikka rikoslaissa ikäraja on erillinen ehto. Lasta ei rangaista, mutta hän voi joutua korvaamaan aiheuttamansa vahingon, ja asiaan puuttuu lastensuojelu.
+
   Käräjäoikeus voi määrätä syytetyn **mielentilatutkimukseen**. Lääkärit arvioivat hänen tilansa, mutta syyntakeisuuden ratkaisee tuomioistuin. Vaihtoehtoja on kolme.
 
   | Tekijä | Seuraus |

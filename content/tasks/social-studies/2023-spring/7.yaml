@@ -47,8 +47,8 @@ parts:
         text: Erittelit karttaa 7.B.
         items:
           - { points: 1, text: "Nimesit vahvoja alueita, kuten Länsi-Euroopan, Pohjois-Amerikan, Australian tai Japanin." }
-          - { points: 1, text: "Erotit kärkimaita, kuten Pohjoismaita, Saksan, Irlannin tai Uuden-Seelannin." }
-          - { points: 1, text: "Nimesit heikoimpia maita, kuten Kiinan, Venäjän, Venezuelan tai Afrikan maita." }
+          - { points: 1, text: "Nimesit kärkimaita (esimerkiksi Pohjoismaat, Saksa, Irlanti tai Uusi-Seelanti)." }
+          - { points: 1, text: "Nimesit vähiten demokraattisia maita (esimerkiksi Kiina, Venäjä, Venezuela tai monet Afrikan maat)." }
       - points: 5
         text: Syvensit erittelyä. Kaikkia kohtia ei tarvita täysiin pisteisiin.
         items:
@@ -82,7 +82,7 @@ explanation: |
   Pelkät vaalit eivät tee maasta liberaalia demokratiaa. Vaalien voittajankin vallalla on oltava rajat: riippumattomat tuomioistuimet, vapaa media ja perusoikeudet, jotka suojaavat myös vähemmistöjä. Aineiston ydin on, että **vaalit ovat levinneet paljon laajemmalle kuin nämä rajat**.
 
   ### 7.1
-  Laske ensin demokratiat (A + B) ja autoritaariset maat (C + D) yhteen. Suluissa on osuus maailman väestöstä.
+  Laske ensin demokratiat (A + B) ja autoritaariset maat (C + D) yhteen. Suluissa on osuus maailman väestöstä. Pyöristysten vuoksi osuuksien summa voi olla 99 tai 101.
 
   | Vuosi | A + B | C + D |
   | --- | --- | --- |
@@ -98,16 +98,16 @@ explanation: |
 
   **Autoritaarisuus muutti muotoaan.** Vaaleja pitävien autoritaaristen maiden määrä kasvoi 36:sta 62:een ja väestöosuus 14 prosentista 43:een. Ne ohittivat diktatuurit ja olivat vuonna 2020 kummallakin mittarilla suurin ryhmä. Esimerkiksi Venäjällä ja Turkissa äänestetään, mutta vallanpitäjät hallitsevat mediaa ja vangitsevat vastustajiaan. Diktatuureja oli enää 25, mutta niissä eli neljännes ihmisistä, koska ryhmään kuuluu Kiina.
 
-  **Vuoden 2010 jälkeen suunta kääntyi.** Liberaalien demokratioiden määrä laski 41:stä 32:een, ja niissä eli lopussa vain 14 prosenttia ihmisistä. Demokratioiden kokonaismäärä pysyi lähes ennallaan, joten niiden laatu heikkeni. Niiden väestöosuus taas romahti puolesta kolmannekseen. Kun maiden määrä ei juuri muutu mutta väestöosuus muuttuu näin paljon, jonkin hyvin suuren maan on täytynyt vaihtaa ryhmää. Se oli Intia, jonka tutkijat siirsivät autoritaaristen joukkoon sananvapauden ja kansalaisjärjestöjen aseman heikennyttyä.
+  **Vuoden 2010 jälkeen suunta kääntyi.** Liberaalien demokratioiden määrä laski 41:stä 32:een, ja niissä eli lopussa vain 14 prosenttia ihmisistä. Samaan aikaan vaalidemokratioiden määrä nousi 52:sta 60:een. Demokratioita oli siis lähes yhtä monta kuin ennen, mutta entistä useammassa oli puutteita. Demokratioiden väestöosuus taas romahti puolesta kolmannekseen. Kun maiden määrä ei juuri muutu mutta väestöosuus muuttuu näin paljon, jonkin hyvin suuren maan on täytynyt vaihtaa ryhmää. Se oli Intia, jonka tutkijat siirsivät autoritaaristen joukkoon sananvapauden ja kansalaisjärjestöjen aseman heikennyttyä.
 
   **Vuonna 2020 liberaali demokratia oli keskittynyt harvoille alueille.**
 
   - Se oli vahva Länsi-Euroopassa, Yhdysvalloissa ja Kanadassa, Australiassa ja Uudessa-Seelannissa, osassa Etelä-Amerikkaa sekä Japanissa, Etelä-Koreassa ja Taiwanissa.
   - Ylimpään luokkaan ylsivät muun muassa Suomi, Ruotsi, Norja, Tanska, Saksa, Irlanti, Belgia, Alankomaat ja Uusi-Seelanti.
   - Heikoin vyöhyke ulottui Kiinasta ja Venäjältä Keski-Aasian ja Lähi-idän kautta Afrikkaan. Etelä-Amerikassa samaan luokkaan kuului Venezuela.
-  - Heikkeneminen ulottui myös vakiintuneina pidettyihin demokratioihin. EU-maat Puola ja Unkari erottuvat läntisistä naapureistaan, eikä Yhdysvallatkaan ollut ylimmässä luokassa.
+  - Heikkeneminen ulottui myös vakiintuneina pidettyihin demokratioihin. Puolan ja Unkarin hallitukset olivat 2010-luvulla kaventaneet tuomioistuinten ja median riippumattomuutta, ja kartalla nämä EU-maat erottuvat läntisistä naapureistaan. Yhdysvalloissa demokratiaa heikensi politiikan jyrkkä kahtiajako.
 
-  Kartta näyttää vain yhden vuoden, joten muutoksen suunta on luettava kuviosta 7.A. Luokat perustuvat asiantuntija-arvioihin, ja yksi Intian kaltainen rajatapaus muuttaa kokonaiskuvaa paljon.
+  Kartta näyttää vain yhden vuoden, joten muutoksen suunta on luettava kuviosta 7.A. Luokat perustuvat asiantuntija-arvioihin, ja yksi Intian kaltainen rajatapaus muuttaa kokonaiskuvaa paljon. Myös kartan väriero voi liioitella, sillä esimerkiksi Ranska ja Espanja jäävät ylimmästä luokasta vain niukasti.
 
   ### 7.2
   Mikään ennuste ei ole ainoa oikea, vaan pisteet tulevat perusteluista. Seuraava malli nojaa kevään 2023 tietoihin. Omassa vastauksessasi voit käyttää uudempia tapahtumia.
@@ -120,7 +120,7 @@ explanation: |
   2. **Murentaminen sisältä päin.** Vaalit voittanut johtaja voi vedota kansan tahtoon ja ottaa tuomioistuimet ja median hallintaansa laki kerrallaan, kuten Unkarissa on tehty vuodesta 2010. Jyrkkä nationalismi ja uskonnollinen politiikka kaventavat vähemmistöjen oikeuksia, mistä Intian hindunationalismi on esimerkki.
   3. **Median muutos.** Sosiaalinen media palkitsee kärjistyksiä ja levittää valheita. Kun hävinnyt puoli ei enää usko vaalitulosta, rauhanomainen vallanvaihto vaarantuu. Näin kävi Yhdysvaltain kongressitalon valtauksessa vuonna 2021.
   4. **Kriisit.** Sodat, pandemiat ja ilmastonmuutoksen aiheuttama pakolaisuus antavat syyn poikkeusvaltuuksiin, joista ei aina luovuta.
-  5. **Suurvaltojen voimasuhteet.** Kiina on vaurastunut ilman demokratiaa, ja se tarjoaa muille lainoja ja valvontatekniikkaa ilman ihmisoikeusehtoja. Venäjä yrittää pysäyttää Ukrainan lähentymisen länteen sodalla. Lisäksi väestö kasvaa nopeimmin maissa, jotka eivät ole liberaaleja demokratioita.
+  5. **Suurvaltojen voimasuhteet.** Kiina on vaurastunut ilman demokratiaa, ja se tarjoaa muille lainoja ja valvontatekniikkaa ilman ihmisoikeusehtoja. Venäjä yrittää sodalla estää Ukrainaa lähentymästä länttä. Lisäksi väestö kasvaa nopeimmin maissa, jotka eivät ole liberaaleja demokratioita.
 
   **Mikä sitä suojaa?**
 

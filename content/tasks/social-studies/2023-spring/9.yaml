@@ -87,13 +87,13 @@ explanation: |
 
   1. **Rauha.** Maat sotivat keskenään kolmesti yhden ihmisiän aikana: vuosina 1870–1871 ja kummassakin maailmansodassa. Ensimmäisen maailmansodan jälkeen Saksaa rangaistiin, mikä ruokki kostonhalua. Toisen jälkeen se päätettiin sitoa yhteistyöhön. Ranskan ulkoministerin Robert Schumanin aloitteesta kuusi maata sopi vuonna 1951 **Euroopan hiili- ja teräsyhteisöstä**. Kun aseiden raaka-aineet olivat yhteisessä valvonnassa, kumpikaan ei voinut varustautua salaa.
   2. **Molempien etu.** Yhteiset markkinat vauhdittivat jälleenrakennusta. Saksa oli jaettu kahdeksi valtioksi vuoteen 1990 asti, ja Länsi-Saksa tarvitsi kylmässä sodassa liittolaisia ja natsiajan jälkeen luottamusta. Ranska sai turvaa ja johtoaseman Länsi-Euroopassa. Vuonna 1957 sovittu talousyhteisö EEC avasi markkinat Saksan teollisuudelle ja toi tukea Ranskan maataloudelle.
-  3. **Koko.** Naapurukset ovat EU:n kaksi suurinta maata. Niissä asuu noin kolmannes unionin väestöstä, ja ne tuottavat noin kaksi viidesosaa sen bruttokansantuotteesta. Suuria päätöksiä on vaikea tehdä vastoin niiden yhteistä tahtoa.
-  4. **Tapa sopia ensin keskenään.** Vuoden 1963 Élysée-sopimus velvoitti johtajat tapaamaan säännöllisesti, ja vuoden 2019 Aachenin sopimus täydensi sitä. Maat ovat usein aluksi eri mieltä, joten niiden kompromissi kelpaa monelle muullekin.
+  3. **Koko.** Naapurukset ovat väkiluvultaan ja taloudeltaan EU:n kaksi suurinta maata. Niissä asuu noin kolmannes unionin väestöstä, ja ne tuottavat noin kaksi viidesosaa sen bruttokansantuotteesta. Suuria päätöksiä on vaikea tehdä vastoin niiden yhteistä tahtoa.
+  4. **Tapa sopia ensin keskenään.** Vuoden 1963 Élysée-sopimus velvoitti johtajat tapaamaan säännöllisesti, ja vuoden 2019 Aachenin sopimus täydensi sitä. Saksan kanta on usein lähellä pohjoisten ja Ranskan kanta eteläisten jäsenmaiden näkemystä, joten niiden kompromissi kelpaa monelle muullekin.
 
   **Yhdentymisen suuret askeleet ovat usein olleet johtajaparien aloitteita.**
 
   - **Liikkuvuus.** Ranska, Länsi-Saksa ja Benelux-maat sopivat Schengenissä vuonna 1985 rajatarkastusten asteittaisesta poistamisesta.
-  - **Unioni ja euro.** Saksan yhdistyminen vuonna 1990 teki siitä selvästi Ranskaa suuremman, mikä huolestutti naapureita. Mitterrand ja Kohl vastasivat syventämällä yhdentymistä: vuoden 1992 Maastrichtin sopimus loi EU:n, ja Saksa sitoutui vaihtamaan vahvan markkansa yhteiseen rahaan.
+  - **Unioni ja euro.** Saksan yhdistyminen vuonna 1990 teki siitä selvästi Ranskaa väkirikkaamman, mikä huolestutti naapureita. Mitterrand ja Kohl vastasivat syventämällä yhdentymistä: vuoden 1992 Maastrichtin sopimus loi EU:n, ja Saksa sitoutui vaihtamaan vahvan markkansa yhteiseen rahaan.
   - **Kriisien hoito.** Angela Merkel ja Nicolas Sarkozy valmistelivat eurokriisin tukipaketteja. Merkelin ja Macronin ehdotuksen pohjalta syntyi koronavuonna 2020 yhteisellä lainalla rahoitettu elpymisväline.
   - **Turvallisuus.** Mailla on ollut yhteinen prikaati vuodesta 1989, ja ne ovat ajaneet EU:n puolustusyhteistyötä. Vuosina 2014–2015 ne toimivat yhdessä välittäjinä Venäjän ja Ukrainan neuvotteluissa.
 
@@ -104,13 +104,13 @@ explanation: |
   ### 9.2
   Kysy jokaisesta kuvasta, mitä siinä näkyy, mitä silloin oli meneillään ja kenen haluttiin näkevän se.
 
-  **9.A: sovinto (1963).** Valtiomiehet yleensä kättelevät, ja halaus kuuluu ystäville. Ele oli vahva, sillä sodan päättymisestä oli alle 18 vuotta ja miehitys oli ranskalaisten tuoreessa muistissa. De Gaulle oli johtanut taistelua miehittäjää vastaan, ja Adenauerin natsit olivat erottaneet virastaan. Siksi juuri he saattoivat tehdä sovinnon uskottavasti. Kahden valtion suhde esitetään kahden ihmisen luottamuksena.
+  **9.A: sovinto (1963).** Valtiomiehet yleensä kättelevät, ja halaus kuuluu ystäville. Ele oli vahva, sillä sodan päättymisestä oli alle 18 vuotta ja miehitys oli ranskalaisten tuoreessa muistissa. De Gaulle oli johtanut taistelua miehittäjää vastaan, ja natsit olivat erottaneet Adenauerin Kölnin ylipormestarin virasta. Siksi juuri he saattoivat tehdä sovinnon uskottavasti. Kahden valtion suhde esitetään kahden ihmisen luottamuksena.
 
-  Omille kansalaisille viesti oli, että vihanpidon saa lopettaa. Saksalaisille se kertoi myös paluusta tasaveroiseksi kumppaniksi. Suurvalloille näytettiin, että Länsi-Euroopalla on oma ydin. De Gaulle oli samassa kuussa torjunut Britannian pääsyn EEC:hen.
+  Omille kansalaisille viesti oli, että vihanpito on ohi. Saksalaisille se kertoi myös paluusta tasaveroiseksi kumppaniksi. Suurvalloille näytettiin, että Länsi-Euroopalla on oma ydin. Viestiä vahvisti se, että de Gaulle oli samassa kuussa torjunut Britannian pääsyn EEC:hen.
 
   **9.B: yhteinen suru (1984).** Jo paikka on symboli. Verdun oli ensimmäisen maailmansodan tuhoisimpia taisteluja, ja siinä kaatui yhteensä noin 300 000 ranskalaista ja saksalaista. Kaksi lippua samalla arkulla tekee vainajista yhteisiä, eikä voittajaa eroteta häviäjästä. Johtajat seisovat rinnakkain ja käsi kädessä kuin omaiset hautajaisissa. Kansoja erottanut muisto muuttuu niitä yhdistäväksi lupaukseksi: ei enää koskaan.
 
-  Kylmä sota oli tuolloin kireä, ja Eurooppaan sijoitettiin uusia ydinohjuksia. Neuvostoliitolle kuva kertoi, ettei maita saa erilleen. Länsieurooppalaisia se muistutti yhdentymisen tarkoituksesta juuri ennen Schengenin sopimusta ja sisämarkkinoiden rakentamista.
+  Kylmä sota oli tuolloin kireä, ja Eurooppaan sijoitettiin uusia ydinohjuksia. Neuvostoliitolle kuva kertoi, että maat pysyvät samassa rintamassa. Länsieurooppalaisia se muistutti yhdentymisen tarkoituksesta juuri ennen Schengenin sopimusta ja sisämarkkinoiden rakentamista.
 
   **9.C: arkinen kumppanuus (2021).** Nyrkkitervehdys korvasi koronapandemian aikana kättelyn, mutta hymyjen kanssa se tuo mieleen myös joukkuetoverit. Menneisyyttä ei enää tarvitse sovittaa, sillä ystävyys on vakiintunut. Liput ja kartta vaihtavat mittakaavan: kuuden maan yhteisö on kasvanut suuren osan Eurooppaa kattavaksi unioniksi, ja pari esiintyy sen johtajana.
 
