@@ -89,7 +89,7 @@ parts:
       c: "the two rats had turned out to be genetically identical"
     correct: b
     why: |
-      *Yet* ennakoi pettymystä, ja jatko selittää, miksi osalle paloista ei löydy paikkaa. Perimästä jäi siis puuttumaan (*unaccounted for*) lähes viisi prosenttia. Täysi onnistuminen ei sovi jatkoon, eivätkä lajit ole samanlaiset, koska osa paloista on muuttunut.
+      *Yet* ennakoi pettymystä, ja jatko selittää, miksi osalle paloista ei löydy paikkaa. Perimästä jäi siis puuttumaan (*unaccounted for*) lähes kahdeskymmenesosa (*a twentieth*) eli vajaat viisi prosenttia. Täysi onnistuminen ei sovi jatkoon, eivätkä lajit ole samanlaiset, koska osa paloista on muuttunut.
   - number: "11.7"
     points: 3
     text: That is sobering, because with its fairly fresh remains and its close living cousin, this rat is ____.

@@ -25,20 +25,20 @@ parts:
   - number: "15.2"
     points: 1
     text: Instead of solving problems in peace behind a closed door, she would have to ____ [osallistua] a dozen meetings a week, most of them dominated by people who did their thinking out loud.
-    accept: { "participate in": 1, "take part in": 1, "partake in": 1, "attend": 1, "join": 1, "join in": 1, "go to": 1, "engage in": 1, "sit in on": 1, "be present at": 1 }
+    accept: { "participate in": 1, "take part in": 1, "partake in": 1, "attend": 1, "join": 1, "join in": 1, "go to": 1, "engage in": 1, "sit in on": 1, "be present at": 1, "be present in": 1, "be involved in": 1, "get involved in": 1, "contribute to": 1 }
     why: |
       *Participate* ja *take part* tarvitsevat preposition *in*, mutta *attend* ei saa prepositiota. *Attend to* tarkoittaisi jostakin huolehtimista.
   - number: "15.3"
     points: 1
     text: And what if she ____ [jähmettyisi] in the middle of a presentation, with the entire board staring at her?
-    accept: { "froze": 1, "should freeze": 1, "would freeze": 1, "was to freeze": 1, "were to freeze": 1, "froze up": 1, "should freeze up": 1, "would freeze up": 1, "was to freeze up": 1, "were to freeze up": 1, "seized up": 1, "was to seize up": 1, "were to seize up": 1, "became paralysed": 1, "became paralyzed": 1 }
+    accept: { "froze": 1, "should freeze": 1, "would freeze": 1, "was to freeze": 1, "were to freeze": 1, "froze up": 1, "should freeze up": 1, "would freeze up": 1, "was to freeze up": 1, "were to freeze up": 1, "seized up": 1, "was to seize up": 1, "were to seize up": 1, "became paralysed": 1, "became paralyzed": 1, "should seize up": 1, "would seize up": 1, "was paralysed": 1, "was paralyzed": 1, "were paralysed": 1, "were paralyzed": 1 }
     why: |
       *What if* saa kuvitellussa tilanteessa imperfektin: *froze* tai *froze up*. Myös *were to freeze*, *was to freeze*, *should freeze* ja *would freeze* hyväksytään. Verbi on epäsäännöllinen, joten *freezed* on väärin.
   - number: "15.4"
     points: 2
     text: |
       ____ [hänen kokemuksensa mukaan], she says, quiet employees are rarely short of ideas; they just tend to be still polishing them when the conversation moves on.
-    accept: { "In her experience": 2, "According to her experience": 2, "Based on her experience": 2, "Judging by her experience": 2, "Judging from her experience": 2, "Speaking from experience": 2, "Speaking from her experience": 2, "From her experience": 2, "Going by her experience": 2, "In her own experience": 2, "From her own experience": 2, "Based on her own experience": 2, "According to her own experience": 2, "Speaking from her own experience": 2 }
+    accept: { "In her experience": 2, "According to her experience": 2, "Based on her experience": 2, "Judging by her experience": 2, "Judging from her experience": 2, "Speaking from experience": 2, "Speaking from her experience": 2, "From her experience": 2, "Going by her experience": 2, "In her own experience": 2, "From her own experience": 2, "Based on her own experience": 2, "According to her own experience": 2, "Speaking from her own experience": 2, "Judging by her own experience": 2, "Judging from her own experience": 2, "In her personal experience": 2, "On the basis of her experience": 2, "Drawing on her experience": 2 }
     why: |
       Luontevin ilmaus on *in her experience*. Myös esimerkiksi *based on*, *judging by* ja *according to her experience* hyväksytään. Pronomini on *her*, koska Nadiasta käytetään sanaa *she*. *Experiment* olisi tieteellinen koe.
   - number: "15.5"
