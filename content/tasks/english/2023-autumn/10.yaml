@@ -12,7 +12,7 @@ material: |
 
   The first word that any of these visitors learn from their hosts is *immaqa*, "maybe". (10.2) ____. Will the helicopter come on Tuesday? Will there be seals at the edge of the ice? The answer is always the same, and it is neither a joke nor a way of getting rid of you. Where a storm can cancel a whole week, only a fool makes promises.
 
-  My host, Ole, is sixty-four. His great-grandparents (10.3) ____. Seals gave them meat, boots and oil for their lamps, the cliffs supplied eggs and the hillsides berries, and in a whole lifetime they never had occasion to buy or barter so much as a needle. Ole himself has a smartphone, a satellite dish and a weakness for frozen pizza. (10.4) ____. A boy's first seal is still celebrated by the entire village, and after a week of shop food, Ole tells me, he no longer feels like a Greenlander.
+  My host, Ole, is sixty-four. His ancestors (10.3) ____. Seals gave them meat, boots and oil for their lamps, the cliffs supplied eggs and the hillsides berries, and in a whole lifetime they never had occasion to buy or barter so much as a needle. Ole himself has a smartphone, a satellite dish and a weakness for frozen pizza. (10.4) ____. A boy's first seal is still celebrated by the entire village, and after a week of shop food, Ole tells me, he no longer feels like a Greenlander.
 
   Such tastes have made the Inuit enemies abroad. (10.5) ____ began to denounce the seal hunt in the 1970s. They had nothing to gain by it themselves: their volunteers, funded by collecting tins and armed with photographs of white pups, sincerely believed that they were saving a species. Their target was the commercial hunt in Canada, but shoppers drew no distinctions, and the price of Greenlandic skins collapsed. Some of the campaigners have since apologised.
 
@@ -48,7 +48,7 @@ parts:
       Sää voi kaataa kaikki suunnitelmat, joten epävarmuus kuuluu elämään. Kiusoittelun ja torjunnan kumoaa *neither a joke nor a way of getting rid of you*.
   - number: "10.3"
     points: 3
-    text: My host, Ole, is sixty-four. His great-grandparents ____.
+    text: My host, Ole, is sixty-four. His ancestors ____.
     options:
       a: "made a good living by trading in furs"
       b: "ate nothing but what the sea provided"
@@ -75,7 +75,7 @@ parts:
       c: "The governments of many countries"
     correct: a
     why: |
-      Vapaaehtoiset, keräyslippaat ja halu pelastaa laji kuuluvat luonnonsuojelujärjestöille. Kilpailevat turkistuottajat olisivat hyötyneet itse (*They had nothing to gain*), eivätkä hallitukset rahoita toimintaansa lipaskeräyksillä.
+      Vapaaehtoiset, keräyslippaat ja halu pelastaa laji kuuluvat luonnonsuojelujärjestöille. Arvostelijat eivät hyötyneet asiasta itse (*They had nothing to gain*), joten he eivät olleet kilpailevia turkistuottajia. Hallitukset taas eivät rahoita toimintaansa lipaskeräyksillä.
   - number: "10.6"
     points: 3
     text: The retreat of the sea ice ____.

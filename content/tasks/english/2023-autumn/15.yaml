@@ -29,7 +29,7 @@ parts:
     options: { a: "in", b: "for", c: "about", d: "to" }
     correct: a
     why: |
-      Kiinnostus johonkin on *an interest in*, samoin kuin *be interested in*. *To*, *for* ja *about* ovat suomen sijapäätteistä tehtyjä käännöksiä.
+      Kiinnostus johonkin on *an interest in*, samoin kuin *be interested in*. *To*, *for* ja *about* houkuttelevat, jos käännät suoraan suomen ilmauksista ”kiinnostus johonkin”, ”jotakin kohtaan” tai ”kiinnostunut jostakin”.
   - number: "15.3"
     points: 1
     text: Ever since I moved there, my evenings on the roof ____ a study in disappointment, and they still yield little but aircraft.
@@ -93,7 +93,7 @@ explanation: |
   Prepositio määräytyy edeltävästä sanasta, eikä sitä voi kääntää suomesta. Kohdassa 15.2 pari on *an interest* **in**. Kohdassa 15.6 se on *devoid* **of**. Sama *of* on muissakin täyteyttä tai puutetta ilmaisevissa adjektiiveissa, kuten *full of* ja *short of*.
 
   ### Verbimuodot (15.3 ja 15.10)
-  Kohtaan 15.3 tulee **have been**. *Since*-lause kertoo alkuhetken imperfektissä (*moved*), ja päälause on perfektissä, kun tilanne jatkuu nykyhetkeen. Suomessa sanotaan samoin: ”siitä asti, kun muutin, illat ovat olleet”.
+  Kohtaan 15.3 tulee **have been**. *Since*-lause kertoo alkuhetken imperfektissä (*moved*), ja päälause on perfektissä, kun tilanne jatkuu nykyhetkeen. Suomessa sanotaan samoin: ”siitä asti, kun muutin, illat ovat olleet”. Verbi taipuu subjektin *evenings* mukaan, vaikka aukkoa seuraa yksikkö *a study in disappointment* (”yhtä pettymystä”).
 
   Kohtaan 15.10 tulee **rose**. Erota toisistaan *rise, rose, risen* (nousta) ja *raise, raised, raised* (nostaa). Rinnasteinen *put* on tässä myös imperfekti: aurinko nousi ja sammutti tähdet.
 

@@ -53,7 +53,7 @@ parts:
       c: "How kind, but I'm afraid I'm a little wary of anything home-made."
     correct: b
     why: |
-      Asiakas pahoittelee, antaa syyn, joka ei liity kakkuun, ja kehuu leipojaa. Alennuksen pyytäminen lahjan tilalle on tahditonta. *Wary of anything home-made* kertoo epäluulosta kotitekoista kohtaan ja loukkaa vieressä istuvaa äitiä.
+      Asiakas pahoittelee, antaa syyn, joka ei liity kakkuun, ja kehuu leipojaa. Alennuksen pyytäminen lahjan tilalle on tahditonta. *Wary of anything home-made* kertoo epäluulosta kotitekoista kohtaan ja loukkaa baarimikon äitiä, joka vilkuttaa tiskin päässä.
   - number: "5.4"
     points: 3
     text: Read section 4. Which reply is the politest?

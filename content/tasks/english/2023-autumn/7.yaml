@@ -10,11 +10,11 @@ material: |
 
   **Dr Martin Sallow:** On open days I'm supposed to boast about the new laboratories, and they are rather splendid. I'm also meant to point out that you can take anything from the Ice Age to the Cold War, which few departments can match. But if the university told me I could keep just one thing, I'd let all that go. In your first week here, somebody passes you a jawbone or a piece of a Roman cooking pot, and it isn't a plastic copy. By your first summer you're lifting them out of the ground yourself, and cleaning and labelling them. There's a kind of knowledge that only gets in through the fingertips, and the whole degree is built round it.
 
-  **Imogen Tate:** I very nearly signed up for an online degree, because it would have been cheaper, and to be fair, I'd have come out with the same letters after my name. All the journals are on the internet anyway, so I can't say I've worn out the library carpet. But every Wednesday we have a guest in, someone who runs excavations or looks after a museum collection, and afterwards everybody piles into the café. You can't do that bit from your bedroom. When I start sending off applications next spring, half of them will land on the desks of people who can put a face to the name.
+  **Imogen Tate:** I very nearly signed up for an online degree, because it would have been cheaper, and to be fair, I'd have come out with the same letters after my name. And the careers office will polish your CV just as happily by email, so I can't say I've worn out their carpet. But every Wednesday we have a guest in, someone who runs excavations or looks after a museum collection, and afterwards everybody piles into the café. You can't do that bit from your bedroom. When I start sending off applications next spring, half of them will land on the desks of people who can put a face to the name.
 
   **Dr Martin Sallow:** Parents always take me aside and ask whether there are any jobs. They picture a lucky few dusting display cases, or teaching, like me, and it's true that such posts come up once in a blue moon. What they don't realise is that before anyone in this country can put up a housing estate or lay a bypass, they may well have to show what's underneath and what they intend to do about it. So they call in an archaeologist to advise them. That's what pays the mortgage for more of the profession than all the rest put together.
 
-  **Imogen Tate:** Not all of us want to stay in the mud, of course. My housemate's joining the police, and someone from last year is managing a hospital ward.
+  **Imogen Tate:** Not all of us want to stay in the mud, of course. My housemate's joining the police, and someone from last year is training to be a hospital manager.
 
   **Dr Martin Sallow:** And employers snap them up. I'd like to think it's for their beautifully written reports, but I mark those, so I know better. And the software we use is no earthly good for anything else. But picture a dig. There are twelve of you, you've been sharing tents for a month, the trench is filling with water and the pump has died. Nobody is coming to help. You have to put your heads together, rig something up out of two buckets and a length of hose, and still be on speaking terms at supper. Anyone who can do that will cope with whatever an office throws at them.
 
@@ -35,11 +35,11 @@ parts:
     text: Why does Imogen believe that being on campus will help her find work?
     options:
       a: "She will earn a more respected qualification"
-      b: "She can make use of the specialist library"
+      b: "She receives better help with applications"
       c: "She gets to know people in the profession"
     correct: c
     why: |
-      Imogen tapaa kahvilassa alan ammattilaisia, jotka myöhemmin tunnistavat hänet hakijoiden joukosta (*put a face to the name*). Tutkinto olisi verkossa ollut sama, ja kirjastoa hän ei juuri käytä.
+      Imogen tapaa kahvilassa alan ammattilaisia, jotka myöhemmin tunnistavat hänet hakijoiden joukosta (*put a face to the name*). Tutkinto olisi verkossa ollut sama, ja hakupapereihin saisi yhtä hyvän avun sähköpostitse.
   - number: "7.3"
     points: 3
     text: How do most archaeologists earn their living, according to Dr Sallow?
@@ -64,10 +64,10 @@ explanation: |
   Mainos luettelee paljon hyviä asioita, mutta kysymykset koskevat sitä, mikä on puhujalle tärkeintä tai alalla yleisintä. Etsi siis ilmaukset, joilla asiat pannaan järjestykseen.
 
   ### 7.1
-  **Tärkeintä on aitojen muinaisjäänteiden käsitteleminen.** *I'm supposed to* ja *I'm meant to* kertovat, mitä Sallowin odotetaan sanovan. Oma kanta tulee ehtolauseen *if … I could keep just one thing* jälkeen. Opiskelija saa käteensä leukaluun tai ruukunpalan, joka ei ole muovijäljennös, ja oppii sormenpäillään (*through the fingertips*). Vaihtoehdon *genuine* on ”aito” ja substantiivi *find* ”löytö”.
+  **Tärkeintä on aitojen muinaislöytöjen käsitteleminen.** *I'm supposed to* ja *I'm meant to* kertovat, mitä Sallowin odotetaan sanovan. Oma kanta tulee ehtolauseen *if … I could keep just one thing* jälkeen. Opiskelija saa käteensä leukaluun tai ruukunpalan, joka ei ole muovijäljennös, ja oppii sormenpäillään (*through the fingertips*). Vaihtoehdon *genuine* on ”aito” ja substantiivi *find* ”löytö”.
 
   ### 7.2
-  **Kampuksella tutustuu alan ammattilaisiin.** Imogen vertaa lähiopetusta verkkotutkintoon. *The same letters after my name* tarkoittaa samaa tutkintonimikettä, kuten BA. *I can't say I've worn out the library carpet* on leikillinen tapa myöntää, ettei kirjastossa tule käytyä. Eroksi jäävät keskiviikon vieraat, jotka johtavat kaivauksia (*excavations*) tai hoitavat kokoelmia ja lukevat aikanaan hänen työhakemuksensa.
+  **Kampuksella tutustuu alan ammattilaisiin.** Imogen vertaa lähiopetusta verkkotutkintoon. *The same letters after my name* tarkoittaa samaa tutkintonimikettä, kuten BA. Urapalvelut (*careers office*) hiovat ansioluetteloa yhtä mielellään sähköpostitse, ja *I can't say I've worn out their carpet* on leikillinen tapa myöntää, ettei paikan päällä tule käytyä. Eroksi jäävät keskiviikon vieraat, jotka johtavat kaivauksia (*excavations*) tai hoitavat kokoelmia ja lukevat aikanaan hänen työhakemuksensa.
 
   ### 7.3
   **Useimmat neuvovat rakennushankkeiden toteuttajia.** Ennen asuinalueen (*housing estate*) tai ohitustien (*bypass*) rakentamista on usein selvitettävä, mitä maan alla on. *Pays the mortgage* tarkoittaa tässä elannon tuomista, ja *more … than all the rest put together* osoittaa enemmistön. Vaihtoehdon *developer* on rakennuttaja eikä ohjelmistokehittäjä.

@@ -24,7 +24,7 @@ parts:
     options:
       a: "A fashion house"
       b: "A legal practice"
-      c: "A media group"
+      c: "A media company"
     correct: c
     why: |
       Uutisruudut, yhtiön omat lehdet, lähetyksestä varoittava valo (*on air*) ja jutun julkaiseminen (*running the story*) kertovat mediatalosta. Kangaskauppa on rakennuksen menneisyyttä, ja juristit vain mainitaan puhelussa.
