@@ -43,13 +43,13 @@ parts:
     options:
       a: "It ran on much the same formula"
       b: "It kept its various branches apart"
-      c: "It dealt in far larger sums"
+      c: "It put storytelling before sales"
     correct: a
     why: |
-      1950-luvun johtaja kotiutuisi nykyiseen yhtiöön viidessä minuutissa, sillä vain summat ja tekniikka ovat muuttuneet. Toimialoja ei pidetty erillään, vaan vanhassa kaaviossa nuolet yhdistävät ne. Summat olivat nykyistä pienempiä, sillä niihin on sittemmin tullut lisää nollia.
+      1950-luvun johtaja kotiutuisi nykyiseen yhtiöön viidessä minuutissa, sillä vain summat ja tekniikka ovat muuttuneet. Toimialoja ei pidetty erillään, vaan vanhassa kaaviossa nuolet yhdistävät ne. Tarinat eivät menneet myynnin edelle silloinkaan, vaan niiden tehtävä oli johdattaa yleisö kauppaan (*the exit is through the shop*).
   - number: "10.4"
     points: 3
-    text: What does the writer use the word "lightsabres" to stand for?
+    text: What are the "lightsabres" that every studio is hunting for?
     options:
       a: "Effects that draw crowds to a film"
       b: "Spin-off products of every kind"
@@ -63,7 +63,7 @@ parts:
     options:
       a: "It was climbing to record levels"
       b: "It was holding remarkably steady"
-      c: "It was already on the way down"
+      c: "It was in a prolonged decline"
     correct: c
     why: |
       Kävijämäärän huippu oli jo vuonna 2002, ja virus vain vauhditti alkanutta laskua (*already sliding*), joten määrä ei pysynyt vakaana. Ennätykset koskivat lipputuloja, jotka kasvoivat hintojen noustessa.
@@ -97,7 +97,7 @@ explanation: |
   **Valomiekat tarkoittavat kaikenlaisia oheistuotteita.** Edellinen virke päättyy kauppaan, ja *shift* on arkikielessä ”saada myydyksi”. *Tähtien sodan* valomiekka muuttuu yleisnimeksi, kun jokaisen studion sanotaan etsivän omiaan. *Worn, cuddled or eaten for breakfast* viittaa vaatteisiin, pehmoleluihin ja muroihin.
 
   ### 10.5
-  **Elokuvissa käyminen oli jo vähenemässä.** Kysymyksen *attendance* on kävijämäärä, tekstin *takings* taas lipputulot. Kehotus *Count heads instead of dollars* vaihtaa mittarin rahasta ihmisiin. *High-water mark* on huippukohta, ja *dear* tarkoittaa tässä kallista.
+  **Elokuvissa käyminen oli jo vähenemässä.** Kysymyksen *attendance* on kävijämäärä, tekstin *takings* taas lipputulot. Kehotus *Count heads instead of dollars* vaihtaa mittarin rahasta ihmisiin. *High-water mark* on huippukohta, ja *dear* tarkoittaa tässä kallista. Huipusta oli pandemian alkaessa kulunut jo 18 vuotta, joten kyse on pitkästä laskusta (*a prolonged decline*).
 
   ### 10.6
   **Voittoa.** Kappale sulkee pois taian ja muistot, elokuvien mainostamisen, kävijämäärän (*the length of the queues*) ja jopa liikevaihdon eli kassojen läpi kulkevan summan. Tärkeää (*what counts*) on se, mitä jää jäljelle, kun laskut on maksettu. Se on voitto.

@@ -42,10 +42,10 @@ parts:
     options:
       a: "It beats anything the members did on their own"
       b: "It falls short of the members' solo recordings"
-      c: "It stands comparison with the band's classics"
+      c: "It is spoilt by a clumsy string arrangement"
     correct: b
     why: |
-      Arvostelijan mukaan usko yhtyeen ylivoimaan horjuu, kun kappaleen kuuntelee jäsenten soolohittien jälkeen. Soolotuotannon päihittäminen on fanien uskomus eikä hänen kantansa. Klassikoiden veroista kappaletta ei kukaan edes odottanut.
+      Arvostelijan mukaan usko yhtyeen ylivoimaan horjuu, kun kappaleen kuuntelee jäsenten soolohittien jälkeen. Soolotuotannon päihittäminen on fanien uskomus eikä hänen kantansa. Jousisovitusta hän ei moiti vaan kehuu (*handsomely dressed in strings*).
   - number: "11.4"
     points: 2
     text: Which saying would make the best headline for the review?

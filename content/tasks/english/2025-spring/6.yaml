@@ -14,7 +14,7 @@ material: |
 
   **Gil Navarro:** Which they loaded onto wagons, presumably.
 
-  **Meera Sandhu:** Tons of iron, on those roads? They'd have loved to. But they couldn't leave it lying about either, because the local tribes would have had it melted down and turned into spearheads within the week. So they dug a very deep pit, tipped the lot in and packed the earth down on top. And they made such a neat job of it that nobody was any the wiser for nearly nineteen centuries.
+  **Meera Sandhu:** Tons of iron, on those roads? They'd have loved to. But they couldn't leave it lying about either, because the local tribes would have had it beaten into spearheads within the week. So they dug a very deep pit, tipped the lot in and packed the earth down on top. And they made such a neat job of it that nobody was any the wiser for nearly nineteen centuries.
 
   **Gil Navarro:** All that trouble for nails.
 
@@ -68,7 +68,7 @@ parts:
     points: 3
     text: How did the law in Virginia tackle the problem?
     options:
-      a: "Owners who burnt a house had to pay a fine in nails"
+      a: "Owners who burnt a house down had to pay a heavy fine"
       b: "Owners who spared a house were compensated for it"
       c: "Owners needed two men's permission to move away"
     correct: b
@@ -78,7 +78,7 @@ explanation: |
   Koko keskustelua kannattelee yksi ajatus: rauta ja siitä taotut naulat olivat ennen arvotavaraa. Se selittää sekä roomalaisten että uudisasukkaiden oudolta näyttävän toiminnan. Juontaja arvaa monta kertaa väärin, joten ota vastaus aina asiantuntijan puheesta.
 
   ### 6.1
-  **Roomalaiset kätkivät naulat.** *Pull out* tarkoittaa vetäytymistä. Piilottamista ei sanota suoraan, vaan se kuvataan vaiheittain: *dug a very deep pit, tipped the lot in and packed the earth down*. *Nobody was any the wiser* tarkoittaa, ettei kukaan saanut tietää asiasta. Muodot *they'd have loved to* ja *would have had it melted down* kertovat asioista, jotka jäivät tapahtumatta.
+  **Roomalaiset kätkivät naulat.** *Pull out* tarkoittaa vetäytymistä. Piilottamista ei sanota suoraan, vaan se kuvataan vaiheittain: *dug a very deep pit, tipped the lot in and packed the earth down*. *Nobody was any the wiser* tarkoittaa, ettei kukaan saanut tietää asiasta. Muodot *they'd have loved to* ja *would have had it beaten into spearheads* kertovat asioista, jotka jäivät tapahtumatta.
 
   ### 6.2
   **Harva tietää, että naulat olivat kalliita.** Sandhu mainitsee kolme tietoa ja yleisön reaktion kuhunkin. *Everybody knows* ja *it hardly raises an eyebrow* (tuskin kukaan kohottaa kulmiaan) osoittavat tiedon tutuksi. Vasta kolmatta yleisö ei usko: *pull someone's leg* on ”narrata”. Kalleus pitää päätellä siitä, että naulat mainittiin testamenteissa (*wills*) hopealusikoiden rinnalla.

@@ -23,14 +23,14 @@ parts:
       c: "Those who write about concerts"
     correct: a
     why: |
-      Muistion halutaan olevan käsillä siellä, missä laaditaan opetussuunnitelmia ja valmennetaan nuoria ammattiin. Työhönottajat ja kriitikot mainitaan, mutta heidän vuorollaan on jo liian myöhäistä (*too late*).
+      Muistion halutaan olevan käsillä siellä, missä laaditaan opetussuunnitelmia ja valmennetaan nuoria ammattiin. Työhönottajat ja kriitikot mainitaan, mutta kun he kohtaavat kapellimestarin, puutteita on jo myöhäistä korjata (*too late*).
   - number: "9.2"
     points: 3
     text: According to the writers, what does it take to succeed as a conductor?
     options:
-      a: "One truly exceptional strength"
-      b: "Mainly gifts that cannot be taught"
-      c: "Competence in many different roles"
+      a: "Musical brilliance first and foremost"
+      b: "Natural talent rather than training"
+      c: "Ability in widely differing fields"
     correct: c
     why: |
       Kapellimestarin on oltava tutkija, psykologi, talouden suunnittelija ja esiintyjä. Pelkän nerouden riittäminen on legenda, sillä yksi vahvuus korvaa harvoin muut puutteet. Synnynnäisiä on vain muutama ominaisuus, ja useimmat hankitaan työllä.
@@ -48,7 +48,7 @@ explanation: |
   Tekstin kolme kappaletta vastaavat kolmeen kysymykseen: kenelle muistio on tehty, mitä työ vaatii ja miksi sitä on vaikea arvioida. Musiikista puhuttaessa *conductor* on kapellimestari, *score* partituuri ja *podium* kapellimestarin koroke.
 
   ### 9.1
-  **Muistio on tarkoitettu kapellimestareiden kouluttajille.** Lukijaa ei nimetä, joten hänet on pääteltävä ongelmasta ja sen ratkaisupaikasta. Ongelma on, ettei vastavalmistuneita ole valmennettu koko työhön. Siihen halutaan puuttua *wherever syllabuses are drawn up and young talent is groomed*. *Syllabus* on opetussuunnitelma ja *groom for* ”valmentaa johonkin”, joten kyse on oppilaitoksista. *Board* tarkoittaa orkesterin hallitusta, joka tapaa hakijat vasta opintojen jälkeen.
+  **Muistio on tarkoitettu kapellimestareiden kouluttajille.** Kohderyhmää ei nimetä, joten se on pääteltävä siitä, mikä on ongelma ja missä se halutaan ratkaista. Ongelma on, ettei vastavalmistuneita ole valmennettu koko työhön. Siihen halutaan puuttua *wherever syllabuses are drawn up and young talent is groomed*. *Syllabus* on opetussuunnitelma ja *groom for* ”valmentaa johonkin”, joten kyse on oppilaitoksista. *Board* tarkoittaa orkesterin hallitusta, joka tapaa hakijat vasta opintojen jälkeen.
 
   ### 9.2
   **Menestyminen vaatii monenlaisia taitoja.** Toinen kappale luettelee viisi keskenään erilaista tehtävää musiikin historian tuntemisesta lapsiyleisön viihdyttämiseen. Johtopäätös on *Brilliance in one of these departments seldom makes up for helplessness in another*: loistavuus yhdessä asiassa korvaa harvoin avuttomuuden toisessa. Aloitus *Legend has it* (”tarun mukaan”) varoittaa, etteivät kirjoittajat itse usko nerouden riittävän. Verbi *founder* tarkoittaa kariutumista.
