@@ -71,7 +71,7 @@ parts:
     text: Many end up with Joost Verhaegen and his students. ____.
     options:
       a: "They study how the objects were crafted and how they developed"
-      b: "They work out which animals the weapons were used for hunting"
+      b: "They work out which animals the weapons were designed to hunt"
       c: "They trace each of the objects back to the spot where it was lost"
     correct: a
     why: |
@@ -132,10 +132,10 @@ explanation: |
   ### Mitä merenpohjasta tiedetään
   - **10.1 transform the study of prehistoric Europe.** *Long dismissed* ja *Today* asettavat vanhan ja uuden käsityksen vastakkain. Pelkkänä kulkureittinä pidetty alue olikin sydänmaata (*heartland*), joten esihistoria on kirjoitettava uudelleen.
   - **10.2 where its inhabitants settled.** Laakso näkyy mittauksissa, majat eivät. Maasto siis tunnetaan mutta asutuksen sijaintia ei.
-  - **10.3 the area's climate, plant life and animals.** Vaihtoehdon kolme sanaa vastaavat seuraavan virkkeen kolmea esimerkkiä samassa järjestyksessä. *Betray* tarkoittaa tässä paljastamista, ja *pollen* on siitepöly.
+  - **10.3 the area's climate, plant life and animals.** Vaihtoehdon kolme asiaa vastaavat seuraavan virkkeen kolmea esimerkkiä samassa järjestyksessä. *Betray* tarkoittaa tässä paljastamista, ja *pollen* on siitepöly.
 
   ### Mitä ihmisistä tiedetään
-  - **10.4 are still something of a riddle.** *The people are another matter* kääntää suunnan: luonnosta tiedetään paljon, ihmisistä ei. Heiltä ei jäänyt kirjoitusta, ja rakennukset ovat lahonneet. Samaa tarkoittavat *mystery* ja kokeessa käytetty *enigma*.
+  - **10.4 are still something of a riddle.** *The people are another matter* kääntää suunnan: luonnosta tiedetään paljon, ihmisistä ei. Heiltä ei jäänyt kirjoitusta, ja rakennukset ovat lahonneet. *Riddle* on arvoitus, samoin kuin *mystery* ja kokeessa käytetty *enigma*.
   - **10.5 They study how the objects were crafted and how they developed.** Seuraavassa virkkeessä on kaksi osaa, kuten vaihtoehdossakin. Naarmut kertovat veistäjän (*carver*) työstä, ja ikäjärjestys näyttää, miten malli väistyy (*gives way*) toisen tieltä.
   - **10.6 solid proof of a place that people occupied.** Rantalöytöjen heikkous (*drawback*) on se, ettei niiden alkuperäistä paikkaa tiedetä. Siksi tutkija kaipaa tulisijaa (*hearth*) tai muuta asumisen merkkiä. *Occupy* on tässä asumista eikä miehittämistä.
 

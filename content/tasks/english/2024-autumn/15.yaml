@@ -78,7 +78,7 @@ parts:
     options: { a: "what", b: "which", c: "that", d: "it" }
     correct: b
     why: |
-      Koko edelliseen lauseeseen viittaava ”mikä” on *which* eikä *what*. *That* ja *it* aloittaisivat uuden päälauseen, jota ei voi liittää edelliseen pelkällä pilkulla.
+      Koko edelliseen lauseeseen viittaava ”mikä” on *which* eikä *what*. Relatiivipronomini *that* ei voi viitata koko lauseeseen eikä aloittaa pilkulla erotettua sivulausetta. *It* aloittaisi uuden päälauseen, jota ei voi liittää edelliseen pelkällä pilkulla.
   - number: "15.10"
     points: 1
     text: Children soon become remarkably good ____ guessing what the teacher wants to hear.

@@ -6,7 +6,7 @@ prompt: |
   Valitse **yksi** neljästä aiheesta ja kirjoita siitä englanniksi ohjeen mukainen teksti. Sopiva pituus on 700–1 300 merkkiä, kun välilyöntejä ja rivinvaihtoja ei lasketa. Ylärajan ylittäminen vie pisteitä. Alaraja on suositus, mutta sitä lyhyemmässä tekstissä tehtävää on vaikea täyttää.
 
   ### 16.1 Scenes from a Train Window
-  The teacher of your literature course has handed out the poem *Window Seat*, which you will find in the material. Its speaker is travelling north by train and trying to capture a view that will not keep still. Write a composition in which you discuss the thoughts that the poem raises in you.
+  The teacher of your literature course has handed out the poem *Window Seat*, which you will find in the material. Its speaker is travelling north by train and trying to capture a view that will not keep still. Write a composition in which you discuss what the poem makes you think about.
 
   ### 16.2 Perfectionism: Strength or Weakness
   You are an exchange student, and this week your school's debating society is tackling perfectionism. Is perfection a target that nobody can reach, or is it worth pursuing in some areas of life, or even in all of them? Write what you will say in the debate, giving arguments for your position. The note in the material may give you ideas, but you do not have to use it.
@@ -96,7 +96,7 @@ explanation: |
 
   ### Miksi malli toimii
 
-  1. **Tilanne on otettu käyttöön.** Puhuja on vaihto-oppilas, ja hänen oma kokemuksensa johtaa suoraan kantaan: perfektionismi on heikkous.
+  1. **Aloitus hyödyntää ohjeen tilannetta.** Puhuja on vaihto-oppilas, ja hänen oma kokemuksensa johtaa suoraan kantaan: perfektionismi on heikkous.
   2. **Perustelut erottuvat kuultuinakin.** *First* ja *Second* aloittavat kaksi eri väitettä, ja kumpaakin seuraa esimerkki ja seuraus.
   3. **Vastapuolen paras väite kumotaan.** Kirurgiesimerkin avulla puhuja erottaa korkean vaatimustason virheiden pelosta. Näin hän vastaa myös ohjeen kysymykseen siitä, tarvitaanko täydellisyyttä joillakin elämänaloilla.
   4. **Kieli on laajaa.** Mukana on täsmällisiä sanoja (*flawless*, *master*, *exhaustion*), verbirakenteita (*stop somebody from*, *rob something of*, *cannot bear to*) ja kaksi käänteistä sanajärjestystä: *neither would I* ja *Only when… did I begin*.

@@ -49,7 +49,7 @@ parts:
   - number: "3.2"
     points: 3
     text: |
-      Which picture shows the problem that she feels gets too little attention?
+      Which picture shows the problem that she was keenest to raise at the summit?
 
       ![Kolme piirrosta. Kuvassa 1 jääkarhu seisoo pienellä jäälautalla. Kuvassa 2 ihmisiä kulkee kuivalla tasangolla muulin vetämien, täyteen lastattujen kärryjen kanssa. Kuvassa 3 kala ui pullojen ja muovikassien seassa.](3-problems.svg)
     options:
@@ -58,7 +58,7 @@ parts:
       c: "Picture 3"
     correct: b
     why: |
-      Kun kuivuus ajaa kokonaisen kylän liikkeelle kärryineen, asiasta vaietaan (*you can hear a pin drop*). Jääkarhun ahdingon tuntee jokainen lapsikin, ja merten muovista on uutisoitu loputtomasti.
+      Hän halusi nostaa esiin ongelman, josta vaietaan (*you can hear a pin drop*): kuivuus ajaa kokonaisia kyliä liikkeelle kärryineen. Jääkarhun ahdingon tuntee jokainen lapsikin, ja merten muovista on uutisoitu loputtomasti.
   - number: "3.3"
     points: 3
     text: What does she stress when she speaks about climate change?
@@ -106,7 +106,7 @@ explanation: |
   **Kokous vaikuttaa päättäjiin.** Varsinainen vastaus alkaa sanoista *What we do is*. Nuoret neuvottelevat (*haggle*) vaatimuslistan ja vievät sen ministereille. Nämä saisivat heittää sen roskiin (*bin it*), mutta osa selvästi menee perille (*sinks in*), koska samoja muotoiluja löytyy hallituksen papereista.
 
   ### 3.2
-  **Kuva 2: kuivuuden vuoksi kotinsa jättävät ihmiset.** Ilmastopakolaisuutta ei nimetä, vaan se kuvaillaan: sateet jäävät tulematta neljättä vuotta peräkkäin, ja kylä lastaa tavaransa kärryille (*carts*). *You can hear a pin drop* tarkoittaa täyttä hiljaisuutta. Sen vastakohta on *wall-to-wall coverage*, taukoamaton uutisointi.
+  **Kuva 2: kuivuuden vuoksi kotinsa jättävät ihmiset.** Oyelaran halusi vaatimuslistalle asian, joka ei koskaan päädy julisteisiin (*never makes the posters*). Etsi siis kolmesta ongelmasta se, josta ei puhuta. Ilmastopakolaisuutta ei nimetä, vaan sitä kuvaillaan: sateet jäävät tulematta neljättä vuotta peräkkäin, ja kylä lastaa tavaransa kärryille (*carts*). *You can hear a pin drop* tarkoittaa täyttä hiljaisuutta. Sen vastakohta on *wall-to-wall coverage*, taukoamaton uutisointi.
 
   ### 3.3
   **Ilmastonmuutoksella on paikallisia seurauksia.** *Hammer home* tarkoittaa asian takomista kuulijan päähän, joten se vastaa kysymyksen verbiä *stress*. Esimerkit ovat kuulijan omasta naapurustosta, ja postinumero (*postcode*) tiivistää ajatuksen. *Glaze over* kuvaa katsetta, joka lasittuu ikävystymisestä.

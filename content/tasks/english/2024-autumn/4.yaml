@@ -34,7 +34,7 @@ parts:
     points: 3
     text: Which is David's most polite reply at the end of Part 1?
     options:
-      a: "Oh dear. Still, people often look nothing like their photos, do they?"
+      a: "Oh dear. Still, people never look much like their photos, do they?"
       b: "Don't blame yourself. None of us ever look at that newsletter, do we?"
       c: "Never mind. We've all come to expect these little slips, haven't we?"
     correct: a
@@ -74,7 +74,7 @@ explanation: |
   Kohtelias vastaus ottaa huomioon sen, mitä toinen on juuri kertonut. Kaikissa vaihtoehdoissa on ystävällisen kuuloisia sanoja, joten selvitä ensin, mitä Janice tarvitsee ja mikä on hänelle arka asia. Kysy sitten, mitä kukin vastaus antaa ymmärtää hänestä.
 
   ### 4.1 Lohduttaminen
-  **People often look nothing like their photos.** Janice luuli uutta taiteellista johtajaa lähetiksi (*courier*) vaatteiden perusteella. Siihen viittaa otsikon sanonta *don't judge a book by its cover*, älä arvioi ulkonäön perusteella. Hyvä lohdutus siirtää syyn olosuhteisiin, ja liitekysymys *do they?* hakee yhteisymmärrystä. Arka asia paljastuu viimeisestä virkkeestä: *put the thing together* kertoo, että tiedote on Janicen omaa työtä.
+  **People never look much like their photos, do they?** Janice luuli uutta taiteellista johtajaa lähetiksi (*courier*) vaatteiden perusteella. Siihen viittaa otsikon sanonta *don't judge a book by its cover*, älä arvioi ulkonäön perusteella. Hyvä lohdutus siirtää syyn olosuhteisiin, ja liitekysymys *do they?* hakee yhteisymmärrystä. Arka asia paljastuu viimeisestä virkkeestä: *put the thing together* kertoo, että tiedote on Janicen omaa työtä.
 
   ### 4.2 Rauhoittelu
   **He'll see that you mean it.** *It went off ten minutes ago* tarkoittaa, että anteeksipyyntö on jo lähtenyt, ja *I shan't sleep a wink*, ettei Janice saisi moitteen jälkeen unta. Hän ei siis pyydä korjauksia. Pehmennys *I wonder if it might* ei auta, kun neuvoa ei voi enää noudattaa, ja *a lovely start* leimaa valmiin viestin keskeneräiseksi.
