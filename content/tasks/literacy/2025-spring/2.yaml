@@ -117,15 +117,17 @@ explanation: |
   Video on multimodaalinen teksti: merkitys syntyy puheesta, kirjoituksesta, kuvasta ja äänestä yhdessä. Se on myös ironinen eli tarkoittaa muuta kuin sanoo. Virasto lupaa pilata katsojan kesän, mutta viesti on, että näin hauskassa paikassa kannattaa olla töissä. Osassa 2.1 päättelet havainnoista jotakin **katsojasta**, osassa 2.2 **tekstilajeista**.
 
   ### 2.1
-  Oletus on asia, jota video pitää katsojastaan selvänä sanomatta sitä. Löydät sen kysymällä, millainen katsojan pitää olla, jotta kohta toimisi.
+  Oletus on katsojaa koskeva käsitys, jota videon tekijät pitävät itsestään selvänä ja jota harvoin sanotaan suoraan. Löydät sen kysymällä, millainen katsojan pitää olla, jotta kohta toimisi.
 
   **Kohderyhmä ja tavoite.** Video hakee kesätyöntekijöitä ja puhuttelee ennen muuta nuoria aikuisia. Esiintyjät ovat enimmäkseen parikymppisiä, ikäraja on 18 vuotta, ja työn voi *sisällyttää opintoihin*.
 
   **Katsoja on työuransa alussa.** Tarjolla on vain kesän tai vuoden pestejä, ja ilmoitus rauhoittelee: *Tutkintoa tai työkokemusta ei tarvita.* Petran maininta kaiken neuvoneesta Seposta vastaa ensikertalaisen pelkoon, ettei hän osaa.
 
-  **Hän haluaa viihtyä.** Itse työstä kerrotaan vähän, mutta lopussa nauretaan yhdessä. Liukuva työaika ja ”haittavaikutukset”, kuten mukavat työkaverit ja työn hyödyllisyys, ovat todellisia myyntivaltteja. Sinuttelu ja puhekieli (*mä olin tosi pahas jamas*) olettavat, että nuori kuuntelee mieluummin vertaistaan kuin virkakieltä.
+  **Hän haluaa viihtyä.** Itse työstä kerrotaan vähän, mutta lopussa nauretaan yhdessä. Liukuva työaika ja ”haittavaikutukset”, kuten mukavat työkaverit ja työn hyödyllisyys, ovat todellisia myyntivaltteja. Sinuttelun ja puhekielen (*mä olin tosi pahas jamas*) takana on oletus, että nuori kuuntelee mieluummin vertaistaan kuin virkakieltä.
 
-  **Hän haaveilee elämyksistä ja menestyksestä.** Purjehdus, festivaalit ja kansainvälinen ura kelpaavat vitsin aineksiksi vain, jos katsoja tunnistaa ne tavoitelluiksi. Tyhjä titteli *global head of good vibes* olettaa, että hän osaa myös nauraa näille ihanteille.
+  **Hän haaveilee elämyksistä ja menestyksestä.** Purjehdus, festivaalit ja kansainvälinen ura kelpaavat vitsin aineksiksi vain, jos katsoja tunnistaa ne tavoitelluiksi. Tyhjä titteli *global head of good vibes* kertoo, että hänen uskotaan osaavan myös nauraa näille ihanteille.
+
+  **Hän on somessa kuin kotonaan.** Video on julkaistu sosiaalisessa mediassa, eikä vitsiä omasta podcastista selitetä. Kohtauksen 5 meemi näkyy vain kaksi sekuntia ilman selostusta, joten vitsin ehtii tajuta lähinnä se, joka tuntee meemin kaavan ennestään.
 
   **Hän ymmärtää ironiaa.** Kuvassa iloitaan, mutta vakava ääni kysyy: *Uhkaako sinuakin taas unohtumaton kesä?* Ristiriitaa ei selitetä. Katsojan luotetaan huomaavan myös, että Jasmin ja Petra ovat sama esiintyjä: luomi ja nimikyltti ovat samat, ja peruukki on vinossa. Kämmenestä luettu kirjakielinen kehu ja pidätelty nauru näyttävät, että huijauksen kuuluukin paljastua. Oivaltaja tuntee kuuluvansa samaan joukkoon tekijöiden kanssa, ja kynnys hakea madaltuu.
 
@@ -150,7 +152,7 @@ explanation: |
 
   **Kansainvälinen mainos- ja viihdekuvasto** kehystää videon. Alun hidastukset ja huurteinen pullo ovat kuin virvoitusjuomamainoksesta. Lopun lokerokaapit, baseballtakit ja yltyvät aplodit tulevat amerikkalaisista nuorisoelokuvista, mutta sankariteko on paperin leimaaminen.
 
-  **Somevideoita** jäljittelevät heiluva pystykuva ja kameralle jutustelu. Kohtaus 5 on **meemi**, jossa yksi asia torjutaan ja toinen hyväksytään. Tutut muodot saavat videon näyttämään sisällöltä, jota nuori katsoo muutenkin.
+  **Somevideoita** jäljittelevät heiluva pystykuva ja kameralle jutustelu. Kohtaus 5 on **meemi** eli muunnelma verkossa leviävästä kuvavitsistä. Sen kaavassa ylärivin asia torjutaan ja alarivin asia hyväksytään. Huvittavaa on nurinkurinen valinta: miehen mielestä kaksipuolinen tulostus voittaa Balin auringonlaskun. Tutut muodot saavat videon näyttämään sisällöltä, jota nuori katsoo muutenkin.
 
   **Työpaikkailmoitus** näkyy kohtauksessa 7: työnantajan esittely, tehtävät, palkka, hakuaika ja verbit *haemme*, *edellytämme* ja *tarjoamme*. Hiljaisuus ja asiatyyli kertovat, että tämä osa on totta.
 
