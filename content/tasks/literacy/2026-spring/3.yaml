@@ -143,22 +143,22 @@ explanation: |
 
   **Uusi näkökulma.** Sadun lopusta on neljäkymmentä vuotta. Kerttu etäännyttää kauhut ironialla ja puhuu *leipomoalan välikohtauksesta*. Sadun tunteva lukija ei kuitenkaan usko väitettä *En ajattele sitä juuri koskaan*: Kerttu asuu *kivitalossa* ja ostaa piparkakkujen sijaan *suolakeksejä*. Onnellisesti päättyvä satu muuttuu lapsuuden kokemukseksi, josta on selvitty mutta joka vaikuttaa yhä.
 
-  **Muut siskot.** Ystävät ovat eri teosten tyttöjä, jotka maksavat veljensä teoista tai huolehtivat pojista.
+  **Muut siskot.** Ystävätkin ovat siskoja (*onhan heilläkin veljiä*). Omissa tarinoissaan he kärsivät veljiensä vuoksi tai huolehtivat heistä.
 
   - Kalevalassa suohon laulettu Joukahainen lupaa sisarensa Ainon Väinämöiselle, ja Aino hukkuu. Runossa hän elää ja *lupaa itsensä ihan itse*.
-  - Andersenin Villijoutsenissa Elisa pelastaa veljensä vaikenemalla ja valmistamalla heille nokkospaidat. Nyt hän *puhuu ylälauteella taukoamatta*.
-  - Barrien Peter Panissa Wendy ompelee Peterin varjon kiinni ja ryhtyy poikien äidiksi. Nyt hän on lentokapteeni.
+  - Andersenin Villijoutsenissa Elisa pelastaa joutseniksi noidutut veljensä vaikenemalla ja valmistamalla heille nokkospaidat. Nyt hän *puhuu ylälauteella taukoamatta*.
+  - Barrien Peter Panissa Wendy ompelee Peterin varjon kiinni, lentää veljineen Mikä-Mikä-Maahan ja ryhtyy siellä poikien äidiksi. Nyt hän on lentokapteeni.
 
   Vaikka et tuntisi kaikkia, kaavan voi päätellä sanoista *nykyään* ja *ei ompele enää*. Uhrautujista on tullut oman elämänsä päähenkilöitä ja toistensa ystäviä. Sanoma on feministinen. Sadun nimessä Kerttu tulee vasta *ja-sanan jälkeen*, mutta saunassa *jokainen meistä aloittaa lauseen*.
 
-  **Särö.** Vapautuminen jää kesken. Sadussa Kerttu pelastaa molemmat, mutta runossa hän ylistää veljen kiviä ja kuittaa oman tekonsa: *Minä nyt vain vähän tönäisin.* Naiset puhuvat omalla vuorollaankin veljistä. Viittaukset siis antavat tytöille äänen ja näyttävät samalla, kuinka sitkeästi lapsena opittu rooli pitää otteessaan.
+  **Särö.** Vapautuminen jää kesken. Sadussa Kerttu pelastaa molemmat, mutta runossa hän ylistää veljen kiviä ja kuittaa oman tekonsa: *Minä nyt vain vähän tönäisin.* Naiset puhuvat omalla vuorollaankin veljistä. Lopussa satu alkaa alusta: veli on taas eksyksissä (*siellä on puita*), ja Kerttu lähtee pelastamaan häntä. Varoitus *älä syö mitään* aukeaa vain sille, joka muistaa piparkakkutalon. Viittaukset siis antavat tytöille äänen ja näyttävät samalla, kuinka vaikeaa lapsena opitusta roolista on irrottautua.
 
   ### 3.2
   Aloita molemmat runot kattavalla väitteellä: perheside on niissä ristiriitainen eikä katkea. Toisessa runossa se kuormittaa ja kannattelee, toisessa tuhoaa.
 
-  **Sisko ja veli.** Veli nähdään vain puhujan silmin. Muiden veljet ovat *ihan kelvollisia*, mutta oma saa superlatiivien sarjan, joka kääntyy kesken moitteeksi: *viisain, urhein, komein, saamattomin*. Huolenpito on yksipuolista, sillä veli ei löydä sairaalaan, kun taas Kerttu lähtee apuun kuivaamatta jalkojaan. Kaltereiden välistä työnnetty luu on metafora sulkeutuneisuudelle: veli ei näytä todellista vointiaan, ja sisko suostuu leikkiin.
+  **Sisko ja veli.** Veli nähdään vain puhujan silmin. Muiden veljet ovat *ihan kelvollisia*, mutta oma saa superlatiivien sarjan, joka kääntyy kesken moitteeksi: *viisain, urhein, komein, saamattomin*. Huolenpito on yksipuolista, sillä veli ei löydä sairaalaan, kun taas Kerttu lähtee apuun kuivaamatta jalkojaan. Kaltereiden välistä työnnetty luu on sulkeutuneisuuden metafora: veli ei näytä todellista vointiaan, ja sisko suostuu leikkiin.
 
-  **Kuka on perhettä?** Hylkäämistä marjaretkeksi väittävä isä saa vain kortin, joten sukulaisuus ei takaa läheisyyttä. Perheen työt tekevät ystävät, joilla on vara-avain ja jotka valvovat sairaalassa. Heitä luullaankin siskoiksi. Lähiomaiseksi Kerttu merkitsee *silti* veljen. Syyn kertoo metsän motiivi: *Tytöille olen kertonut metsästä kaiken. Hänelle ei ole tarvinnut.* Vain sisarus on elänyt saman lapsuuden.
+  **Kuka on perhettä?** Hylkäämistä marjaretkeksi väittävä isä saa vain kortin, joten sukulaisuus ei takaa läheisyyttä. Perheen työt tekevät ystävät, joilla on vara-avain ja jotka valvovat sairaalassa. Heitä luullaankin Kertun siskoiksi. Vastaus *ammatiltamme* vihjaa, että siskona oleminen on hoivatyötä, jonka jokainen heistä on oppinut omassa perheessään. Lähiomaiseksi Kerttu merkitsee *silti* veljen. Syyn kertoo metsän motiivi: *Tytöille olen kertonut metsästä kaiken. Hänelle ei ole tarvinnut.* Vain sisarus on elänyt saman lapsuuden.
 
   **Äidin kateus.** Jälkimmäisen runon värit, omena ja lasiarkku ovat Lumikista. Sadun kuningatar toivoo lasta, joka on valkoinen kuin lumi, punainen kuin veri ja musta kuin eebenpuu. Runon äiti kokee, että lapsi vie värit häneltä: maidon, poskien punan ja hiusten mustan. Vastakohdat *toukokuu* ja *marras* symboloivat nuoruutta ja vanhenemista, ja tyttärestä tulee kilpailija. Seinältä kysyminen viittaa peiliin, jolta sadussa tiedustellaan maan kauneinta. Puhuja arvioi kysymyksen mitättömäksi (*maan pienimmän*). Kateus on turhaa, sillä tyttären silmissä kaunein olisi äiti.
 
