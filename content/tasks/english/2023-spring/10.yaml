@@ -47,7 +47,7 @@ parts:
       c: "Others forget our failures more quickly than we fear"
     correct: b
     why: |
-      Valamiehistö eli muut ihmiset on lempeämpi (*more lenient*) kuin syytetty odottaa. Huomaamatta jääminen ja unohtuminen kumotaan samassa virkkeessä: kömmähdykset kyllä huomataan, ja jokainen opiskelija muisti tapauksen.
+      Vertauksen valamiehistö tarkoittaa muita ihmisiä, ja se on lempeämpi (*more lenient*) kuin syytetty odottaa. Huomaamatta jääminen ja unohtuminen kumotaan vertausta edeltävässä virkkeessä: kömmähdykset kyllä huomataan, ja jokainen opiskelija muisti tapauksen.
   - number: "10.4"
     points: 3
     text: The first, ____, has nothing to do with rating yourself highly.
@@ -99,7 +99,7 @@ explanation: |
   **Muut ovat ymmärtäväisempiä kuin luulemme.** Luennoija häpesi pelkoaan niin, että aikoi erota, mutta kuulijat pitivät häntä rohkeana. Opetus puetaan oikeussalivertaukseksi: *jury* on valamiehistö, *defendant* syytetty ja *the dock* syytetyn paikka. Toisia arvioidessamme olemme lempeitä, mutta emme usko saavamme samaa kohtelua.
 
   ### 10.4–10.6
-  *Self-compassion* on itsemyötätunto. Jokaisesta sen osasta kerrotaan sekä se, mitä se on, että se, mitä se ei ole. Edellinen osoittaa oikean käsitteen, ja jälkimmäinen karsii houkuttelevimman väärän.
+  *Self-compassion* on itsemyötätunto. Teksti määrittelee sen kolme osaa ja kertoo kustakin myös, mitä sillä ei tarkoiteta. Määritelmä osoittaa oikean käsitteen, ja kielto karsii houkuttelevimman väärän.
 
   - **10.4 self-kindness.** Ratkaisevat sanat ovat *your own failures* ja *with warmth rather than a whip*.
   - **10.5 common humanity.** *Common* tarkoittaa tässä yhteistä eikä tavallista. Epäonni ei ole valinnut kohteekseen (*single out*) juuri sinua, vaan vajavaisuus (*falling short*) koskee kaikkia.

@@ -27,6 +27,8 @@ parts:
       "next door to one another": 1
       "beside each other": 1
       "beside one another": 1
+      "right beside each other": 1
+      "alongside": 1
       "alongside each other": 1
       "alongside one another": 1
       "adjacent": 1
@@ -46,9 +48,9 @@ parts:
   - number: "13.2"
     points: 1
     text: Forty years ago there was scarcely a tree in the valley, but nowadays its lower slopes ____ [clothe] so thickly in orchards that one can hardly see the ground.
-    accept: { "are clothed": 1 }
+    accept: { "are clothed": 1, "are clad": 1 }
     why: |
-      Rinteet on ”puettu” hedelmätarhoihin, joten tarvitaan passiivi. *Nowadays* ja *can* vaativat preesensin ja *slopes* monikon: *are clothed*.
+      Rinteet on ”puettu” hedelmätarhoihin, joten tarvitaan passiivi. *Nowadays* ja *can* vaativat preesensin ja *slopes* monikon: *are clothed*. Myös kaunokirjallinen muoto *are clad* on oikein.
   - number: "13.3"
     points: 1
     text: My driver insisted on showing me a long, gabled house in which several of ____ [Brigham Youngin vaimoista] had lived under one roof.

@@ -111,7 +111,7 @@ parts:
       e: "seasonal"
     correct: a
     why: |
-      Traktorit ja vanhastaan tutut (*time-honoured*) menetelmät kuuluvat tavanomaiseen maatalouteen, joka on *conventional agriculture*. *Seasonal* ei ole virkkeen asia, sillä vuodenajoista puhutaan vasta mansikoiden kohdalla.
+      Traktorit ja vanhastaan tutut (*time-honoured*) menetelmät kuuluvat tavanomaiseen maatalouteen, joka on *conventional agriculture*. *Seasonal* ei sovi, sillä virke kuvaa menetelmiä ja vuodenajoista puhutaan vasta mansikoiden kohdalla.
   - number: "14.12"
     points: 2
     text: Their promise lies in delicate produce such as strawberries, which used to be a strictly ____ treat, eagerly awaited and gone by August.

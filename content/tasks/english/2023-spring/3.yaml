@@ -10,7 +10,7 @@ material: |
 
   **Host:** My guest today, Dr Anil Varga, calls himself a synthetic biologist. Does that mean you build living things from scratch?
 
-  **Varga:** Nothing so grand. We take cells that already exist, bacteria mostly, and slip a few extra lines into their genetic instructions. We're not out to make them hardier or get them to breed faster; nature has seen to that. It's more like training a sheepdog. We want to be able to say fetch this, manufacture that, now lie down, and have them oblige.
+  **Varga:** Nothing so grand. We take cells that already exist, bacteria mostly, and slip a few extra lines into their genetic instructions. We're not out to grow spare parts for worn-out organs, or to breed something tough enough to withstand any drug. It's more like training a sheepdog. We want to be able to say fetch this, manufacture that, now lie down, and have them oblige.
 
   **Host:** And one of those jobs might be to attack a tumour. So what's the catch?
 
@@ -40,12 +40,12 @@ parts:
     points: 3
     text: What do researchers like Dr Varga want from the cells they modify?
     options:
-      a: "That they multiply more rapidly"
-      b: "That they survive harsh conditions"
+      a: "That they replace damaged tissue"
+      b: "That they survive strong medication"
       c: "That they carry out given orders"
     correct: c
     why: |
-      Varga vertaa työtään paimenkoiran kouluttamiseen: solulle annetaan käsky, ja se tottelee (*oblige*). Kestävyyden ja nopeamman lisääntymisen hän torjuu sanoilla *We're not out to*.
+      Varga vertaa työtään paimenkoiran kouluttamiseen: solulle annetaan käsky, ja se tottelee (*oblige*). Varaosien kasvattaminen elimiin ja lääkkeiden kestäminen mainitaan, mutta ne eivät ole tavoitteita: *We're not out to*.
   - number: "3.2"
     points: 3
     text: What is the main weakness of the modified cells?
@@ -100,7 +100,7 @@ explanation: |
   Tutkija selittää vaikean asian vertauksilla, ja vaihtoehdot sanovat saman asiakielellä. Biologiaa ei tarvitse osata, kunhan selvität, mitä paimenkoira, silmäside ja piilopaikka tarkoittavat.
 
   ### 3.1
-  **Solujen halutaan tekevän, mitä käsketään.** *Fetch this, manufacture that, now lie down* ovat komentoja, ja *oblige* tarkoittaa pyynnön noudattamista. *Be out to do something* on pyrkimistä, joten sen kielto kertoo, mikä ei ole tavoite. *Hardy* on sitkeä tai kestävä.
+  **Solujen halutaan tekevän, mitä käsketään.** *Fetch this, manufacture that, now lie down* ovat komentoja, ja *oblige* tarkoittaa pyynnön noudattamista. *Be out to do something* on pyrkimistä, ja sen kielto kertoo, mikä ei ole tavoite. Kielto ulottuu virkkeen loppuun asti, joten se koskee sekä varaosien (*spare parts*) kasvattamista että lääkkeiden kestämistä (*withstand*).
 
   ### 3.2
   **Solut eivät tunnista kohdettaan.** Juontajan *what's the catch* kysyy, mikä asiassa mättää. Varga mainitsee ensin vanhat huolet (*We used to worry*) ja sitten todellisen ongelman (*The real headache*): solujen kannalta kehon kaikki osat ovat samanlaisia.

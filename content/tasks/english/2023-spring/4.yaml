@@ -57,7 +57,7 @@ parts:
       c: "Ingenuity"
     correct: c
     why: |
-      Ryhmä pisteytti sen, keksiikö hiiri keinon avata aivan uudenlaisen rasian, eli kekseliäisyyden (*ingenuity*). Muistista ei ollut apua, koska sama rasia ei toistunut, ja rohkeuden vaikutus poistettiin käynnistämällä kello vasta kosketuksesta.
+      Ryhmä mittasi kekseliäisyyttä (*ingenuity*) eli sitä, saako hiiri auki aivan uudenlaisen rasian. Muistista ei ollut apua, koska sama rasia ei toistunut, ja rohkeuden vaikutus poistettiin käynnistämällä kello vasta kosketuksesta.
   - number: "4.4"
     points: 3
     text: In Solberg's opinion, what could her study help us understand?
