@@ -65,7 +65,7 @@ parts:
   - points: 30
     criteria:
       - points: 8
-        text: Päättelit tekstin tavoitteen. Jos pidit tekstiä aitona mainoksena, älä merkitse pisteitä tästä äläkä muistakaan kohdista.
+        text: Päättelit tekstin tavoitteen. Jos pidit tekstiä aitona mainoksena, koko vastaus saa 0 pistettä, joten jätä kaikki kohdat merkitsemättä.
         levels:
           - { points: 2, text: 'Ymmärsit tekstin huumoriksi, mutta et kertonut, mitä se arvostelee.' }
           - { points: 5, text: 'Osoitit, että teksti jäljittelee ja pilkkaa harhaanjohtavaa terveysmarkkinointia tai valeuutisia.' }
@@ -122,10 +122,10 @@ explanation: |
 
   **Kokemukset.** Herätystarinassa yksi autossa kuvattu video painaa enemmän kuin *muutama tuhat tutkimusta*. Vaikuttaja Jasu lipsauttaa, että suositus on ostettu. Synkin vitsi piilee nimimerkissä *Leskirouva*: lääkkeensä lopettanut mies ei valita, koska hän on kuollut. Musta huumori kertoo, miksi aihe on kirjoittajalle vakava.
 
-  **Kiire.** Tarjous on normaalihintaa kalliimpi ja voimassa *vain tänään ja muina päivinä*. Käsky *toimi ennen kuin ehdit ajatella* sanoo ääneen sen, mihin oikea mainos hoputtamisella pyrkii.
+  **Kiire ja rahastus.** Tarjous on normaalihintaa kalliimpi ja voimassa *vain tänään ja muina päivinä*. Käsky *toimi ennen kuin ehdit ajatella* sanoo ääneen sen, mihin oikea mainos hoputtamisella pyrkii. Myyjä paljastaa itsensä myös ristiriidalla: heti varoituksen *Älä koskaan usko ketään, joka yrittää myydä sinulle jotain* perässä lukee *Hinnat alempana*. Iltapäivän kurssi pilkkaa pikakoulutettuja valmentajia, ja ystävien värvääminen viittaa verkostomarkkinointiin.
 
   ### 4. Kuvat ja kieliasu
-  Ennen ja jälkeen -kuvat ovat laihdutusmainosten vakiotodiste. Tässä Pertti on kahdessa päivässä pidentynyt, nuortunut ja saanut hiukset, ja vesileima paljastaa kuvan lainatuksi. Kissameemi matkii päättelyä, jossa kahdesta toisiinsa liittymättömästä asiasta tehdään syy ja seuraus. Meemi, suuraakkoset, huutomerkit ja yhdyssanavirheet (*sivu seikka*, *aloitus paketin*) kuuluvat nettihuumoriin: dosentti osaisi kirjoittaa oikein, mutta rooli ei. Saunatonttu ja telepatia puolestaan rinnastavat ihmehoidot taikauskoon.
+  Ennen ja jälkeen -kuvat ovat laihdutusmainosten vakiotodiste. Tässä Pertti on kahdessa päivässä pidentynyt, nuortunut ja saanut hiukset, ja vesileima paljastaa kuvan lainatuksi. Kissameemi matkii päättelyä, jossa kahdesta toisiinsa liittymättömästä asiasta tehdään syy ja seuraus: kissalla on muka sananparren yhdeksän henkeä siksi, että se makaa matolla. Salaliittopuheesta tuttu kysymys *SATTUMAAKO???* vihjaa yhteyteen, jota ei tarvitse todistaa. Meemi, suuraakkoset, huutomerkit ja yhdyssanavirheet (*sivu seikka*, *aloitus paketin*) kuuluvat nettihuumoriin: dosentti osaisi kirjoittaa oikein, mutta rooli ei. Saunatonttu ja telepatia puolestaan rinnastavat ihmehoidot taikauskoon.
 
   ### 5. Satiiri ja päätelmä
   Parodian kohde on tekstilaji, **satiirin** kohde taas ihmisten tai yhteiskunnan epäkohta. Teksti on myös satiiri, sillä se ivaa hyvinvoinnilla rahastamista, asiantuntijoiden halveksuntaa ja ostajaa, joka haluaa tuloksia vaivatta ja pitää ulkonäköä terveyttä tärkeämpänä (*näytät rannalla paremmalta kuin naapurisi*).

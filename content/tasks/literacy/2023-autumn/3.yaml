@@ -127,7 +127,7 @@ explanation: |
   Katkelma on fiktiota, joten jokainen repliikki, kuvakulma ja ääni on tekijöiden valinta. Kysy joka kohtauksesta, mitä se väittää koulusta ja millä keinolla. Järjestä vastaus koulun ominaisuuksien mukaan, ei kellonaikojen. Idil ja Veeti ovat tärkeitä siksi, että koulu nähdään heidän silmillään.
 
   ### 1. Pääväite
-  Katkelma esittää suomalaisen koulun paikkana, jota tulokkaat pelkäävät mutta joka osoittautuu turvalliseksi. Siellä on perinteinen järjestys, ja sen sisällä jokainen saa olla omanlaisensa. Kuvaustapa on realistinen, mutta kuva on ihanteellinen.
+  Katkelma esittää suomalaisen koulun paikkana, jota tulokkaat pelkäävät mutta joka osoittautuu turvalliseksi. Siellä on perinteinen järjestys, ja sen sisällä jokainen saa olla omanlaisensa. Kerronta on realistista, mutta koulusta syntyvä kuva on ihanteellinen.
 
   ### 2. Tavallinen ja moninainen miljöö
   Tiilirakennus, asfalttipiha ja pulpettirivit voisivat olla mistä tahansa Suomesta, joten Koivuharju edustaa peruskoulua yleensä. Oppilaiden taustat näkyvät nimissä ja vaatteissa, mutta kukaan ei huomauta niistä. Idilin vanhemmat puhuvat somalia, koulussa taas kuuluu vain suomea. Koulu on siis monikulttuurinen mutta toimii yhdellä kielellä.
@@ -148,7 +148,7 @@ explanation: |
   Idilin sanat *sentään poikien takki* osoittavat, että lapset tuntevat sukupuolinormit ja uskovat niiden rikkomisen kostautuvan. Turvaa tuo ystävä: Idil sanoo *Teipatkoot samaan tankoon* ja astuu käytävällä Veetin eteen. Rangaistusta ei kuitenkaan tule. Aulassa kukaan ei katso, opettaja kehuu jakkua, ja luokkatoveri tekee tilaa. Vain ison pojan hymytön *Aika paljon takkia* jää monitulkintaiseksi. Se voi olla piikki tai tunnustus, joten erottuminen herättää yhä hämmennystä.
 
   ### 6. Loppukohtauksen merkitys
-  Purolla häly on vaihtunut solinaksi ja pianoksi ja sinertävä valo kultaiseksi. Pitkä, leikkaamaton otos saa katsojankin tuntemaan, ettei ole kiire. Toukka on seitsemäsluokkalaisen vertauskuva: pehmeä olento suojautuu omannäköiseensä koppaan ja tulee esiin, kun huomaa, *ettei kukaan aio syödä sitä*. Samoin käy lapsille. Kyntensä piilottanut Veeti on käärinyt hihansa, eikä Idil enää varjele kenkiään. Arkinen toteamus *Kaikki paikalla* kasvaa elokuvan nimenä lupaukseksi siitä, että jokainen lasketaan mukaan.
+  Purolla häly on vaihtunut solinaksi ja pianoksi ja sinertävä valo kultaiseksi. Pitkä, leikkaamaton otos saa katsojankin tuntemaan, ettei ole kiire. Toukka on seitsemäsluokkalaisen vertauskuva: pehmeä olento suojautuu omannäköiseensä koppaan ja tulee esiin, kun huomaa, *ettei kukaan aio syödä sitä*. Samoin käy lapsille. Kyntensä piilottanut Veeti on käärinyt hihansa, eikä Idil piittaa siitä, että isän aamulla pyyhkimät kengät ovat mudassa. Arkinen toteamus *Kaikki paikalla* kasvaa elokuvan nimenä lupaukseksi siitä, että jokainen lasketaan mukaan.
 
   ### 7. Tulkinta ja laajempi yhteys
   Kouluelokuvien vakioaineksia ovat kiusaaja, tyly opettaja ja yksin jäävä tulokas. Katkelma virittää nämä odotukset ja jättää ne toteuttamatta. Siinä ei ole myöskään rasismia eikä työrauhaongelmia, joista julkisuudessa puhutaan. Siksi sen voi tulkita puheenvuoroksi koulukeskusteluun: se joko muistuttaa, että koulu on mainettaan parempi, tai näyttää lähes utooppisen mallin siitä, mihin koulun pitäisi pyrkiä. Kumpikin päätelmä käy, kun perustelet sen havainnoillasi.
