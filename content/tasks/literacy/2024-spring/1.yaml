@@ -49,9 +49,9 @@ material: |
 
   **Puhe:** Neljänneksi: retki kannattaa. Kukaan ei tiedä, millaisia ammatteja on kahdenkymmenen vuoden kuluttua, joten sinunkaan ei tarvitse tietää määränpäätäsi. Ajattelevalle ihmiselle riittää aina työtä: kiinnostavaa työtä, tärkeää työtä, työtä, jolla ei vielä ole nimeä. Siksi järkevin valinta on se, josta innostut.
 
-  ![Numero 4 ja otsikko ”Retki kannattaa”. Kompassineulan toinen pää on sininen ja toinen punainen. Niiden alla lukee sinisellä ”järki” ja punaisella ”sydän”. Kolme punaista katkoviivaa päättyy samaan rastiin. Rastin kohdalla on säteilevä arkku, jossa lukee hyvin suurella ”työ”. Alakulmassa on pieni kari, jonka alla lukee pienellä harmaalla ”opintolaina”.](1-treasure.svg)
+  ![Numero 4 ja otsikko ”Retki kannattaa”. Kompassineulan toinen pää on sininen ja toinen punainen. Niiden alla lukee sinisellä ”järki” ja punaisella ”sydän”, ja kompassin vieressä on punainen sydän. Kolme punaista katkoviivaa päättyy samaan rastiin. Rastin kohdalla on säteilevä arkku, jossa lukee hyvin suurella ”työ”. Alakulmassa on pieni kari, jonka alla lukee pienellä harmaalla ”opintolaina”.](1-treasure.svg)
 
-  *Kamera viipyy arkussa. Oikean alakulman kari näkyy noin sekunnin. Kompassi piirretään viimeisenä.*
+  *Kamera viipyy arkussa. Oikean alakulman kari näkyy noin sekunnin. Kompassi piirretään viimeisen virkkeen aikana.*
 
   **Lopetus**
 
@@ -116,7 +116,7 @@ explanation: |
 
   **Kuvat täsmentävät.** *Monenlaiset taidot* saavat purjeessa nimet, ja *suuret kysymykset* osoittautuvat luontokadoksi ja muistisairauksiksi. *Erilaiset taustat* näkyvät tyyppihahmoina: kun veneeseen mahtuvat punkkari, mummo ja vauvan isä, katsojakin mahtuu.
 
-  **Symbolit lisäävät sen, mitä ei sanota.** Antiikin pylväs ja tohtorinhattu viittaavat akateemiseen perinteeseen, ja majakka on tiedon valo luulojen sumussa. Sininen merkitsee tietoa ja järkeä, punainen tunnetta ja omaa valintaa. Kompassissa ne ovat saman neulan päät, joten hakijan ei tarvitse valita niiden väliltä.
+  **Symbolit lisäävät sen, mitä ei sanota.** Antiikin pylväs ja tohtorinhattu viittaavat akateemiseen perinteeseen, ja majakka on tiedon valo luulojen sumussa. Sininen merkitsee tietoa ja järkeä (oppiaineet, taidot, valokeila), punainen tunnetta ja omaa valintaa (reitti, bileet, sydän). Kompassin voisi yksinään tulkita niinkin, että järki ja sydän vetävät eri suuntiin. Samaan aikaan kuultava *järkevin valinta on se, josta innostut* ohjaa kuitenkin toiseen tulkintaan: ne ovat saman neulan päät, eikä hakijan tarvitse valita niiden väliltä.
 
   ### Mitä ne tekevät yhdessä?
   - **Pitävät yllä huomiota.** Kuva syntyy puheen tahdissa, ja katsoja jää odottamaan, mikä pylväästä tulee. Reitti paljastuu sydämeksi vasta lopussa.
