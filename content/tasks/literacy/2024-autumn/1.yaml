@@ -82,7 +82,7 @@ explanation: |
   Tehtävässä on kaksi käskyä. **Analysoi** tarkoittaa, että nimeät keinon, näytät sen tekstistä ja selität, mitä se tekee lukijalle. **Arvioi** tarkoittaa, että punnitset keinoa: tehoaako se tämän tekstin lukijoihin, ja kestääkö perustelu tarkastelun? Lääketiedettä ei tarvitse osata, sillä heikot kohdat löytyvät, kun vertaat tekstin omia tietoja toisiinsa.
 
   ### 1. Tavoite, kohderyhmä ja oma pääväite
-  Ilmari Routavaaran väite on otsikossa: *kalaöljy suojaa sydäntä*. Julkaisupaikka ja tuotenimi paljastavat, että valistamisen takana on toinen tavoite, kirjoittajan Suomeen tuoman Sykemarin myynti. Lapsenlapsen ristiäiset, muisto kalanmaksaöljystä ja suositus *jokaiselle viisikymmentä täyttäneelle* rajaavat lukijoiksi ikääntyvät, sydämestään huolestuneet maallikot. Vastauksen pääväitteeksi sopii, että teksti lainaa tieteen ja journalismin uskottavuutta myydäkseen tuotetta.
+  Ilmari Routavaaran väite on otsikossa: *kalaöljy suojaa sydäntä*. Julkaisupaikka ja tuotenimi paljastavat, että valistamisen takana on toinen tavoite, kirjoittajan Suomeen tuoman Sykemarin myynti. Sidonnaisuuden vahvistaa viimeinen rivi, jonka mukaan hän on perustanut ravintolisiä maahantuovan yrityksen. Lapsenlapsen ristiäiset, muisto kalanmaksaöljystä ja suositus *jokaiselle viisikymmentä täyttäneelle* rajaavat lukijoiksi ikääntyvät, sydämestään huolestuneet maallikot. Vastauksen pääväitteeksi sopii, että teksti lainaa tieteen ja journalismin uskottavuutta myydäkseen tuotetta.
 
   ### 2. Tekstilaji on itsessään keino
   Teksti on **advertoriaali** eli lehtijutuksi puettu mainos. Otsikko lupaa uutisen ja kiistan iltapäivälehden tapaan. Ingressi eli johdantokappale, väliotsikot ja asiantuntijan sitaatti kuuluvat asia-artikkeliin. Tuote nimetään vasta jälkipuoliskolla, kun lukijan luottamus on voitettu, ja silloin kieli vaihtuu mainoksen kieleksi: *uuden sukupolven*, *luonnon oma puhdas voima*. Mainosta osataan epäillä, mutta tiedeuutista luetaan varomattomammin.
@@ -96,17 +96,17 @@ explanation: |
   Samaa kuvaa rakentaa **vastakkainasettelu**. Sanat *ravitsemuspapisto*, *saarnanneet* ja *oppinsa* tekevät vastapuolen kannasta uskonnon, jolloin tiede jää kirjoittajalle. Hän on edelläkävijä, jolle on naureskeltu mutta joka on ollut koko ajan oikeassa. Nimitys *kirjoituspöytädosentit* on henkilöön käyvä argumentti: se ei kumoa yhtään perustelua. Asetelma voi vedota asiantuntijoihin pettyneeseen lukijaan, mutta muiden silmissä ivailu syö tieteellistä vaikutelmaa. Auktoriteetit näyttävät kelpaavan vain silloin, kun niistä on kirjoittajalle hyötyä.
 
   ### 5. Tunteisiin vetoaminen eli paatos
-  Teksti herättää ensin pelon ja myy sitten helpotuksen. Personifikaatio *Sydänkohtaus ei varaa aikaa* tuo kuoleman lukijan omalle pihalle, ja retorinen kysymys haudattavista suomalaisista syyllistää vastapuolen. Turvaa tarjoavat kirkkaat meret, viisinkertainen tislaus ja *tiukat lääkeviranomaiset*. Ostaminen tehdään helpoksi rinnastamalla kapselit maitoon, ruisleipään ja kahvikupilliseen.
+  Teksti herättää ensin pelon ja myy sitten helpotuksen. Personifikaatio eli elollistaminen *Sydänkohtaus ei varaa aikaa* tekee sairaudesta kutsumattoman vieraan, ja lumityöt ja mökkilaituri tuovat vaaran lukijan omaan arkeen. Retorinen kysymys haudattavista suomalaisista syyllistää vastapuolta. Turvaa tarjoavat kirkkaat meret, viisinkertainen tislaus ja *tiukat lääkeviranomaiset*. Ostaminen tehdään helpoksi rinnastamalla kapselit maitoon, ruisleipään ja kahvikupilliseen.
 
-  Lopussa lukijaa imarrellaan (*Valistunut lukija osaa onneksi ajatella itse*) ja aletaan sinutella. Viimeinen virke palaa alun lumitöihin, ja ostamatta jättäminen alkaa tuntua läheisten pettämiseltä. Pääväite toistuu sanasta sanaan kolmesti, ja vahvat ilmaukset *mykisti*, *peräti* ja *lopullisesti* eivät jätä tilaa epäilylle.
+  Lopussa lukijaa imarrellaan (*Valistunut lukija osaa onneksi ajatella itse*) ja häntä aletaan sinutella. Viimeinen virke palaa alun lumitöihin, ja ostamatta jättäminen alkaa tuntua läheisten pettämiseltä. Pääväite toistuu sanasta sanaan kolmesti, eivätkä vahvat ilmaukset *mykisti*, *peräti* ja *lopullisesti* jätä tilaa epäilylle.
 
   ### 6. Kestävätkö perustelut?
   Valitse näistä pari kolme ja perustele ne kunnolla.
 
   - **Tulos yleistetään liian laajalle.** Tutkittavat olivat lääkittyjä sydänpotilaita, mutta kapseleita suositellaan kaikille viisikymmentä täyttäneille. Koe ei siis kumoa dosenttien neuvoa, joka koski terveitä.
   - **Annos ei täsmää.** Kokeessa otettiin neljä grammaa päivässä. Kaksi puolen gramman kapselia on yksi gramma, ja juuri sitä annosta kirjoittaja on itse kutsunut vaivaiseksi.
-  - **Luku on valittu näyttäväksi.** Kummassakin ryhmässä oli 3 000 potilasta, joten infarktin sai 8 ja 6 prosenttia. Suhteellinen vähennys on todella 25 prosenttia, mutta ero on kaksi prosenttiyksikköä viidessä vuodessa.
-  - **Lähteen sanomaa paisutellaan.** Professorin varauksista *lupaava*, *jos* ja *voi olla* tulee kirjoittajan käsissä *lopullisesti todistettu*.
+  - **Luku on valittu näyttäväksi.** Kummassakin ryhmässä oli 3 000 potilasta, joten infarktin sai lumeryhmästä 8 prosenttia (240 potilasta) ja EPA-ryhmästä 6 prosenttia (180 potilasta). Suhteellinen vähennys on todella 25 prosenttia, mutta ryhmien ero on kaksi prosenttiyksikköä: viidessä vuodessa hoito esti infarktin kahdelta potilaalta sadasta. Sama tulos kuulostaa näin sanottuna paljon vaatimattomammalta.
+  - **Lähteen sanomaa paisutellaan.** Professorin varovaisista ilmauksista *lupaava*, *jos* ja *voi olla* tulee kirjoittajan käsissä *lopullisesti todistettu*.
   - **Näyttö on valikoitu.** Vastakkaiset tulokset sivuutetaan parilla virkkeellä, eikä muita omaa kantaa tukevia tutkimuksia nimetä. Oma hiihtokunto ja savolaisrouvan kirje ovat yksittäistapauksia, jotka eivät osoita syytä ja seurausta.
   - **Hyväksyntä on lainattu.** Viranomaiset ovat hyväksyneet reseptilääkkeen, mutta Sykemar on ravintolisä. Teksti ei kerro, että sitä olisi tutkittu lainkaan.
 

@@ -129,23 +129,23 @@ explanation: |
   Tummat puvut, omat pöydät ja toimittajan teitittely tekevät tilanteesta muodollisen. Puhe kulkee aluksi toimittajan kautta: Rehnvall nyökkää, hymyilee ja kiittää kysymyksestä, ja Saarnikko pyytää vuoroa kynällään. Saarnikko viestii **assertiivisesti** eli jämäkästi mutta loukkaamatta. Hän myöntää olevansa tilannekuvasta samaa mieltä, asettaa rajan (*en kuitenkaan tingi*) ja perustelee sen. Huomio on vielä asiassa.
 
   ### 3. Louhisto haastaa
-  Ensimmäinen särö syntyy, kun Louhisto pudistelee päätään ja ilmoittaa: *Tuo on väärä kysymys.* Se on poliitikon tuttu väistö, jolla hankala aihe vaihdetaan itselle edulliseen. Toisella väistöllään hän vihjaa toimittajan olevan puolueellinen. Nopea puhe ja pöydän koputtaminen viestivät kiihtymystä.
+  Ensimmäinen särö syntyy, kun toimittaja asettaa Louhiston kahta muuta vastaan ja pyytää häneltä lukua. Louhisto pudistelee päätään ja ilmoittaa: *Tuo on väärä kysymys.* Se on poliitikon tuttu väistö, jolla hankala aihe vaihdetaan itselle edulliseen. Toisella väistöllään hän vihjaa toimittajan olevan puolueellinen. Nopea puhe ja pöydän koputtaminen viestivät kiihtymystä.
 
   Käänne tapahtuu, kun hän kääntyy toimittajasta Rehnvalliin. Retorinen kysymys *Unohtuivatko narikkaan?* ei odota vastausta vaan tekee kilpailijasta naurettavan, ja yleisön nauru palkitsee hyökkäyksen. Myöhemmin välihuuto *Neljä vuotta!* estää pääministeriä viemästä perusteluaan loppuun.
 
   ### 4. Rehnvall ärsyttää kohteliaasti
-  Rehnvall pyytää luvan puhua eikä korota ääntään, mutta hänen sanansa ovat keskustelun rajuimpia. Louhisto ei ole puhunut vaipoista eikä sukunimistä mitään. Kyseessä on **olkinukke**: vastustajan kanta vääristellään sellaiseksi, että se on helppo tuomita. Kun Louhisto suuttuu, holhoava *Hengitä, Veikko* esittää hänet hillittömänä ja puhujan pääministeriksi sopivana.
+  Rehnvall pyytää luvan puhua eikä korota ääntään, mutta hänen sanansa ovat keskustelun rajuimpia. Louhisto ei ole puhunut vaipoista eikä sukunimistä mitään. Kyseessä on **olkinukke**: vastustajan kanta vääristellään sellaiseksi, että se on helppo tuomita. Kun Louhisto suuttuu, holhoava *Hengitä, Veikko* esittää hänet hillittömänä ja puhujan pääministeriksi sopivana. Samaan tähtää kameralle lausuttu *Ja näiden pitäisi sopia valtion budjetista*: Rehnvall puhuu kilpailijoistaan kuin nämä eivät olisi paikalla ja asettuu itse lietsomansa riidan yläpuolelle.
 
-  Rehnvallin hymy vaihtaa merkitystä. Alussa se on ystävällinen, pilkan kohteena ollessa se näyttää peittävän harmin, ja hyökkäyksen jälkeen se vaikuttaa ylimieliseltä. Kun hymy katoaa ja leukalihakset liikkuvat, katsoja voi päätellä, että huomautus leikkauslistasta osui.
+  Rehnvallin hymy vaihtaa merkitystä. Alussa se on ystävällinen, Louhiston pilkan jälkeen se näyttää peittävän harmia, ja oman vastahyökkäyksen jälkeen se vaikuttaa ylimieliseltä. Kun hymy katoaa ja leukalihakset liikkuvat, katsoja voi päätellä, että huomautus leikkauslistasta osui.
 
   ### 5. Saarnikko vaihtaa tyyliä
   Ilmapiirin muutoksen voi lukea Saarnikon käsistä: ensin kynä nousee kohteliaasti, sitten se kolahtaa pöytään, sormi osoittaa vastustajaa, ja lopulta käsivarret ovat puuskassa. Valitus *saa sitä enemmän aikaa, mitä vähemmän vastaa* moittii yhtä aikaa Louhistoa ja vuoroja jakavaa toimittajaa.
 
-  Hän yrittää vielä perustella järjestelmällisesti (*Ensinnäkin*, *Toiseksi*), mutta keskeytysten jälkeen ääni nousee ja hän alkaa sinutella, käskeä ja puhua päälle. Hänkin panee sanoja toisen suuhun: *sinun mielestäsi hän on kakkosluokan ihminen*. Louhisto on juuri tehnyt samoin (*kunhan halvalla saa*), joten kaikki kolme vääristelevät toisiaan. Kiista siirtyy työvoimasta siihen, kuka on kunnollinen ihminen, ja siitä on vaikea enää neuvotella.
+  Hän yrittää vielä perustella järjestelmällisesti (*Ensinnäkin*, *Toiseksi*), mutta keskeytysten jälkeen ääni nousee ja hän alkaa sinutella, käskeä ja puhua päälle. Hänkin panee sanoja toisen suuhun: *sinun mielestäsi hän on kakkosluokan ihminen*. Louhisto on juuri tehnyt samoin (*kunhan halvalla saa*), joten kaikki kolme vääristelevät kilpailijansa kantaa. Kiista siirtyy työvoimasta siihen, kuka on kunnollinen ihminen, ja siitä on vaikea enää neuvotella.
 
   ### 6. Toimittaja sekä kiristää että hillitsee
   - **Hän luo asetelman.** Kielikuva ovesta ja kahvasta kiinni pitäjästä asettaa kaksi yhtä vastaan, ennen kuin Louhisto on sanonut sanaakaan.
-  - **Hän jakaa vuorot.** Louhistolta hän kysyy neljä kertaa peräkkäin, ja tivaaminen (*Tuhat? Sata? Nolla?*) ajaa tämän puolustuskannalle. Vastauksen vaatiminen kuuluu toimittajan työhön, mutta samalla Saarnikko joutuu odottamaan ja turhautuu.
+  - **Hän jakaa vuorot.** Neljä peräkkäistä kysymystään hän osoittaa Louhistolle, ja tivaaminen (*Tuhat? Sata? Nolla?*) ajaa tämän puolustuskannalle. Vastauksen vaatiminen kuuluu toimittajan työhön, mutta samalla Saarnikko joutuu odottamaan ja turhautuu.
   - **Hän on erotuomari.** Keinot kovenevat riidan mukana: ensin tyynnyttely *No niin, no niin*, sitten muistutus *Vuoro on pääministerillä* ja lopuksi kohotetut kämmenet ja *nyt poikki*.
 
   Edes rauhoittava käsiäänestys ei rakenna sopua, sillä kysymys tuo erimielisyyden kaikkien nähtäväksi. Tyytyväinen *Tästä tulee hyvä ilta* ja kaksintaisteluksi jaettu ruutu kertovat, että riita on ohjelmalle eduksi, kunhan siitä saa selvää.
