@@ -88,6 +88,7 @@ parts:
           - { points: 2, text: Analysoit velvoittavia verbirakenteita tai lukijalle osoitettua kehotusta. }
           - { points: 2, text: 'Analysoit myönnytystä ja mutta-käännettä tai ajanilmauksia (*enää*, *vihdoin*).' }
           - { points: 2, text: Analysoit lopun retorista kysymystä. }
+          - { points: 2, text: 'Analysoit muuta keinoa, kuten lyhyitä toteamuksia tai minä-muotoista vetoamista tunteisiin.' }
       - points: 4
         text: Analysoit kolumnin rakenteeseen kuuluvia keinoja. Kaksi kohtaa riittää.
         items:
@@ -111,7 +112,7 @@ explanation: |
   **Kolumni on suunnattu yhteiskuntaa seuraaville, melko koulutetuille suomalaisille aikuisille ja heidän kauttaan päättäjille.** Sen voi päätellä neljästä seikasta.
 
   - **Oletetut tiedot.** *Muistamme kaikki* olettaa, että lukija tuntee Aleksis Kiven Seitsemän veljestä, vaikka teosta ja tekijää ei nimetä. Myöskään vuoden 1899 helmikuun manifestia, joka kavensi Suomen itsehallintoa, ei selitetä.
-  - **Sanasto.** *Legalismi* (lain kirjaimen korostaminen), *dogmi* (opinkappale) ja *absurdiksi teatteriksi* nimittäminen edellyttävät yleissivistystä. Arkiset *mäihä* ja *hopi hopi* keventävät tekstiä ja pitävät muutkin mukana.
+  - **Sanasto.** Vierassanat *legalismi* (lain kirjaimen korostaminen) ja *dogmi* (opinkappale) sekä viittaus absurdiin teatteriin edellyttävät yleissivistystä. Arkiset *mäihä* ja *hopi hopi* keventävät tekstiä ja pitävät muutkin mukana.
   - **Puhuttelu.** Vaatimus *Päättäjien täytyy* on tarkoitettu vallanpitäjien luettavaksi. Ilmaus *me muut* kuitenkin paljastaa, että ensisijainen lukija on äänestäjä.
   - **Julkaisupaikka.** Maksuton uutissivusto tavoittaa laajan yleisön, ja vakituisella kolumnistilla on omat seuraajansa.
 
@@ -142,6 +143,7 @@ explanation: |
   - **Myönnytys ja käänne** torjuvat vastaväitteen ennalta: perusoikeudet *ovat kalliita minullekin. Mutta* elämä painaa enemmän.
   - **Konditionaali** esittää Virkamiehen ajatukset toiveunena (*käyrät painuisivat, virus ymmärtäisi yskän*). Indikatiivi herättää siitä: *Nyt on joulukuu.*
   - **Toisto** jäljittelee paikallaan polkemista: *Hän selvitti, mitä pitäisi selvittää.* Toistuva kielto *En jaksa enää* taas vaihtaa leikinlaskun suuttumukseen, ja *enää* ja *vihdoin* vetävät rajan vanhan ja uuden tavan väliin.
+  - **Minä-muoto** vetoaa tunteisiin eli luo paatosta. Lapsenlapsilleen *ikkunan takaa* vilkuttava isoisä näyttää viivyttelyn hinnan, jonka moni lukija on itsekin maksanut.
   - **Ohjailu** on päättäjille ehdotonta (*on tehtävä heti*, *täytyy*) mutta lukijalle kohteliasta (*voisimme*). Lukijasta tehdään liittolainen.
   - **Retorinen kysymys** *Eikö ala jo paleltaa?* sallii vain myöntävän vastauksen, joten lukija tulee itse vahvistaneeksi teesin.
 
@@ -149,6 +151,7 @@ explanation: |
   - **Sävy ja äänteet.** Verbi *vatuloimaan* sekä alkusoinnulliset *pykälien pyörittelyä ja momenttien mutinaa* leimaavat harkinnan joutavaksi puuhasteluksi.
   - **Metaforat.** *Kulissit* ja *vuorosanat* tekevät hallinnosta esityksen, jonka vastakohta on muusikon ja hoitajan *todellisuus*. Kadulta löytynyt voittoarpa vie päättäjiltä kunnian onnistumisistakin, ja taudiksi nimetty legalismi rinnastuu virukseen.
   - **Vertaus ja personifikaatio.** Kotirauhaa pohtiva palokunta ja ovea jyskyttävä historia asettavat hädän ja virkatien koomisesti rinnakkain.
+  - **Ironia.** Kirjoittaja sanoo muuta kuin tarkoittaa. Legalismin *kunniakas historia* osoittautuu sarjaksi noloja tapauksia, ja kivellä kököttämisestä kertova kohtaus kelpaa muka hallinnon oppikirjaksi. Kehuksi puettu moite jää lukijan itse oivallettavaksi.
   - **Liioittelu.** Valmistelun rinnalla peruskalliokin on hätäinen. Naurava lukija on jo puoliksi kirjoittajan puolella.
 
   Päätä arvioon. Kärjistys ja iva kuuluvat kolumniin, ja viittaukset palkitsevat sivistyneen lukijan. Samalla ne peittävät perustelujen aukot: esimerkit on valikoitu, ja vastapuolen huoli kutistetaan karaokeksi, vaikka työpaikoilla vaadittava passi koskisi toimeentuloa.
