@@ -12,9 +12,9 @@ material: |
 
   There should be no shortage of demand. Forecasters reckon that by 2050 the world will be using half as much electricity again as it does today, and that all but about thirty per cent of it will come from renewables, with wind and sun contributing roughly equal shares. Conventional turbines have made a flying start: as they have grown more efficient, the price of their output has plummeted.
 
-  Yet even the mightiest of them is only paddling in the shallows. Modern blades are far quieter than their reputation suggests, and they will turn for decades with little attention, but they have to sit on a tower, and there is a limit to how much steel can be stood on end. The really strong, steady currents pass by hundreds of metres overhead, untouched.
+  Yet even the mightiest of them is only paddling in the shallows. The really strong, steady currents pass by hundreds of metres overhead, untouched. Engineers would happily go after them: steel can bear a good deal more than is asked of it, and low bridges and narrow lanes have lost their terrors now that towers travel in sections. It is in the village hall that the extra metres get lopped off, once it dawns on the audience what they will be seeing from their kitchen windows.
 
-  A kite simply goes up and gets them. As it climbs, it drags a cable off a drum, and a generator is there to convert the spinning of the drum into electricity. The wing is then tilted, hauled back at little cost and let out again. Whereas a large turbine may stand on a whopping 2,000 tonnes of concrete, with a broad access road to match, everything that a kite requires on the ground fits into a shipping container in the corner of a field. At sea, it could be tethered to a simple raft. There are drawbacks, admittedly. It has to be brought down whenever thunder threatens, the fabric wears out within a year, and nobody yet knows what birds will make of it.
+  A kite reaches those currents with no tower at all. As it climbs, it drags a cable off a drum, and a generator is there to convert the spinning of the drum into electricity. The wing is then tilted, hauled back at little cost and let out again. At sea, it could be tethered to a simple raft. On land, the machinery fits into a shipping container, though any saving in acreage is an illusion, since a far wider circle must be kept clear around it than around a turbine. But whereas a turbine's gearbox, which may weigh a whopping forty tonnes, cannot be replaced without a giant crane and a head for heights, whatever goes wrong with a kite can be put right with both feet on the ground. That is just as well, as the fabric takes a beating. Nor is a kite the silent neighbour that the brochures suggest: the whine of the cable is a match for any set of blades.
 
   The industry's journey so far has been bumpy, and several pioneers have gone out of business. Outsiders generally blame crashes or red tape. "We did smash a lot of prototypes, but the software sorted that out years ago, and the aviation authorities have been surprisingly obliging," says Annika Roeder, an engineer who has worked for three such firms. "What finished us off every time was the accountant. Anyone can make electricity with a kite. The trick is to make it for less than you can sell it for."
 parts:
@@ -40,24 +40,24 @@ parts:
       *All but about thirty per cent* tarkoittaa ”kaikki paitsi noin 30 prosenttia” eli noin 70:tä prosenttia. Vajaa kolmannes on siis muun kuin uusiutuvan sähkön osuus. *Half as much again* on puolitoistakertainen eikä kaksinkertainen määrä.
   - number: "12.3"
     points: 3
-    text: What weakness of ordinary turbines does the writer point out?
+    text: According to the writer, what keeps ordinary turbines from being built taller?
     options:
-      a: "They need frequent servicing"
-      b: "They do not reach high enough"
-      c: "They only work in shallow water"
+      a: "The difficulty of transporting the parts"
+      b: "The objections of people living nearby"
+      c: "The limited strength of the materials"
     correct: b
     why: |
-      Tornin korkeudella on rajansa, ja parhaat tuulet puhaltavat satoja metrejä ylempänä (*overhead, untouched*). Huoltoa tarvitaan vähän (*with little attention*). *Paddling in the shallows* on kielikuva eikä kerro voimaloiden sijainnista.
+      Lisämetrit karsitaan kylätalolla (*village hall*), kun asukkaat tajuavat, mitä heidän ikkunoistaan näkyisi. Teräs kestäisi enemmänkin, eivätkä matalat sillat ja kapeat tiet enää haittaa, koska tornit kuljetetaan osina.
   - number: "12.4"
     points: 3
-    text: Which advantage of kites is mentioned in the text?
+    text: In the writer's view, what advantage do kites have over turbines?
     options:
-      a: "They take up very little land"
-      b: "They are safer for wildlife"
-      c: "They can be used in any weather"
+      a: "They are simpler to repair"
+      b: "They need less open space"
+      c: "They are quieter to operate"
     correct: a
     why: |
-      Kaikki maassa tarvittava mahtuu konttiin pellon kulmaan. Vaikutusta lintuihin ei vielä tunneta, ja ukkosen uhatessa leija on laskettava alas.
+      Leijavoimalan viat voi korjata (*put right*) maassa seisten, ilman nosturia. Tilansäästö on harhaa, koska ympärille tarvitaan laajempi tyhjä alue kuin tuulivoimalalle. Hiljaisuutta lupaavat vain esitteet, sillä vaijeri pitää yhtä kovaa ääntä kuin lavat.
   - number: "12.5"
     points: 3
     text: According to Annika Roeder, what has held the industry back most?
@@ -78,10 +78,10 @@ explanation: |
   **Yli kaksi kolmasosaa sähköstä on uusiutuvaa.** *The middle of the century* on tekstin vuosi 2050. Ilmauksessa *all but* sana *but* tarkoittaa ”paitsi”, joten osuus on noin 100 − 30 = 70 prosenttia. Se on enemmän kuin kaksi kolmasosaa eli noin 67 prosenttia. Kulutuksesta sanotaan *half as much again*: nykyinen määrä ja puolet lisää.
 
   ### 12.3
-  **Tavalliset voimalat jäävät liian matalalle.** Kirjoittaja vertaa ilmakehää mereen, jonka rantavedessä suurinkin voimala vain kahlaa. Selitys seuraa: lavat (*blades*) tarvitsevat tornin, eikä terästä voi pystyttää loputtomiin. Voimakkaat ja tasaiset ilmavirrat (*currents*) jäävät siksi käyttämättä.
+  **Korkeutta rajoittaa lähiseudun asukkaiden vastustus.** Kaksi teknistä estettä suljetaan ensin pois: teräs kantaa (*bear*) enemmän kuin siltä vaaditaan, ja sillat ja kujat ovat lakanneet pelottamasta (*have lost their terrors*). Rakenne *It is in the village hall that* korostaa todellista syytä. Vastustusta ei mainita suoraan, vaan se on pääteltävä kylätalon yleisöstä ja keittiön ikkunoista. *Lop off* tarkoittaa katkaisemista ja *dawn on* asian valkenemista.
 
   ### 12.4
-  **Leijavoimala tarvitsee vain vähän tilaa.** *Whereas* asettaa vastakkain tuulivoimalan betoniperustuksen ja leveän tien sekä leijan yhden kontin (*shipping container*). Sana *drawbacks* (haitat) aloittaa uuden luettelon, joten ukkonen, kuluminen ja linnut eivät kuulu etuihin.
+  **Leijavoimala on helpompi korjata.** *Whereas* asettaa vastakkain tuulivoimalan, jonka korjaaja ei saa pelätä korkeita paikkoja (*a head for heights*), ja leijan, joka korjataan maassa. Kontti (*shipping container*) houkuttelee valitsemaan tilansäästön, mutta sama virke sanoo pinta-alan (*acreage*) säästöä harhaksi. *Nor* kieltää hiljaisuuden, ja *be a match for* tarkoittaa, että vaijerin ujellus vetää vertoja lapojen äänelle.
 
   ### 12.5
   **Vaikeinta on ollut saada tuotanto kannattamaan.** Putoamisia ja byrokratiaa (*red tape*) syyttävät ulkopuoliset. Roederin mukaan yritykset kaatoi (*finished us off*) kirjanpitäjä, mikä on kuvallinen tapa puhua rahasta. Viimeinen virke sanoo saman suoraan: *make it for less than you can sell it for*.

@@ -12,9 +12,9 @@ material: |
 
   There should be no shortage of demand. Forecasters reckon that by 2050 the world will be using half as much electricity again as it does today, and that all but about thirty per cent of it will come from renewables, with wind and sun contributing roughly equal shares. Conventional turbines have made a flying start: as they have grown more efficient, the price of their output has **plummeted**.
 
-  Yet even the mightiest of them is only paddling in the shallows. Modern blades are far quieter than their reputation suggests, and they will turn for decades with little attention, but they have to sit on a tower, and there is a limit to how much steel can be stood on end. The really strong, steady currents pass by hundreds of metres overhead, untouched.
+  Yet even the mightiest of them is only paddling in the shallows. The really strong, steady currents pass by hundreds of metres overhead, untouched. Engineers would happily go after them: steel can bear a good deal more than is asked of it, and low bridges and narrow lanes have lost their terrors now that towers travel in sections. It is in the village hall that the extra metres get lopped off, once it dawns on the audience what they will be seeing from their kitchen windows.
 
-  A kite simply goes up and gets them. As it climbs, it drags a cable off a drum, and a generator is there to **convert** the spinning of the drum into electricity. The wing is then tilted, hauled back at little cost and let out again. Whereas a large turbine may stand on a **whopping** 2,000 tonnes of concrete, with a broad access road to match, everything that a kite requires on the ground fits into a shipping container in the corner of a field. At sea, it could be **tethered** to a simple raft. There are drawbacks, admittedly. It has to be brought down whenever thunder threatens, the fabric wears out within a year, and nobody yet knows what birds will make of it.
+  A kite reaches those currents with no tower at all. As it climbs, it drags a cable off a drum, and a generator is there to **convert** the spinning of the drum into electricity. The wing is then tilted, hauled back at little cost and let out again. At sea, it could be **tethered** to a simple raft. On land, the machinery fits into a shipping container, though any saving in acreage is an illusion, since a far wider circle must be kept clear around it than around a turbine. But whereas a turbine's gearbox, which may weigh a **whopping** forty tonnes, cannot be replaced without a giant crane and a head for heights, whatever goes wrong with a kite can be put right with both feet on the ground. That is just as well, as the fabric takes a beating. Nor is a kite the silent neighbour that the brochures suggest: the whine of the cable is a match for any set of blades.
 
   The industry's journey so far has been **bumpy**, and several pioneers have gone out of business. Outsiders generally blame crashes or red tape. "We did smash a lot of prototypes, but the software sorted that out years ago, and the aviation authorities have been surprisingly obliging," says Annika Roeder, an engineer who has worked for three such firms. "What finished us off every time was the accountant. Anyone can make electricity with a kite. The trick is to make it for less than you can sell it for."
 parts:
@@ -55,11 +55,11 @@ parts:
       Liike muutetaan sähköksi, ja muuttamista tarkoittaa *transform*. *Transmit* (välittää), *transfer* (siirtää) ja *transport* (kuljettaa) vievät jotakin paikasta toiseen muuttamatta sitä.
   - number: "13.6"
     points: 1
-    text: Whereas a large turbine may stand on a **whopping** 2,000 tonnes of concrete, with a broad access road to match, everything that a kite requires on the ground fits into a shipping container in the corner of a field.
+    text: But whereas a turbine's gearbox, which may weigh a **whopping** forty tonnes, cannot be replaced without a giant crane and a head for heights, whatever goes wrong with a kite can be put right with both feet on the ground.
     options: { a: "mere", b: "standard", c: "wasteful", d: "massive" }
     correct: d
     why: |
-      *A whopping 2,000 tonnes* on ”huimat 2 000 tonnia”, joten sana korostaa suuruutta kuten *massive*. *Mere* (vaivainen) vähättelisi määrää. *Standard* (tavanomainen) ja *wasteful* (tuhlaileva) eivät tarkoita suurta.
+      *A whopping forty tonnes* on ”huimat 40 tonnia”, joten sana korostaa suuruutta kuten *massive*. *Mere* (vaivainen) vähättelisi määrää. *Standard* (tavanomainen) ja *wasteful* (tuhlaileva) eivät tarkoita suurta.
   - number: "13.7"
     points: 1
     text: At sea, it could be **tethered** to a simple raft.
@@ -93,7 +93,7 @@ explanation: |
   **Transform.** Rakenne *convert something into something* vastaa suomen ilmausta ”muuttaa joksikin”. Kaikissa vaihtoehdoissa on sama etuliite, joten katso loppuosaa: *form* on muoto, ja tässä energia vaihtaa muotoaan.
 
   ### 13.6
-  **Massive.** Arkisävyinen *whopping* pannaan luvun eteen, kun sen suuruutta hämmästellään. *Whereas* rakentaa vastakohdan valtavan betonimäärän ja yhden kontin välille.
+  **Massive.** Arkisävyinen *whopping* pannaan luvun eteen, kun sen suuruutta hämmästellään. Vihjeen antaa myös jättinosturi (*giant crane*), jota vaihteiston (*gearbox*) vaihtamiseen tarvitaan.
 
   ### 13.7
   **Attached.** Substantiivi *tether* on lieka, jolla eläin sidotaan paaluun. Leijankin on oltava köydellä kiinni jossakin, maalla kontissa ja merellä lautassa (*raft*).
