@@ -16,7 +16,7 @@ material: |
 
   Alan Prewitt, a retired professor who has been camping here for thirty summers, does not believe in the randomness. He has no time for the idea that the outlying rocks mark the graves of chiefs, or that they once served to funnel bison towards waiting hunters. Plot them on a map, he maintains, and you have a diagram of the heavens several kilometres across, with the sun in the middle, the morning star to one side and markers for the points where day breaks at midsummer and midwinter. Most archaeologists reply that with so many rocks to choose from, one could find a diagram of anything.
 
-  The lines of the wheel itself, usually counted as twenty-eight, have attracted theories too. I have read that a ceremonial lodge has that many roof poles, and that a bison has that many ribs. Lorna has read the same books, and is polite about them. For her own part, she sticks to what her grandmother told her: move a pebble on by one line every night, and by the time you are back where you began, the moon will have completed its own lap around us, more or less.
+  The lines of the wheel itself, usually counted as twenty-eight, have attracted theories too. I have read that a ceremonial lodge has that many roof poles, and that the moon takes about that many nights to complete its lap around us. Lorna has read the same books, and is polite about them. For her own part, she sticks to what her grandmother told her: anyone who has ever cut up a bison, and counted along both sides of its chest, knows where the number comes from.
 
   Before we leave, she tucks a little tobacco and sage between the rocks, as her mother and grandmother did before her, and sings a short song. Twenty-eight is also seven fours, she remarks, and for her people things come in fours: the directions, the seasons, the sides of a person that must be kept in balance. I start going through my pockets for something to add to her offering, and am told that hers will do for both of us. Nor does she take me up on my promise to be vague in print about how we got here, since the ruts put off all but the deserving. She has just one condition. "You've only met this place in its summer clothes, so you know a quarter of it," she says. "Don't imagine you're finished until you've stood here with your eyelashes frozen together."
 parts:
@@ -68,11 +68,11 @@ parts:
     text: In Lorna's view, what does the number of lines reflect?
     options:
       a: "The design of a sacred building"
-      b: "The length of a lunar orbit"
-      c: "The anatomy of a vital animal"
+      b: "The skeleton of an animal"
+      c: "The length of a lunar orbit"
     correct: b
     why: |
-      Lorna pitäytyy isoäitinsä opissa: kun kiveä siirtää rivin verran joka yö, kierros kestää suunnilleen yhtä kauan kuin Kuun kierros Maan ympäri. Majan kattopuut ja biisonin kylkiluut ovat kirjojen selityksiä, joihin hän suhtautuu vain kohteliaasti.
+      Lorna pitäytyy isoäitinsä opissa: luku selviää, kun paloittelee biisonin ja laskee sen kylkiluut. Majan kattopuut ja Kuun kierros Maan ympäri ovat kirjojen selityksiä, joihin hän suhtautuu vain kohteliaasti.
   - number: "12.6"
     points: 3
     text: What does Lorna want the writer to do?
@@ -103,7 +103,7 @@ explanation: |
   **Professorin mielestä kivet kuvaavat taivaan keskeisiä ilmiöitä.** *Have no time for an idea* tarkoittaa, ettei pidä ajatusta minkään arvoisena. Oman kannan ilmaisee verbi *maintain* (väittää). *The heavens* on tähtitaivas, ja kaavioon kuuluvat myös auringon nousukohdat keskikesällä ja keskitalvella. Useimmat arkeologit eivät tekstin mukaan usko tulkintaan, mutta sitä ei kysytä.
 
   ### 12.5
-  **Rivien määrä vastaa Kuun kiertoaikaa.** Lornan oma näkemys alkaa sanoilla *For her own part*. *Lap* on kierros, joten *its own lap around us* tarkoittaa Kuun kierrosta Maan ympäri eli samaa kuin *lunar orbit*. Kierros kestää runsaat 27 vuorokautta, ja siksi Lorna lisää *more or less*.
+  **Lornan mielestä rivien määrä tulee biisonin luurangosta.** Hänen oma näkemyksensä alkaa sanoilla *For her own part*, ja *stick to* on jossakin pitäytymistä. Kylkiluita ei nimetä, mutta juuri ne voi laskea paloitellun eläimen rintakehän (*chest*) kummaltakin puolelta. *Its lap around us* tarkoittaa samaa kuin *lunar orbit*, mutta se selitys on peräisin kirjoista (*I have read*).
 
   ### 12.6
   **Lorna haluaa kertojan palaavan talvella.** Hänen toiveensa alkaa sanoista *just one condition*. Kesäasussa nähty paikka on vasta neljännes kokonaisuudesta, koska vuodenaikoja on neljä, ja yhteen jäätyneet silmäripset (*eyelashes*) tarkoittavat talvea. *Hers will do for both of us* kertoo, että Lornan uhrilahja riittää molempien puolesta. *Take someone up on a promise* on lupaukseen tarttumista, ja *Nor* kieltää sen: reittiä ei tarvitse salata.
