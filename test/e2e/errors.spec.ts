@@ -4,6 +4,14 @@ import { readPaperTasks } from '../browser/pack';
 
 const PAPER_URL = '**/papers/physics-2025-spring.en.json';
 
+async function servePaperWith(page, fields) {
+  const tasks = readPaperTasks('physics-2025-spring', 'en').map(task => [
+    task.id,
+    encodeTask({ ...task, ...fields }),
+  ]);
+  await page.route(PAPER_URL, route => route.fulfill({ json: Object.fromEntries(tasks) }));
+}
+
 test('an unknown task shows a way back', async ({ app }) => {
   await app.open('/task/no-such-task');
   await app.pressButtons('Go to Home');
@@ -14,11 +22,7 @@ test.describe(() => {
   test.use({ expectedErrors: [/Cannot read properties of null/] });
 
   test('a rendering error shows a way back and loses no answer', async ({ app, page }) => {
-    const brokenTasks = readPaperTasks('physics-2025-spring', 'en').map(task => [
-      task.id,
-      encodeTask({ ...task, typicalTrap: null }),
-    ]);
-    await page.route(PAPER_URL, route => route.fulfill({ json: Object.fromEntries(brokenTasks) }));
+    await servePaperWith(page, { typicalTrap: null });
     await app.open('/task/physics-2025-spring-4');
     await app.typeAnswer('Answer 4.2', 'my answer');
     await app.pressButtons('Show explanation', 'Go to Home');
@@ -27,6 +31,14 @@ test.describe(() => {
     await app.open('/task/physics-2025-spring-4');
     await expect(app.getField('Answer 4.2')).toHaveValue('my answer');
   });
+});
+
+test('a text without a translation has the "fi" tag', async ({ app, page }) => {
+  await servePaperWith(page, { prompt: { blocks: ['Suomeksi.'], isFallback: true } });
+  await app.open('/task/physics-2025-spring-4');
+  await expect(page.getByRole('note', { name: 'This text is in Finnish' }).first()).toHaveText(
+    'fi',
+  );
 });
 
 test('a failed save is shown until a retry succeeds', async ({ app, page }) => {

@@ -53,7 +53,8 @@ test.describe('an open task', () => {
 
   test('the first digit of a refused score does not become the score', async ({ app }) => {
     await app.pressButtons('Show explanation');
-    await app.getField('Whole task').pressSequentially('16');
+    await app.getField('Whole task').fill('1');
+    await app.getField('Whole task').fill('16');
     await expect(app.getButton('Score your answer')).toBeVisible();
   });
 
@@ -94,6 +95,26 @@ test('a choice task scores itself part by part', async ({ app }) => {
   await app.selectOption('Answer 1.6', '50');
   await app.pressButtons('Show explanation');
   await expect(app.getText(/^3\s\/\s12\sp\. · Under half the points/)).toBeVisible();
+});
+
+test('a typed gap is scored beforehand, and the student can change its points', async ({ app }) => {
+  await app.open('/task/english-2023-autumn-14');
+  await app.getField('Answer 14.1').fill(' Dear  Mr. Johnson ');
+  await app.pressButtons('Show explanation', 'Increase: Points 14.2');
+  await expect(app.getField('Whole task')).toHaveValue('2');
+});
+
+test('a task that deducts for wrong choices says so first', async ({ app }) => {
+  await app.open('/task/biology-2024-spring-1');
+  await expect(app.getText(/^A wrong choice costs 1/)).toBeInViewport();
+});
+
+test('once four parts of a choose-four task are answered, the others lock', async ({ app }) => {
+  await app.open('/task/psychology-2026-spring-2');
+  for (const number of ['2.1', '2.2', '2.3', '2.5']) {
+    await app.getField(`Answer ${number}`).fill('answer');
+  }
+  await expect(app.getField('Answer 2.4')).not.toBeEditable();
 });
 
 test('a long text opens with one tap from its last question', async ({ app, page }) => {

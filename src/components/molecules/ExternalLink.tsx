@@ -13,7 +13,7 @@ export function ExternalLink({ label, url }: { label: string; url: string }): Re
   return (
     <Touchable
       role="link"
-      style={layout.row}
+      style={[layout.row, layout.shrink]}
       onPress={() => void Linking.openURL(url).catch(() => showToast('error', t('errors.link')))}
     >
       <AppText variant="label" color="blue">

@@ -45,7 +45,13 @@ export function AcceptedAnswers({ part }: { part: TypedPart }): ReactElement {
   const answers = part.acceptedAnswers.map(({ text, points }) =>
     points === part.points ? text : `${text} (${t('common.points', { points })})`,
   );
-  return <AnswerQuote label={t('solution.correctAnswer')} text={answers.join('  |  ')} />;
+  const hasPhrases = part.acceptedAnswers.some(({ text }) => text.includes(' '));
+  return (
+    <AnswerQuote
+      label={t('solution.correctAnswer')}
+      text={answers.join(hasPhrases ? '\n' : '; ')}
+    />
+  );
 }
 
 export function PartFeedback({ part }: { part: ChoicePart | TypedPart }): ReactElement {
