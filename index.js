@@ -11,6 +11,7 @@ const services = {
   // The default instance is the only one that iOS can include in a backup.
   storage: AsyncStorage,
   clock: { now: () => new Date() },
+  random: Math.random,
 };
 
 AppRegistry.registerComponent(appName, () => () => <App services={services} />);

@@ -9,6 +9,8 @@ export type OutcomeName = keyof typeof OUTCOME_OPTIONS;
 
 export type ControlValues = { [Name in OutcomeName]: (typeof OUTCOME_OPTIONS)[Name][number] } & {
   clockOffsetMs: number;
+  /** Makes the simulation draw repeatable. */
+  fixedRandomValue?: number;
   /** Set while the fake interstitial is on screen. */
   closeInterstitial?(): void;
 };

@@ -19,6 +19,7 @@ function createFakeBillingService(controls: Controls): BillingService {
 export function createFakeServices(controls: Controls): Omit<Services, 'content' | 'storage'> {
   return {
     clock: { now: () => new Date(Date.now() + controls.values.clockOffsetMs) },
+    random: () => controls.values.fixedRandomValue ?? Math.random(),
     ads: createFakeAdService(controls),
     trackingConsent: { requestConsent: async () => controls.values.trackingConsent },
     billing: createFakeBillingService(controls),

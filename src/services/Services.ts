@@ -14,6 +14,8 @@ export interface Services {
   content: ContentSource;
   storage: KeyValueStorage;
   clock: Clock;
+  /** Returns a number in [0, 1) for the simulation draw. */
+  random(): number;
   /** Without it, the app draws no ad space. */
   ads?: AdService;
   /** Without it, ads are not personalised. */

@@ -10,7 +10,7 @@ import { persistReducer, persistStore, type Persistor } from 'redux-persist';
 import type { Catalog } from '../modules/content/Catalog';
 import type { Language } from '../modules/content/types';
 import type { Clock } from '../services/Clock';
-import type { KeyValueStorage } from '../services/Services';
+import type { Services } from '../services/Services';
 import { createPersistConfig } from './persistence/createPersistConfig';
 import { RowStore } from './persistence/RowStore';
 import { historySlice } from './slices/history';
@@ -31,6 +31,7 @@ const rootReducer = combineSlices(
 interface ThunkDependencies {
   catalog: Catalog;
   clock: Clock;
+  random(): number;
   rowStore: RowStore;
 }
 
@@ -49,10 +50,8 @@ export interface PersistedStore {
   persistor: Persistor;
 }
 
-interface StoreOptions {
+interface StoreOptions extends Pick<Services, 'clock' | 'random' | 'storage'> {
   catalog: Catalog;
-  clock: Clock;
-  storage: KeyValueStorage;
   /** The language until the student picks one. */
   deviceLanguage: Language;
 }
@@ -60,6 +59,7 @@ interface StoreOptions {
 export function createStore({
   catalog,
   clock,
+  random,
   storage,
   deviceLanguage,
 }: StoreOptions): PersistedStore {
@@ -74,7 +74,7 @@ export function createStore({
     reducer: persistReducer<RootState>(persistConfig, rootReducer),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { catalog, clock, rowStore } },
+        thunk: { extraArgument: { catalog, clock, random, rowStore } },
         // Both checks walk the whole history on every keystroke in a debug build.
         immutableCheck: false,
         serializableCheck: false,

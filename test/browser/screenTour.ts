@@ -29,6 +29,11 @@ export async function tourScreens(app, texts, inspect) {
     await inspect(path);
   }
 
+  // A fixed date and draw, so that every run meets the same tasks.
+  await app.presetControls({
+    fixedRandomValue: 0,
+    clockOffsetMs: Date.parse('2027-01-08T10:00:00Z') - Date.now(),
+  });
   await openAndInspect('/welcome');
   await app.pressButtons(texts.common.continue);
   await page.getByRole('checkbox').first().click();

@@ -6,6 +6,7 @@ test('a full mathematics run survives a reload and ends in an estimate on the re
   app,
   page,
 }) => {
+  await app.presetControls({ fixedRandomValue: 0 });
   await app.open();
   await app.startSimulation('Advanced mathematics', '6 h');
   await app.selectTab('Task 10, blank');

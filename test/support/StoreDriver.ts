@@ -27,7 +27,13 @@ export class StoreDriver {
     this.storage.writesUntilKill = 0;
     this.storage = Object.assign(new FakeStorage(this.storage.rows), faults);
     const clock = { now: () => this.now };
-    this.store = createStore({ catalog, clock, storage: this.storage, deviceLanguage: 'fi' }).store;
+    this.store = createStore({
+      catalog,
+      clock,
+      random: () => 0.5,
+      storage: this.storage,
+      deviceLanguage: 'fi',
+    }).store;
     await this.settle();
   }
 

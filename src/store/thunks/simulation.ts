@@ -14,14 +14,14 @@ import { selectDraft, selectLatestAttempts } from '../selectors';
 import { runStarted, runSubmitted } from '../slices/work';
 
 export function startSimulation(subjectId: SubjectId, minutes: SimulationLength): AppThunk {
-  return (dispatch, getState, { catalog, clock }) => {
+  return (dispatch, getState, { catalog, clock, random }) => {
     const latestAttempts = selectLatestAttempts(getState());
     const plan = planSimulation(
       catalog.getSubject(subjectId),
       catalog.getSubjectTasks(subjectId),
       minutes,
     );
-    const tasks = drawTasks(plan, taskId => taskId in latestAttempts, Math.random);
+    const tasks = drawTasks(plan, taskId => taskId in latestAttempts, random);
     if (tasks.length === 0) {
       return;
     }
