@@ -89,7 +89,7 @@ for (const [language, texts] of Object.entries(TEXTS)) {
             .toEqual({
               showsTitle: true,
               rawMarkup: null,
-              figureCount: taskJson.split('![').length - 1,
+              figureCount: taskJson.split(/(?<!<)!\[/).length - 1,
               showsFallbackTag: taskJson.includes('"isFallback":true'),
               layoutFaults: [],
               bestScore: task.maxPoints,

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { brand } from '../../theme/colors';
 import { CircleAlertIcon, CircleCheckIcon, InfoIcon } from '../../theme/icons';
 import { layout, radii, spacing } from '../../theme/metrics';
 import { AppIcon } from '../atoms/AppIcon';
 import { AppText } from '../atoms/AppText';
 
+const SLIDE_MS = 200;
 const ICONS = { success: CircleCheckIcon, info: InfoIcon, error: CircleAlertIcon };
 type ToastType = keyof typeof ICONS;
 
@@ -37,7 +39,14 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function AppToast(): ReactElement {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+  const animationConfig = { type: 'timing', duration: useReducedMotion() ? 0 : SLIDE_MS } as const;
+  return (
+    <Toast
+      animationConfig={animationConfig}
+      config={TOAST_CONFIG}
+      topOffset={useSafeAreaInsets().top + spacing.sm}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -9,7 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, spacing } from '../../theme/metrics';
 
-interface ScrollColumnProps extends Pick<ScrollViewProps, 'children' | 'onContentSizeChange'> {
+interface ScrollColumnProps extends Pick<ScrollViewProps, 'children' | 'onScroll'> {
   ref?: Ref<ScrollView>;
   /** Set if a bar under the column already keeps clear of the home indicator. */
   hasFooter?: boolean;

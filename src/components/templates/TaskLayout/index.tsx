@@ -9,6 +9,7 @@ import { TaskIntroduction } from './question/TaskIntroduction';
 import { AutoScoreSummary } from './solution/AutoScoreSummary';
 import { Solution } from './solution/Solution';
 import { TaskProvider } from './TaskProvider';
+import { useKeyboardScroll } from './useKeyboardScroll';
 import { useSectionScroll } from './useSectionScroll';
 
 interface TaskLayoutProps {
@@ -37,6 +38,7 @@ export function TaskLayout({
   renderFooter,
 }: TaskLayoutProps): ReactElement {
   const { scrollRef, contentRef, scrollToSection } = useSectionScroll();
+  const handleScroll = useKeyboardScroll(scrollRef);
   const partsRef = useRef<View>(null);
   const solutionRef = useRef<View>(null);
   const rubricRef = useRef<View>(null);
@@ -58,7 +60,7 @@ export function TaskLayout({
 
   return (
     <TaskProvider task={task} scope={scope}>
-      <ScrollColumn ref={scrollRef} hasFooter>
+      <ScrollColumn ref={scrollRef} onScroll={handleScroll} hasFooter>
         <View ref={contentRef} collapsable={false} style={layout.stack}>
           {header}
           <TaskIntroduction hidesTopics={hidesTopics} isComplete={hasPainted} />
