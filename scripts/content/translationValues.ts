@@ -3,7 +3,7 @@ const WORDS_IN_FORMULA_PATTERN = /\\(?:text[a-z]*|mathrm|operatorname)\{((?:[^{}
 const FORMULA_LAYOUT_PATTERN = /\\(begin|end)\{(aligned|gathered)\}|\\q?quad|\\[\\ ,;:!]|[\s{}&,;$€]|\.(?!\d)/g;
 const NUMBER_PATTERN = /\d+(?:[.,]\d+|[ \u00A0\u202F]\d{3}(?!\d))*/g;
 /** Dates, ordinals and centuries ("6.12.1917", "3. luokka", "1800-luku"), which are reworded. */
-const FINNISH_DATE_PATTERN = /(?<![\d.,])\d{1,2}\.(\d{1,2}\.)?(?!\d{1,3}\b)|\b\d{1,2}00(?=(–\d+)?[-‑])/g;
+const FINNISH_DATE_PATTERN = /(?<![\d.,])\d{1,2}\.(\d{1,2}\.)?(?!\d{1,3}\b)|(?<!\d\s)\b\d{1,2}00(?=(–\d+)?[-‑])/g;
 
 /** Formulas without the words, layout and punctuation that a translation may change. */
 function extractFormulas(text: string): string[] {
