@@ -96,7 +96,7 @@ explanation: |
 
   $$\begin{aligned} &p(2019) \\ &= 51 + 0{,}000404 \cdot 51 \cdot 49 \\ &\approx 52{,}0096. \end{aligned}$$
 
-  Seuraavaksi samaan lausekkeeseen sijoitetaan 52,0096 ja niin edelleen. Laskimessa tämä käy nopeasti: syötä ensin 51, kirjoita sitten `Ans + 0.000404 × Ans × (100 − Ans)` ja paina yhtäsuuruusnäppäintä kerran jokaista vuotta kohti. Taulukkolaskennassa soluun B2 kirjoitetaan 51 ja sen alle kaava `=B2 + 0,000404*B2*(100-B2)`, jota kopioidaan alaspäin. Kummallakaan tavalla välituloksia ei tarvitse pyöristää.
+  Seuraavaksi samaan lausekkeeseen sijoitetaan 52,0096 ja niin edelleen. Laskimessa tämä käy nopeasti: syötä ensin 51, kirjoita sitten `Ans + 0,000404 × Ans × (100 − Ans)` ja paina yhtäsuuruusnäppäintä kerran jokaista vuotta kohti. Taulukkolaskennassa soluun B2 kirjoitetaan 51 ja sen alle kaava `=B2 + 0,000404*B2*(100-B2)`, jota kopioidaan alaspäin. Kummallakaan tavalla välituloksia ei tarvitse pyöristää.
 
   | Vuosi | $p$ (%) | Vuosi | $p$ (%) |
   | --- | --- | --- | --- |
