@@ -39,7 +39,7 @@ parts:
         items:
           - text: Du förklarade skillnaderna med partiernas väljarkårer.
           - text: Du förklarade skillnaderna med partiernas värderingar och politiska prioriteringar.
-          - text: Du ställde partiernas tal i relation till fördelningen bland alla invalda.
+          - text: Du ställde partiernas siffror i relation till fördelningen bland alla invalda.
           - text: Du diskuterade kandidatnomineringens inverkan.
           - text: Du diskuterade hur områdenas befolknings-, kommun- eller näringsstruktur inverkar.
           - text: Du diskuterade röstning enligt kön eller den kvinnoledda regeringens inverkan.

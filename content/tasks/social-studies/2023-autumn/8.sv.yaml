@@ -46,7 +46,7 @@ parts:
   - number: "8.2"
     text: Vilka befolkningsgrupper och vilka slags hushåll i Finland drabbades hårdast av inflationen sommaren 2022? Analysera frågan med hjälp av tabell 8.A. Diskutera sedan vilka ekonomisk-politiska åtgärder riktade till just dessa grupper regeringen hade kunnat ta till vid den tiden.
     criteria:
-      - text: Du slöt dig av tabellen till vilka inflationen belastade mest.
+      - text: Du drog utifrån tabellen slutsatser om vilka som belastades mest av inflationen.
         items:
           - text: Du förklarade att de dyrare nödvändighetsvarorna drabbade låginkomsttagarna, eftersom de tar en stor del av deras inkomster.
           - text: Du kopplade de dyrare transporterna till dem som kör mycket bil eller reser på grund av sitt arbete.
@@ -102,7 +102,7 @@ explanation: |
 
   Multiplicera varje andel med gruppens prisstegring. Till exempel ökar transporterna A:s utgifter med 0,20 · 18 % = 3,6 %. Allt annat blev i medeltal cirka 3 % dyrare.
 
-  ![Två staplade staplar. A: mat 2,2, boende 2,7, transport 3,6 och annat 0,9, sammanlagt 9,4 procent. B: mat 1,1, boende 1,8, transport 1,8 och annat 1,8, sammanlagt 6,5 procent.](8-households.svg)
+  ![Staplat stapeldiagram med två staplar. A: mat 2,2, boende 2,7, transport 3,6 och annat 0,9, sammanlagt 9,4 procent. B: mat 1,1, boende 1,8, transport 1,8 och annat 1,8, sammanlagt 6,5 procent.](8-households.svg)
 
   *Samma priser ökar A:s utgifter med 9,4 % men B:s utgifter med 6,5 %.*
 

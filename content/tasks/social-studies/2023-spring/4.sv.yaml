@@ -50,10 +50,10 @@ explanation: |
 
   **Finanskrisen fick gränsen att sluta stiga.** Krisen som började 2008 följdes av en lång period av långsam tillväxt, då medelinkomsttagarnas köpkraft knappt förbättrades. Grundtryggheten höjdes 2012, vilket lyfte en del över gränsen. När ekonomin återhämtade sig i slutet av årtiondet och indexhöjningarna av förmånerna frystes började antalet åter stiga svagt.
 
-  Diagrammet visar antal personer, så en liten del av ökningen förklaras av folkökningen. Det skiljer inte heller en studerande som lever knappt i några år från en person som är varaktigt fattig.
+  Diagrammet visar antal personer, så en liten del av ökningen förklaras av folkökningen. Det skiljer inte heller en studerande som har det knapert i några år från en person som är varaktigt fattig.
 
   ### Följder för barnet
-  - **Vardagen är knapp.** Familjen kan bli tvungen att spara in på mat, kläder och mediciner. I ett trångt hem finns ingen ro för läxorna, och en trasig tvättmaskin kan driva familjen i skuld.
+  - **Det är knappt om pengar i vardagen.** Familjen kan bli tvungen att spara in på mat, kläder och mediciner. I ett trångt hem finns ingen ro för läxorna, och en trasig tvättmaskin kan driva familjen i skuld.
   - **Barnet kan hamna utanför kompiskretsen.** Om det inte finns pengar till lagets säsongsavgift eller en födelsedagspresent går barnet också miste om tillfällen att få vänner. Att skilja sig från de andra kan väcka skam och öka risken för mobbning. Därför gör också relativ fattigdom ont.
   - **Familjen belastas.** Ekonomiska bekymmer tär på föräldrarnas krafter och leder till fler gräl. Barnet kan bära på oro och låta bli att berätta om sina egna önskemål. Långvarig stress försämrar hälsan och skolgången.
   - **Utsattheten kan gå i arv.** Om det går dåligt i skolan och man inte vågar ta lån för studier blir utbildningen kort. Det ökar risken för arbetslöshet och låga inkomster i vuxen ålder.

@@ -1,6 +1,6 @@
 title: Fundamental rights
 prompt: |
-  What is meant by fundamental rights? Why are they laid down specifically in the Constitution in Finland?
+  What is meant by fundamental rights? Why, in Finland, are they laid down specifically in the Constitution?
 parts:
   - criteria:
       - text: You defined fundamental rights as the key rights of the individual, which belong to everyone equally.

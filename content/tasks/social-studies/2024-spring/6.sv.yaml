@@ -23,7 +23,7 @@ parts:
       - text: Du fördjupade svaret. Alla punkter behövs inte för fulla poäng.
         items:
           - text: Du berättade om förbjudna grunder, såsom graviditet, vanlig sjukdom eller diskriminering.
-          - text: Du berättade att arbetstagaren måste höras och i allmänhet varnas före en uppsägning.
+          - text: Du berättade att arbetstagaren måste höras och före en uppsägning i allmänhet också varnas.
           - text: Du berättade att vardera parten kan häva avtalet under prövotiden.
           - text: Du berättade om vårdnadshavarens rätt att häva en minderårigs arbetsavtal.
           - text: Du preciserade arbetsgivarens skyldigheter eller följderna av att avtalet avslutas, såsom erbjudande av annat arbete, ersättning eller karens.

@@ -13,7 +13,7 @@ material: |
 
   *Illustrativ karta. Konturen är förenklad utifrån data från Natural Earth.*
 
-  ![Karta över Finland i tre färger. Områden med högt index finns kring Helsingfors, Åbo, Tammerfors och Uleåborg, på västkusten, i Rovaniemi, i Fjällappland och norra Lappland samt som små områden i Jyväskylä och Kuopio. De kantas av områden på medelnivå. Lågt index täcker största delen av östra, sydöstra och mellersta Finland, Kajanaland och östra Lappland.](4-map.svg)
+  ![Karta över Finland i tre färger. Områden med högt index finns kring Helsingfors, Åbo, Tammerfors och Uleåborg, på västkusten, i Rovaniemi, i Fjäll-Lappland och norra Lappland samt som små områden i Jyväskylä och Kuopio. De kantas av områden på medelnivå. Lågt index täcker största delen av östra, sydöstra och mellersta Finland, Kajanaland och östra Lappland.](4-map.svg)
 
   **Index:** A högt (blått), B medelhögt (ljust), C lågt (orange)
 

@@ -56,7 +56,7 @@ explanation: |
   3. **Lindeblad vill utvidga kretsen till Baltikum.** Finland har samma hav och samma hot som Estland, Lettland och Litauen, medan Norge och Island blickar mot Atlanten. En sluten grupp kunde väcka misstro hos balterna. De nordiska och de baltiska länderna möts mycket riktigt också i NB8, en grupp på åtta länder.
   4. **Sarastie litar på mjuk makt**, det vill säga på anseende och föredöme. I FN håller de nordiska länderna gemensamma anföranden och stöder varandras kandidaturer. Anseendet garanterar ändå inte resultat: Finland förlorade omröstningen om en plats i säkerhetsrådet år 2012.
 
-  Kom ihåg att talarna för en valkampanj. Det är lätt att lovorda det nordiska, och det lönar sig att betona även små skillnader. Både Rautakorpi och Ilvesmäki vill ha militärt samarbete och tvistar främst om hur det ska presenteras för andra.
+  Kom ihåg att talarna är mitt i en valkampanj. Det är lätt att lovorda det nordiska, och det lönar sig att betona även små skillnader. Både Rautakorpi och Ilvesmäki vill ha militärt samarbete och tvistar främst om hur det ska presenteras för andra.
 
   ### Samarbetets gränser
   Schemat visar vilka som sitter vid samma bord som Finland: 1 är Nordiska rådet, 2 NB8, 3 EU, 4 Nato och 5 Arktiska rådet. Länderna anges med landskoder, och EU och Nato har också andra medlemmar.

@@ -69,7 +69,7 @@ parts:
     criteria:
       - text: Du gjorde iakttagelser utifrån diagrammet.
         items:
-          - text: Du konstaterade att mindre än hälften kunde sällskapa med någon som stöder Sannfinländarna eller Kristdemokraterna.
+          - text: Du konstaterade att mindre än hälften kunde tänka sig att sällskapa med någon som stöder Sannfinländarna eller Kristdemokraterna.
           - text: Du konstaterade att de tre andra partiernas anhängare avvisas i mindre utsträckning.
           - text: Du märkte att bara en del av riksdagspartierna finns med i diagrammet.
       - text: Du drog slutsatser om vilka frågor som delar finländarna, till exempel invandring, religion, de sexuella minoriteternas ställning eller abort.
@@ -108,7 +108,7 @@ explanation: |
   Orsakerna framgår inte av tabellen. Under perioden växte de sociala medierna och motmedierna fram, och man tvistade häftigt om invandringen och coronaåtgärderna, men lägg fram det här som möjliga förklaringar.
 
   ### 7.2
-  **Vad visar diagrammet?** Mindre än hälften kunde sällskapa med någon som stöder Sannfinländarna (43 %) eller Kristdemokraterna (41 %). När det gäller De gröna, Vänsterförbundet och Rörelse Nu är avståndstagandet klart lindrigare: 23–30 procent svarar nej. När motviljan inte bara gäller åsikten utan också människan talar man om *affektiv*, det vill säga känslobaserad, polarisering.
+  **Vad visar diagrammet?** Mindre än hälften kunde tänka sig att sällskapa med någon som stöder Sannfinländarna (43 %) eller Kristdemokraterna (41 %). När det gäller De gröna, Vänsterförbundet och Rörelse Nu är avståndstagandet klart lindrigare: 23–30 procent svarar nej. När motviljan inte bara gäller åsikten utan också människan talar man om *affektiv*, det vill säga känslobaserad, polarisering.
 
   Se också på de osäkra. Rörelse Nu får färre ja-svar än De gröna men också minst nej-svar. Var fjärde kan inte ta ställning, kanske för att partiet är föga känt. När det gäller Sannfinländarna är bara 9 procent osäkra, och de övriga svarande delar sig i två nästan lika stora läger (43 och 48 %).
 

@@ -59,7 +59,7 @@ explanation: |
   | Is money saved? | the bill is only postponed | yes, and it is necessary |
   | Whose duty is stressed? | the state's | the individual's |
 
-  There is common ground too. Both see a need for assistance that lasts for years as a problem, and work as the goal. Both also start from its last-resort nature but draw different conclusions from it: the professor thinks that the last protection must not be weakened, the civil servant that people may turn to it only last.
+  There is common ground too. Both see a need for assistance that lasts for years as a problem, and work as the goal. Both also start from its last-resort nature but draw different conclusions from it: the professor thinks that the last protection must not be weakened, the civil servant that people may turn to it only when all else has failed.
 
   **Position helps to explain the difference.** A civil servant prepares what the government has decided, as Vuolteenaho herself says. So the interview does not necessarily reveal her own opinion. The professor is free to criticise the government, but as a poverty researcher he looks at the matter from the recipients' point of view and is not responsible for the state budget. Neither gives any figures for their claims.
 

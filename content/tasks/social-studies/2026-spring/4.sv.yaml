@@ -25,7 +25,7 @@ material: |
 
   ”Det skapades som en tillfällig hjälp och en sista utväg. Var och en är skyldig att försörja sig efter förmåga. Nu söker en del av mottagarna varken arbete eller ens de förmåner som de skulle ha rätt till. Då blir de också utan service, och det ligger inte i någons intresse.”
 
-  I fortsättningen skulle grunddelen kunna sänkas med upp till hälften om en arbetsför sökande trots uppmaning inte anmäler sig som sökande till ett heltidsarbete. Vuolteenaho tror att en uppmaning räcker för de flesta.
+  I fortsättningen skulle grunddelen kunna sänkas med upp till hälften om en arbetsför sökande trots uppmaning inte anmäler sig som arbetssökande för heltidsarbete. Vuolteenaho tror att en uppmaning räcker för de flesta.
 
   ”Regeringen har satt upp ett sparmål, och vår uppgift är att hitta metoderna. En stat som skuldsätter sig måste se till att den har råd med systemet också i framtiden. Jag förstår att vardagen blir kärvare för en del. Den oundgängliga försörjningen tryggas ändå för alla, och oskäliga situationer bedöms separat.”
 parts:

@@ -5,13 +5,13 @@ substitutionNote: Provets tre statistiska diagram har ersatts med appens egna tv
 material: |
   *Siffrorna i material 7.A–7.C är illustrativa. De anger procent av de röstberättigade i varje grupp. De som förhandsröstade ingår i alla som röstade.*
 
-  ### 7.A Andel som röstade enligt ålder
+  ### 7.A Andel som röstade, efter ålder
 
   ![Linjediagram där åldern ökar med tio år i taget från 20 år till 90 år. Andelarna för alla som röstade är 58, 66, 71, 73, 77, 80, 70 och 40 procent. Andelarna som förhandsröstade är 28, 35, 33, 36, 45, 57, 54 och 32 procent.](7-age.svg)
 
   Den vågräta axeln visar åldern i år. Den blå linjen visar alla som röstade och den orange streckade linjen dem som förhandsröstade.
 
-  ### 7.B Andel som röstade enligt huvudsaklig verksamhet
+  ### 7.B Andel som röstade, efter huvudsaklig verksamhet
 
   | Grupp | Alla | På förhand |
   | --- | --- | --- |
@@ -21,7 +21,7 @@ material: |
   | Pensionärer | 71 % | 51 % |
   | Övriga utanför arbetskraften | 46 % | 25 % |
 
-  ### 7.C Andel som röstade enligt utbildning
+  ### 7.C Andel som röstade, efter utbildning
 
   ![Stapeldiagram. I grupp 1 röstade 54 procent, i grupp 2 röstade 68, i grupp 3 röstade 83 och i grupp 4 röstade 90 procent.](7-education.svg)
 
@@ -97,7 +97,7 @@ explanation: |
   Skillnaderna har flera orsaker.
 
   1. **Kunskap och självförtroende.** Utbildning hjälper en att förstå politikens språk och jämföra alternativ. Den stärker *medborgarkompetensen*, det vill säga känslan av att man förstår politik och kan påverka. Den som har det gott ställt har också erfarenhet av att samhället fungerar till ens fördel.
-  2. **Delaktighet och utanförskap.** Arbetet knyter människan till en gemenskap där man talar om gemensamma angelägenheter. De som länge har varit arbetslösa kan uppleva att ingen regering har förändrat deras liv, och penningbekymren tar orken att följa med politiken.
+  2. **Delaktighet och utanförskap.** Arbetet knyter människan till en gemenskap där man talar om gemensamma angelägenheter. De som länge har varit arbetslösa kan uppleva att ingen regering har förändrat deras liv, och penningbekymren tar orken att följa med i politiken.
   3. **Generation.** De äldre årskullarna lärde sig att se röstandet som en medborgerlig plikt. För de unga är det oftare ett sätt att påverka bland andra, och det förblir oanvänt om den egna rösten känns betydelselös.
   4. **Livsskede och hälsa.** Unga flyttar ofta och söker ännu sin ståndpunkt. Arbete, barn och bostadslån gör senare besluten till något som berör en personligen. För de äldsta är sjukdomar och svårigheter att röra sig ett hinder. För dem passar förhandsröstningen, där man kan välja dag och som på vissa villkor kan ske på ett vårdhem eller hemma.
 
