@@ -7,7 +7,7 @@ parts:
       En kund som går och sätter sig flyttar sig från källarluckan (*trapdoor*), och för att vinka behövs ingen röst. Den som står kvar bortser från antydningen och blockerar vägen. Man ska inte be någon ropa när det är en plåga (*agony*) för honom att höja rösten.
   - number: "5.2"
     why: |
-      Bartendern saknar ett riktigt omdöme om kaffet han har rostat, och kunden erbjuder sig att ge ett. Maskinen gjorde han sig själv av med och är stolt över det, så att beklaga saken gör hans beslut till ett missöde. Att berömma grannens bönor är att berömma en konkurrent.
+      Bartendern vill gärna få ett riktigt omdöme om kaffet han har rostat, och kunden erbjuder sig att ge ett. Han valde själv att göra sig av med maskinen och är stolt över det, så ett beklagande gör hans beslut till ett missöde. Att berömma grannens bönor är att berömma en konkurrent.
   - number: "5.3"
     why: |
       Bartendern bakar kakan själv, så berömmet ska gå till honom. Mamman dog i våras (*we lost her*), och det skulle såra att skicka hälsningar. Att berömma bageriet skulle förringa hans möda, för han vägrade uttryckligen att beställa kakor.

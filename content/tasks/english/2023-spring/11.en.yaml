@@ -32,7 +32,7 @@ explanation: |
   **For a new prank.** The word *shenanigans* (pranks, antics) is rare, but you can infer it from its surroundings: to *pull a stunt* is to play a trick, and *mischief* is playful misbehaviour. Pruitt rejects a serious study with the exclamation *Heaven forbid*, meaning ‘I certainly hope not’. A new idea is needed because the old one is no longer a secret (*the cat is out of the bag*).
 
   ### 11.3
-  **That Dutch would become a language of science.** To *long to* do something is to wish for it deeply, and *a fit vehicle* is a suitable medium. *Scholarship* here is neither a student grant nor schooling but academic research. This is shown by the previous sentence, which says that discoveries had to be presented to scholars in Latin. *Dutch*, the language of the Netherlands, was already used in church, in court, at school and in poetry.
+  **That Dutch would become a language of science and research.** To *long to* do something is to wish for it deeply, and *a fit vehicle* is a suitable medium. *Scholarship* here is neither a student grant nor schooling but academic research. This is shown by the previous sentence, which says that discoveries had to be presented to scholars in Latin. *Dutch*, the language of the Netherlands, was already used in church, in court, at school and in poetry.
 
   ### 11.4
   **Writers who portray children growing up in poverty.** *The spotlight is reserved for* tells you who gets the attention. *Deprived* means disadvantaged, and *on the breadline*, or barely able to afford the basics, points the same way. The condition concerns the content of the books, not the writer's own origins (*whatever their own background*).

@@ -62,7 +62,7 @@ explanation: |
   2. **Avgränsningen och ståndpunkten kommer genast.** Ett tillspetsat exempel väcker åhörarna, och *I am here to argue* anger både situationen (jobbsökning) och åsikten.
   3. **Argumenten är av olika slag.** Det första gäller skadan för andra och det andra skadan för fuskaren själv. *First of all* och *Secondly* hjälper åhöraren att hänga med, och vännen som gömmer sig i lagret stannar i minnet.
   4. **Motståndarsidan beaktas.** I en debatt lönar det sig att själv lägga fram motståndarens bästa argument. Talaren medger problemet och visar sedan att fusket förvärrar det.
-  5. **Språket är brett men lätt att tala.** Här finns konstruktionen *the more…, the harder…*, villkorsbisatsen med omvänd ordföljd *Had he told the truth*, de exakta orden *victimless* och *inflate* samt idiomet *get a foot in the door*. Korta meningar ger rytm åt de långa, och avslutningen gör ett slagord av ett bekant talesätt.
+  5. **Språket är rikt men fungerar i tal.** Här finns konstruktionen *the more…, the harder…*, villkorsbisatsen med omvänd ordföljd *Had he told the truth*, de exakta orden *victimless* och *inflate* samt idiomet *get a foot in the door*. Korta meningar ger rytm åt de långa, och avslutningen gör ett slagord av ett bekant talesätt.
 
   Du kunde lika gärna tala om att lunta, om dopning eller om att använda artificiell intelligens i skolarbetet. Du får också försvara fusk, till exempel när en vuxen låter ett barn vinna i ett spel.
 

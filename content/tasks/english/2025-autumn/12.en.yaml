@@ -42,7 +42,7 @@ explanation: |
   **Treating all dragons as alike is oversimplifying.** *Admittedly* ("it is true that") introduces a reservation about the earlier talk of a single creature. The European one is a fire-breathing hoarder of wealth (*miser*), while the Chinese creature of the same name (*namesake*) is wingless and wise. *Even so* in the next paragraph confirms that this one was about differences.
 
   ### 12.4
-  **The feathered serpent had a conspicuous role in religion.** The clues are *in its honour* and *high priests*. *Bore* is the past simple of the verb *bear*, so *bore its name* means "carried its name".
+  **The feathered serpent had a prominent role in religion.** The clues are *in its honour* and *high priests*. *Bore* is the past simple of the verb *bear*, so *bore its name* means "carried its name".
 
   ### 12.5
   **Some of the cultures were separated by oceans.** *This* refers to the explanation that traders spread the story. From Babylon to Greece that can be imagined (*conceivably*), but there was no link to Mexico. That is why the next paragraph supposes that the idea arose independently in different places.

@@ -10,7 +10,7 @@ parts:
       Lejonen och örnarna hade den fördelen att de fanns och gick att se. Draken har alltså haft framgång trots att den aldrig har funnits. Konkurrenterna nämns genast efteråt (*its closest rivals*), och följande stycke visar att varelsens gestalt varierar från kultur till kultur.
   - number: "12.3"
     why: |
-      Stycket presenterar tre helt olika drakar, så att bunta ihop dem är att förenkla för mycket (*reductive*). Skillnaderna märker man också utan en expert, och den visa regnbringaren beskrivs inte som skrämmande.
+      Stycket presenterar tre helt olika drakar, så den som buntar ihop dem förenklar för mycket (*reductive*). Skillnaderna märker man också utan en expert, och den visa regnbringaren beskrivs inte som skrämmande.
   - number: "12.4"
     why: |
       Pyramider byggdes till ormens ära och översteprästerna bar dess namn, så den var central i religionen. Avsky (*loathed*) går inte ihop med hedersbetygelserna. En krigssymbol (*emblem of war*) skulle illustreras med krigare och inte med präster.

@@ -30,7 +30,7 @@ explanation: |
   The column moves from an example to the phenomenon, its history and its economic causes, and ends with the writer's verdict. The questions follow the same order. The writer often names a thing by one of its parts: the remote control stands for television, the footlights for the theatre and the doorstep for home.
 
   ### 10.1
-  **The latest part is being shown in a theatre and not on television.** An *instalment* is one part of a series. You cannot call it up on a screen (*cannot be summoned with a remote control*); it takes place behind the lights at the front of a stage (*footlights*). There is room for only as many spectators as there are seats in the stalls and on the upper level (*balcony*). The West End is the name of London's theatre district.
+  **The latest part is being performed in a theatre, not shown on television.** An *instalment* is one part of a series. You cannot call it up on a screen (*cannot be summoned with a remote control*); it takes place behind the lights at the front of a stage (*footlights*). There is room for only as many spectators as there are seats in the stalls and on the upper level (*balcony*). The West End is the name of London's theatre district.
 
   ### 10.2
   **The studios believe that the public is longing for something new.** A *wager* is a bet, so *The wager is rather that* tells you what the studios are counting on. The public has had its fill (*sated*) of watching and is eager (*is itching*) to try something else. *Anything but a bargain* means ‘far from cheap’.
