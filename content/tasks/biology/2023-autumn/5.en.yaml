@@ -43,7 +43,7 @@ explanation: |
   Two things are asked about each change. **The state of the environment** means, for example, water and air quality and the cycling of carbon and nutrients. **Biodiversity** exists at three levels: genes, species and ecosystems. For each change, write a chain of causes and effects and end it with an assessment.
 
   ### The motorway
-  Some forest is lost under the road, but the greater harm is **fragmentation**: one extensive habitat becomes two small ones. At the same time, light and windy forest edge is created, so the species of the forest interior lose far more area than the width of the road.
+  Some forest is lost under the road, but the greater harm is **fragmentation**: one extensive habitat becomes two small ones. At the same time, a bright, windy forest edge is created, so the species of the forest interior lose far more area than the width of the road.
 
   ![A forest from above before the road is built (A) and afterwards (B). At first the dark interior is continuous, and a double-headed arrow runs across it. The road divides the interior into two narrow patches, the pale edge zone expands and the arrows stop at the road.](5-fragmentation.svg)
 
@@ -62,7 +62,7 @@ explanation: |
 
   - **The species return.** The roots of the trees suffer from a lack of oxygen, and tree growth dwindles. Sphagnum mosses, sedges and other mire plants gain ground, and cloudberry and cranberry crops improve. Mire butterflies, waders and the willow grouse get their habitat back. Diversity grows at both the species and the ecosystem level when a different type of habitat returns to the midst of commercial forests.
   - **Carbon is stored.** Drained peat contains oxygen, so it decomposes into carbon dioxide. In wet, oxygen-free peat, decomposition is slow. Plant remains accumulate as new peat, and the mire acts as a long-term **carbon sink**.
-  - **More methane is formed.** Decomposition without oxygen produces methane, which is a powerful greenhouse gas. The benefit to the climate therefore comes only over a long period.
+  - **More methane is formed.** Decomposition without oxygen produces methane, which is a powerful greenhouse gas. The benefit to the climate therefore comes only in the long term.
   - **Watercourses benefit.** The water no longer flows along the ditches but filters through the mire, so smaller amounts of humus and nutrients are washed out. In the first years, though, the load may increase, as nutrients dissolve out of the peat that has been dug and rewetted.
 
   On the whole, restoration is beneficial, but the mire takes decades to recover.

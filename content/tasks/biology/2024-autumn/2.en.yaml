@@ -22,7 +22,7 @@ parts:
       In the Jurassic and Cretaceous periods, about 200–65 million years ago, a great many new species of fungi arose. The mass extinction that ended the Cretaceous wiped out the dinosaurs but only a small proportion of fungal species.
     text: Discuss what explains the diversification of fungi in these periods, and what explains why fungi withstood the mass extinction better than other groups of organisms.
     criteria:
-      - text: Each item earns a point. Choose at most four items from either topic, as both topics are needed for five points.
+      - text: Each item earns a point. Choose at most four items from each topic, as both topics are needed for five points.
         items:
           - text: "Diversification: You linked it to the evolution of seed plants at the same time."
           - text: "Diversification: You said that symbiotic species of fungi in particular increased in number."

@@ -74,7 +74,7 @@ explanation: |
 
   1. **Nedbrytare** utnyttjar döda organismer och delar av dem. Till exempel bryter tickor ner fallna stammar och mögelsvampar nedfallen frukt.
   2. **Svampar som lever i symbios** får socker av en fotosyntetiserande partner. I en **svamprot**, eller mykorrhiza, förenas mycelet med växtens rötter och ger vatten och näringsämnen i utbyte. Så lever soppar och kremlor. I en **lav** produceras sockret av en grönalg eller cyanobakterie som lever i skydd av svamphyferna.
-  3. **Parasiter** tar sin näring från en levande värd och skadar den. Rostsvampar parasiterar på växter och de svampar som orsakar fotsvamp i människans hud.
+  3. **Parasiter** tar sin näring från en levande värd och skadar den. Rostsvampar parasiterar på växter, medan de svampar som orsakar fotsvamp parasiterar i människans hud.
   4. **Rovsvampar** fångar rundmaskar och andra små organismer i marken med klibbiga eller ögleformade hyfer.
 
   ### 2.2

@@ -1,6 +1,6 @@
 title: Virusens förökning
 prompt: |
-  En artificiell intelligens som producerar text bildar meningar utifrån det material den har tränats med. En flytande text garanterar inte att programmet har förstått saken. Text 8.A efterliknar en beskrivning som en artificiell intelligens har skrivit av hur virus förökar sig.
+  En artificiell intelligens som producerar text bildar meningar utifrån det material den har tränats med. En flytande text garanterar inte att programmet har förstått saken. Text 8.A efterliknar en beskrivning av hur virus förökar sig, skriven av en artificiell intelligens.
 substitutionNote: I provet läste examinanderna en text som en artificiell intelligens hade producerat. Den har ersatts med en text som skrivits för appen och som avsiktligt innehåller samma fel och inexaktheter.
 material: |
   **8.A Hur förökar sig virus?**
@@ -11,15 +11,15 @@ material: |
 
   Därefter tar viruset cellens proteiner i bruk och kopierar sin arvsmassa med hjälp av dem. Arvsmassan hos ett DNA-virus fogas in i värdcellens DNA, och den kan förbli latent i cellen länge. Av RNA-virusets RNA görs i sin tur nya RNA-kopior med hjälp av DNA-polymeras. Vid kopieringen sker det fel, så många virus förändras snabbt.
 
-  Viruset har inga egna ribosomer, så det får sina beståndsdelar tillverkade av värden. Cellens proteinsyntes producerar ett cellmembran åt varje nytt virus, och arvsmassan packas in i det. I en enda cell kan det bildas hundratals eller tusentals virus. Till sist frigörs de till omgivningen, vilket inte skadar värdcellen. De frigjorda virusen kan infektera nya celler, och cykeln börjar om från början.
+  Viruset har inga egna ribosomer, så det låter värden tillverka dess beståndsdelar. Cellens proteinsyntes producerar ett cellmembran åt varje nytt virus, och arvsmassan packas in i det. I en enda cell kan det bildas hundratals eller tusentals virus. Till sist frigörs de till omgivningen, vilket inte skadar värdcellen. De frigjorda virusen kan infektera nya celler, och cykeln börjar om från början.
 parts:
   - number: "8.1"
     text: Hitta fem sakfel i text 8.A och rätta vart och ett av dem.
     criteria:
       - text: Ett hittat fel ger en poäng. Beakta bara de fem första felen som du angav.
         items:
-          - text: Du pekade ut datorn som värd för ett virus som ett fel.
-          - text: Du pekade ut att viruset tar sig in i cellen genom exocytos som ett fel.
+          - text: Du pekade ut som ett fel att en dator skulle kunna vara värd för ett virus.
+          - text: Du pekade ut som ett fel att viruset skulle ta sig in i cellen genom exocytos.
           - text: Du pekade ut kopieringen av RNA med DNA-polymeras som ett fel.
           - text: Du pekade ut virusets cellmembran som ett fel.
           - text: Du pekade ut som ett fel att cellen inte skulle skadas när virusen frigörs.
@@ -29,15 +29,15 @@ parts:
           - text: Du pekade ut påståendet att arvsmassan hos ett DNA-virus fogas in i cellens DNA som alltför allmänt.
       - text: En korrekt rättelse ger en poäng. Beakta samma fem fel som ovan.
         items:
-          - text: Du rättade till att ett biologiskt virus bara infekterar celler och att ett datorvirus är en annan sak.
+          - text: Du angav som rättelse att ett biologiskt virus bara infekterar celler och att ett datorvirus är en annan sak.
           - text: Du rättade exocytos till endocytos.
           - text: Du rättade DNA-polymeras till RNA-polymeras.
           - text: Du rättade cellmembran till proteinskal, det vill säga kapsid.
-          - text: Du rättade till att virus som frigörs kan spräcka cellmembranet och förstöra cellen.
-          - text: Du rättade till att höljet tas från värdens cellmembran och att proteinsyntesen bara producerar dess proteiner.
-          - text: Du rättade till att en bakteriofag stannar utanför cellen och att bara dess arvsmassa förs in.
-          - text: Du rättade till att ett RNA-virus kopierar sin arvsmassa med ett enzym som det självt kodar för.
-          - text: Du rättade till att bara en del av DNA-virusen fogar in sin arvsmassa i värdens arvsmassa.
+          - text: Du angav som rättelse att virus som frigörs kan spräcka cellmembranet och förstöra cellen.
+          - text: Du angav som rättelse att höljet tas från värdens cellmembran och att proteinsyntesen bara producerar dess proteiner.
+          - text: Du angav som rättelse att en bakteriofag stannar utanför cellen och att bara dess arvsmassa förs in.
+          - text: Du angav som rättelse att ett RNA-virus kopierar sin arvsmassa med ett enzym som det självt kodar för.
+          - text: Du angav som rättelse att bara en del av DNA-virusen fogar in sin arvsmassa i värdens arvsmassa.
   - number: "8.2"
     text: Rekombination hos virus saknas helt i text 8.A. Förklara vad som avses med den.
     criteria:

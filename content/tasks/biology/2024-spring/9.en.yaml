@@ -90,7 +90,7 @@ explanation: |
 
   - Neanderthal DNA is found in Europeans and in roughly the same amount in other populations outside Africa too. The interbreeding therefore took place soon after the departure from Africa, before these populations separated.
   - Denisovan DNA is found in the populations of Asia and the Pacific, in the table most of all in New Guinea. These encounters happened later and further east.
-  - Both are practically absent from sub-Saharan populations. Their ancestors stayed in Africa and did not meet the archaic humans of Eurasia. According to the board, they do not have these genes at all. Detailed analyses have, admittedly, found a little Neanderthal DNA, brought by modern humans who returned to Africa.
+  - Both are practically absent from sub-Saharan populations. Their ancestors stayed in Africa and did not meet the archaic humans of Eurasia. According to the board, these populations do not have the genes at all. Detailed analyses have, admittedly, found a little Neanderthal DNA, brought by modern humans who returned to Africa.
 
   **4. DNA reveals unknown relatives.** The Denisovan genome contains sequences that seem to have come from a human group that split off very early (X). The group's existence can be deduced from these sequences, even though not a single fossil has been linked to it.
 

@@ -13,7 +13,7 @@ material: |
 
   **The eye of a cephalopod (A) and of a human (B)**
 
-  ![Cross-sections of two eyes. Light comes from the left through the lens (1). In eye A the sensory cells (2) form an unbroken arc on the side of the lens, and the nerve cells (3) lie behind them, where the optic nerve (4) leaves. In eye B the nerve cells are on the side of the lens and the sensory cells behind them. The optic nerve of eye B starts at point 5 and passes through the arc of sensory cells.](10-eyes.svg)
+  ![Cross-sections of two eyes. Light comes from the left through the lens (1). In eye A the sensory cells (2) form an unbroken arc on the side facing the lens, and the nerve cells (3) lie behind them, where the optic nerve (4) leaves. In eye B the nerve cells are on the side facing the lens and the sensory cells behind them. The optic nerve of eye B starts at point 5 and passes through the arc of sensory cells.](10-eyes.svg)
 
   The orange arrow shows the direction of the light.
 

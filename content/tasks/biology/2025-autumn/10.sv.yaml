@@ -37,7 +37,7 @@ parts:
           - text: Du berättade att splitsningen avlägsnar intronerna.
           - text: Du nämnde alternativ splitsning.
           - text: Du förklarade att den ger olika långa budbärar-RNA-molekyler av samma prekursor.
-          - text: Du konstaterade att ibland bara en del av genens information kommer med i budbärar-RNA.
+          - text: Du konstaterade att det ibland är bara en del av genens information som kommer med i budbärar-RNA.
           - text: Du berättade att man på så sätt får olika former av proteinet.
           - text: Du konstaterade att bläckfiskarna splitsar RNA liksom andra eukaryoter.
           - text: Du berättade att bläckfiskens bearbetning förändrar bassekvensen i RNA.
@@ -88,14 +88,14 @@ explanation: |
 
   ![På den övre bilden har RNA avsnitten 1, 2 och 3 samt grå avsnitt mellan dem. Av det bildas antingen RNA 1–2–3 eller RNA 1–3. På den nedre bilden ändras kodonen GCU AAG UUC till GCU AIG UUC, och den mittersta aminosyran Lys byts ut mot aminosyran Arg.](10-rna-processing.svg)
 
-  **Vanlig bearbetning (övre bilden).** Det prekursor-RNA som bildas vid transkriptionen innehåller exoner (numrerade) och introner (grå). Vid **splitsningen** klipps intronerna bort och exonerna fogas ihop. Vid **alternativ splitsning** kan också en del av exonerna lämnas bort. Av samma gen får man då olika långa budbärar-RNA-molekyler, som innehåller olika delar av genens information, och enligt dem olika proteiner. Allt detta sker hos bläckfisken på samma sätt som hos andra eukaryoter. Bakterier splitsar inte sitt budbärar-RNA, eftersom deras gener i allmänhet saknar introner.
+  **Vanlig bearbetning (övre bilden).** Det prekursor-RNA som bildas vid transkriptionen innehåller exoner (numrerade) och introner (grå). Vid **splitsningen** klipps intronerna bort och exonerna fogas ihop. Vid **alternativ splitsning** kan också en del av exonerna utelämnas. Av samma gen får man då olika långa budbärar-RNA-molekyler, som innehåller olika delar av genens information, och enligt dem olika proteiner. Allt detta sker hos bläckfisken på samma sätt som hos andra eukaryoter. Bakterier splitsar inte sitt budbärar-RNA, eftersom deras gener i allmänhet saknar introner.
 
   **Bläckfiskens bearbetning (nedre bilden).** Ingenting avlägsnas ur budbärar-RNA, utan dess **bassekvens förändras**. Till exempel ändras kodonet AAG, som betyder lysin, till AIG. Det läses som AGG, så arginin fogas till kedjan. En eller flera aminosyror kan bytas ut, men bara sådana vars kodon innehåller adenin.
 
   Av detta följer fyra skillnader.
 
   1. **Förändringen är liten.** Alternativ splitsning lägger ofta till eller tar bort tiotals aminosyror. När en bas byts ut bevaras kedjans längd, om inte förändringen gäller ett stoppkodon.
-  2. **Det uppstår en instruktion som inte finns i genen.** Verkan på kodonet är densamma som vid en punktmutation. DNA förblir ändå oförändrat, så **förändringen går inte i arv**.
+  2. **Det uppstår en instruktion som inte finns i genen.** Verkan på kodonet är densamma som vid en punktmutation. DNA förblir dock oförändrat, så **förändringen går inte i arv**.
   3. **Förhållandena avgör.** Intronerna måste alltid avlägsnas, men omfattningen av bläckfiskens bearbetning beror till exempel på temperaturen.
   4. **Målet är ett annat.** Splitsningen gör budbärar-RNA av prekursorn. Bläckfiskens bearbetning förändrar ett budskap som skulle gå att läsa också som sådant.
 

@@ -74,7 +74,7 @@ parts:
           - text: "Tal: Du berättade att samarbetet blev effektivare."
           - text: "Tal: Du gav ett exempel på samarbete, som jakt."
           - text: "Tal: Du berättade att det ledde till läs- och skrivkunnighet."
-          - text: "Tämjande: Du nämnde tryggheten mot rovdjur."
+          - text: "Tämjande: Du nämnde skyddet mot rovdjur."
           - text: "Tämjande: Du nämnde hjälpen vid jakt."
           - text: "Tämjande: Du nämnde hjälpen vid förflyttning."
           - text: "Tämjande: Du nämnde hjälpen på åkern eller i annat tungt arbete."
@@ -131,7 +131,7 @@ explanation: |
   Dragen förstärkte varandra: fria händer tillverkade verktyg, verktygen och elden förbättrade födan, och bättre föda försörjde en större hjärna.
 
   ### Om du valde andra egenskaper
-  - **Tämjande.** Vargen tämjdes till hund senast för cirka 15 000 år sedan, när de mest orädda individerna förökade sig nära människan. Hunden vaktade, hjälpte till vid jakten och höll sällskap. Av boskapen fick man kött, mjölk, ull och skinn, oxen drog plogen och hästen gjorde färden snabbare. Djuren visade också sin ägares ställning.
+  - **Tämjande.** Vargen tämjdes till hund för åtminstone cirka 15 000 år sedan, när de mest orädda individerna förökade sig nära människan. Hunden vaktade, hjälpte till vid jakten och höll sällskap. Av boskapen fick man kött, mjölk, ull och skinn, oxen drog plogen och hästen gjorde färden snabbare. Djuren visade också sin ägares ställning.
   - **Odlingen** började i Mellanöstern för drygt 10 000 år sedan, när man började så frön av vilda sädesslag. En skörd som kunde lagras möjliggjorde fast bosättning, befolkningstillväxt och arbetsfördelning.
   - **Kulturell evolution** innebär att inlärd kunskap förs vidare och ackumuleras. Den förutsatte språk, reglering av känslor och att man delade på maten. När uppfinningarna inte behövde göras på nytt i varje generation uppstod samhällen och gemensamma symboler, som kronan som vittnar om makt. I gemenskapens vård överlevde fler barn till vuxen ålder.
   - **Intelligensen och känsloregleringen** utvecklades när hjärnbarken och i synnerhet pannloberna växte. Planering hjälpte till att lösa nya problem, och självbehärskning höll ihop också stora grupper.

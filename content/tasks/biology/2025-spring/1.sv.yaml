@@ -98,7 +98,7 @@ explanation: |
 
   ### 1.1.5–1.1.7
   - **Mitokondrien använder det pyruvat som glykolysen producerar.** Glukosen spjälks först till två pyruvatmolekyler i cytoplasman. Med deras energi producerar citronsyracykeln och den syrekrävande elektrontransportkedjan i mitokondrien största delen av cellens ATP.
-  - **Kloroplasten behöver koldioxid.** I ljusreaktionerna spjälks vatten och syre frigörs. I de kolbindande reaktionerna byggs socker upp av koldioxid och vätet från vattnet.
+  - **Kloroplasten behöver koldioxid.** I ljusreaktionerna spjälks vatten, och syre frigörs. I de kolbindande reaktionerna byggs socker upp av koldioxid och vätet från vattnet.
   - **Växtens cellvägg består främst av cellulosa.** De långa cellulosakedjorna, som är uppbyggda av glukos, bildar fibrer som stöder cellen och hindrar den från att spricka när den tar upp vatten.
 
   ### 1.2

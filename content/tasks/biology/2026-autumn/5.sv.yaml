@@ -5,7 +5,7 @@ substitutionNote: I provet ingick ett kollage av fågelfotografier. Det har ersa
 material: |
   ### 5.A Iakttagelser av fåglar
   - En domherre sitter med uppburrade fjädrar på en gren täckt av rimfrost.
-  - En vit dalripa trycker på snön.
+  - En vit dalripa sitter hopkrupen på snön.
   - En påfågelhane har brett ut sitt brokiga släp till en solfjäder framför en hona.
   - En gräsand simmar i regnet, och på dess rygg ligger runda vattendroppar.
   - Tranor flyger i plogformation över en höstlig åker.
@@ -64,7 +64,7 @@ explanation: |
   - **Spridning.** Hav och bergskedjor stoppar inte fåglarna, så de har koloniserat också avlägsna öar.
 
   ### 5.2
-  Det är dyrt att flyga. Det går åt energi till att bygga upp och använda de stora flygmusklerna, och kroppen måste hållas lätt. Om flygningen inte ger någon fördel i miljön kan individer med ärftligt små vingar och svaga muskler använda den inbesparade energin till förökning. Deras alleler blir vanligare för varje generation. Så har det gått många gånger oberoende av varandra.
+  Det är dyrt att flyga. Det går åt energi till att bygga upp och använda de stora flygmusklerna, och kroppen måste hållas lätt. Om flygningen inte ger någon fördel i miljön kan individer med ärftligt små vingar och svaga muskler använda den inbesparade energin till förökning. Deras alleler blir vanligare för varje generation. Detta har skett många gånger oberoende av varandra.
 
   1. **Det finns inga marklevande rovdjur.** **Kivierna** på Nya Zeeland och **dronten** på Mauritius utvecklades på öar där det inte fanns rovlevande däggdjur och där födan fanns på marken. När människan förde råttor och andra däggdjur till öarna var fåglarna skyddslösa, och dronten dog ut.
   2. **Storlek och snabbhet skyddar.** **Strutsen**, **emun**, **nanduerna** och **kasuarerna** är för tunga för att flyga. De springer fort och försvarar sig genom att sparka.

@@ -23,9 +23,9 @@ parts:
       - text: You explained that sexual reproduction produces genetic variation.
       - text: You justified the benefits in more detail. At most three points.
         items:
-          - text: You stated that the asexual phase needs no males or no search for a mate.
+          - text: You stated that the asexual phase does not require males or a search for a mate.
           - text: You stated that all the alleles of a successful mother pass asexually to her offspring.
-          - text: You stated that young born live are soon able to reproduce themselves.
+          - text: You stated that young born live can themselves soon reproduce.
           - text: You explained that new combinations of alleles help when conditions change.
           - text: You explained that the winged generation spreads to new plants or avoids competition.
           - text: You stated that the sexually produced eggs survive the winter.

@@ -57,7 +57,7 @@ explanation: |
 
   **Den könliga fasen ger variation.** Alla individer i en klon är känsliga för samma sjukdom eller väderomslag. Vid meiosen och befruktningen kombineras allelerna på nya sätt (rekombination), så en del av avkomman klarar sig sannolikt också följande år.
 
-  Den könliga fasen har två fördelar till. De vingade bladlössen kommer från en fullsatt ros till nya växter, vilket minskar konkurrensen inom arten. De befruktade äggen tål i sin tur köld och finns på våren redan på näringsväxten. Livscykeln i uppgiften är något förenklad: i naturen föds vingade honor också under den könlösa fasen, och de äggläggande honorna är i allmänhet vinglösa.
+  Den könliga fasen har två fördelar till. De vingade bladlössen kan ta sig från en fullsatt ros till nya växter, vilket minskar konkurrensen inom arten. De befruktade äggen tål i sin tur köld och finns på våren redan på näringsväxten. Livscykeln i uppgiften är något förenklad: i naturen föds vingade honor också under den könlösa fasen, och de äggläggande honorna är i allmänhet vinglösa.
 
   ### 7.2
   En population växer när nativiteten och inflyttningen tillsammans är större än mortaliteten och utflyttningen. **Abiotiska**, alltså icke-levande, faktorer är temperatur, ljus och nederbörd. **Biotiska**, alltså levande, faktorer är föda, konkurrenter, rovdjur och sjukdomar. Dela in diagrammet i perioder.
