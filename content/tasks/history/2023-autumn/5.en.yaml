@@ -11,7 +11,7 @@ material: |
 
   A couple of generations later, the country was hard to recognise. Stockholm's population had multiplied, and on its shores rose stone palaces whose halls filled with paintings and books. Scholars and master builders now travelled north, and the courts of Europe listened carefully to what the Swedish envoy had to say. The Crown's command reached even the most distant parish, and the capital knew who lived there and what they owned.
 
-  Few countries have leapt so far in so short a time. A backwater had become one of the most modern states on the continent, and the whole realm was living its days of glory.
+  Few countries have leapt so far in so short a time. A backwater had become one of the most modern states on the continent, and the whole realm was enjoying its days of glory.
 parts:
   - criteria:
       - text: You used the text to show the ways in which Sweden was modernised in the 1600s.
@@ -57,7 +57,7 @@ explanation: |
   ### The administration was reorganised
   Under the Lord High Chancellor, **Axel Oxenstierna**, the administration was gathered into permanent central offices, or colleges, each with its own field. The state now functioned even if the king was at war or under age. The Instrument of Government of 1634 divided the country into provinces, where governors supervised tax collection and conscription. The courts of appeal made the administration of justice more uniform, and Turku got its own in 1623. Thanks to the land registers and poll-tax registers, the Crown knew who lived in the parishes and what could be demanded of them.
 
-  ### The Church and the schools raised subjects
+  ### The Church and the schools moulded the Crown's subjects
   The Reformation had made the Church the Crown's assistant. According to Lutheranism, everyone had to know the basics of the faith in their own language, so the Church set about teaching the people to read. The orders of the authorities were also announced from the pulpit. The ability to write remained rarer, but schools and universities produced the clerks, judges and tax collectors that the government offices needed. Uppsala was joined by universities founded in Tartu in 1632 and Turku in 1640.
 
   ### The economy and communications were developed

@@ -61,7 +61,7 @@ explanation: |
   Reformationen hade gjort kyrkan till kronans medhjälpare. Enligt lutherdomen skulle var och en känna till trons grunder på sitt eget språk, så kyrkan började lära folket att läsa. Från predikstolen kungjordes också överhetens påbud. Skrivkunnigheten förblev ovanligare, men skolorna och universiteten utbildade de skrivare, domare och uppbördsmän som ämbetsverken behövde. Vid sidan av Uppsala grundades universitet i Dorpat 1632 och i Åbo 1640.
 
   ### Ekonomin och förbindelserna utvecklades
-  Koppar, järn och tjära från Finland gav exportinkomster, och nederländska företagare tillförde bruken kapital och kunnande. I enlighet med **merkantilismen** gynnade staten exporten och koncentrerade handeln till städerna, där den var lätt att beskatta. Posten, som grundades 1636, gjorde att befallningar och information gick fram snabbare.
+  Kopparn, järnet och den finländska tjäran gav exportinkomster, och nederländska företagare tillförde bruken kapital och kunnande. I enlighet med **merkantilismen** gynnade staten exporten och koncentrerade handeln till städerna, där den var lätt att beskatta. Posten, som grundades 1636, gjorde att befallningar och information gick fram snabbare.
 
   I Finland genomfördes reformerna av generalguvernör **Per Brahe**. Under hans tid utsträcktes posten till Finland 1638, Kungliga Akademien i Åbo inledde sin verksamhet och bland annat Tavastehus, Brahestad och Kajana grundades.
 

@@ -7,7 +7,7 @@ material: |
 
   *Appens eget referat. I provet skildrades fallet i en dramadokumentär som hade gjorts i efterhand, det vill säga ett program där verkliga händelser framställs av skådespelare.*
 
-  Chauffören Arndt Pekurinen från Helsingfors vägrade göra vapentjänst på 1920-talet. Han åberopade inte religionen utan att han ansåg det fel att döda, och han gick inte ens med på att klä sig i uniform. Från och med 1929 satt han upprepade gånger fängslad. Hans sinnestillstånd undersöktes, och han anklagades för att vara kommunist och landsförrädare.
+  Chauffören Arndt Pekurinen från Helsingfors vägrade göra vapentjänst på 1920-talet. Han åberopade inte religionen utan sin övertygelse att det var fel att döda, och han gick inte ens med på att klä sig i uniform. Från och med 1929 satt han upprepade gånger fängslad. Hans sinnestillstånd undersöktes, och han anklagades för att vara kommunist och landsförrädare.
 
   Finländska fredsaktivister, en grupp brittiska parlamentsledamöter och Albert Einstein vädjade för Pekurinen. År 1931 stiftades en lag som tillät att tjänstgöringen av samvetsskäl fullgjordes utan vapen eller i civilt arbete. Den gällde bara i fredstid.
 
@@ -95,7 +95,7 @@ explanation: |
 
   **Webers definition (9.B) förklarar varför vägran utmanade staten.** Staten har våldsmonopol: den bestämmer vem som får använda våld, och i krig förpliktar den också till det. Pekurinen satte sitt samvete framför statens befallning, och staten svarade med fängelse. Weber talar ändå om våld som anses legitimt. Beslutet att skjuta fattades av en officer utan domstol, och att två soldater vägrade tyder på att alla inte ansåg det legitimt ens då.
 
-  **Enigheten var också något som byggdes upp (9.C).** Försvarsviljan var utbredd, men desertörerna och vägrarna visar att folket inte var enigt. Pekurinen var ett hot, eftersom han öppet bröt mot bilden av sammanhållning.
+  **Enigheten var också något som byggdes upp (9.C).** Försvarsviljan var utbredd, men desertörerna och vägrarna visar att folket inte var enigt. Pekurinen var ett hot, eftersom han öppet rubbade bilden av sammanhållning.
 
   **Materialen ser på fallet från olika håll.** Berättelsen 9.A följer en individ och väcker medkänsla. I en dramadokumentär är effekten ännu starkare, och minerna och replikerna är upphovsmännens tolkning. Weber lägger fram en allmän teori och talar varken om Finland eller om Pekurinen. Forskningen ser helheten men ställer 2000-talets frågor och vet hur kriget slutade. Inget av materialen ger ordet åt dåtidens myndigheter, och ett extremfall kan inte generaliseras: vägrarna hamnade vanligen i fängelse.
 
@@ -105,7 +105,7 @@ explanation: |
   Biografins titel *Rohkeus* (Mod) och den egna parken visar att den som sågs som en förrädare har blivit föremål för offentlig aktning. Förändringen har flera orsaker.
 
   1. **Generationerna växlade.** För den som hade varit vid fronten eller förlorat en anhörig kunde hyllningar av en vägrare kännas som om den egna uppoffringen förklarades värdelös. De yngre kan uppskatta både veteranerna och Pekurinen. Det är detta som ledamotens anmärkning om sin farfar syftar på.
-  2. **Fredsrörelsen gjorde pacifismen bekant.** Rädslan för kärnvapenkrig och Vietnamkriget fick de stora årskullarna att kritisera sina föräldrars värderingar. Fredsorganisationen De hundras kommitté grundades 1963 och Vapenvägrarförbundet 1974. Att försvara freden passade också in i Kekkonentidens utrikespolitik.
+  2. **Fredsrörelsen gjorde pacifismen bekant.** Vietnamkriget och rädslan för kärnvapenkrig fick de stora årskullarna att kritisera sina föräldrars värderingar. Fredsorganisationen De hundras kommitté grundades 1963 och Vapenvägrarförbundet 1974. Att försvara freden passade också in i Kekkonentidens utrikespolitik.
   3. **Värderingarna blev friare.** Utbildningen, urbaniseringen och det ökade välståndet försvagade auktoriteterna och stärkte individens rätt att välja. Prövningen av övertygelsen hos dem som ansökte om civiltjänst slopades 1987. Ur de mänskliga rättigheternas synvinkel är en avrättning utan rättegång en orätt, vad man än anser om pacifismen.
   4. **Hotet vek undan.** Kalla krigets slut, Sovjetunionens upplösning 1991 och EU-medlemskapet 1995 väckte hopp om en bestående fred. Ett land som känner sig tryggt tolererar oliktänkande bättre.
   5. **Bilden av kriget blev mångsidigare.** Forskare och författare började berätta också om desertörer, avrättade och dem som bröt samman psykiskt. Paasilinnas bok gjorde Pekurinen känd för den stora allmänheten.

@@ -3,7 +3,7 @@ prompt: |
   Byn Little Oxendon (bild 1.A), som låg i Northamptonshire i England, lades öde omkring skiftet mellan 1300- och 1400-talet. Vid samma tid tömdes också hundratals andra engelska byar, vars spår numera kan urskiljas bara från luften.
 
   Varför blev Little Oxendon utan invånare? Lägg fram en förklaring och motivera den. Ta hjälp av text 1.B.
-substitutionNote: I provet ingick ett flygfoto och ett utdrag ur en medeltida krönika. Flygfotot har ersatts med appens egen teckning, som inte är en exakt karta. Text 1.B är ett eget referat av Henry Knightons krönika, som har valts utifrån nämndens beskrivning. Utdraget i provet kan ha varit ur en annan krönika.
+substitutionNote: I provet ingick ett flygfoto och ett utdrag ur en medeltida krönika. Flygfotot har ersatts med appens egen teckning, som inte är en exakt karta. Text 1.B är appens eget referat av Henry Knightons krönika, som har valts utifrån nämndens beskrivning. Utdraget i provet kan ha varit ur en annan krönika.
 material: |
   ### 1.A Platsen för Little Oxendon i dag
 
@@ -45,7 +45,7 @@ explanation: |
   2. **Sjukdomen i krönikan är digerdöden.** Pesten spreds från Asien längs handelsvägarna och drog genom Europa åren 1346–1353. Till England kom den 1348. Bakterien spreds framför allt av råttornas loppor, men det visste man inte, och någon bot fanns inte. Av européerna dog åtminstone omkring en tredjedel, av engelsmännen kanske nästan hälften.
   3. **Befolkningen fick ingen chans att återhämta sig.** Redan före pesten hade folkökningen tvingat människorna att röja skog och odla också dålig jord. Klimatet började bli kallare, och regniga somrar ledde till den stora hungersnöden 1315–1317. Efter digerdöden återkom pesten gång på gång, till exempel 1361 och 1369.
 
-  ![Englands folkmängd åren 1250–1450. Kurvan håller sig mellan fyra och fem miljoner, sviktar vid A, faller vid B till omkring 2,6 miljoner och sjunker vid C långsamt mot två miljoner.](1-population.svg)
+  ![Englands folkmängd åren 1250–1450. Kurvan håller sig mellan fyra och fem miljoner, har en svacka vid A, faller vid B till omkring 2,6 miljoner och sjunker vid C långsamt mot två miljoner.](1-population.svg)
 
   Englands folkmängd i miljoner (en riktgivande uppskattning). A är den stora hungersnöden, B digerdöden och C den tid då Little Oxendon lades öde.
 

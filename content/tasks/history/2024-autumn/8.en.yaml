@@ -98,7 +98,7 @@ explanation: |
 
   **The road west.** In the 16th century Ivan IV extended the realm to the Volga, but Sweden and Poland repelled his attempt to conquer the Baltic lands. The Treaty of Stolbovo in 1617 shut Russia off from the Baltic Sea. The turning point came with Peter the Great, who founded St Petersburg in 1703 and defeated Sweden in the Great Northern War. Catherine II took Crimea and a large part of Poland. Alexander I conquered Finland in 1808–1809, having first come to an agreement with Napoleon. Later in the 19th century nationalism and Pan-Slavism turned Russia's gaze to the Balkans, and at the same time it advanced in Asia.
 
-  **The Soviet period.** Stalin took back a large part of the lost lands after agreeing on spheres of influence with Germany in 1939. Victory in 1945 extended Moscow's power to Berlin, and the sphere of influence was held together by force of arms in Hungary in 1956 and in Czechoslovakia in 1968. The Soviet Union broke up in 1991. In 2005 Vladimir Putin called the break-up a geopolitical catastrophe. In his time Russia has waged war in Georgia in 2008, seized Crimea in 2014 and launched a full-scale invasion of Ukraine in 2022.
+  **The Soviet period.** Stalin took back a large part of the lost lands after agreeing on spheres of influence with Germany in 1939. Victory in 1945 extended Moscow's power to Berlin, and the sphere of influence was held together by force of arms in Hungary in 1956 and in Czechoslovakia in 1968. The Soviet Union broke up in 1991. In 2005 Vladimir Putin called the break-up a geopolitical catastrophe. Under him, Russia waged war in Georgia in 2008, seized Crimea in 2014 and launched a full-scale invasion of Ukraine in 2022.
 
   There are at least three **lasting features**.
 

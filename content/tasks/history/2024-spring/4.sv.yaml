@@ -9,9 +9,9 @@ material: |
 
   *Appens eget referat av Goldmans essä Anarchism: What It Really Stands For (1910) och av ett tal som hon höll till de arbetslösa i New York 1893. Orden är inte Goldmans egna.*
 
-  Enligt essän har arbetets produktivitet på några årtionden ökat så mycket att produktionen skulle räcka till för allas behov. Ägarna lägger ändå beslag på arbetets frukter och vill alltid ha mer, eftersom rikedom är makt. De som skapar välståndet får allt mindre. Amerika skryter med sin nationalförmögenhet, men Goldman frågar vad den är till för nytta om människor lever utan hem och utan hopp mitt i smuts och brott.
+  Enligt essän har arbetets produktivitet på några årtionden ökat så mycket att produktionen skulle räcka till för allas behov. Ägarna lägger ändå beslag på arbetets frukter och vill alltid ha mer, eftersom rikedom är makt. De som skapar välståndet får allt mindre. Amerika skryter med sin nationalförmögenhet, men Goldman frågar vilken nytta den gör om människor lever utan hem och utan hopp mitt i smuts och brott.
 
-  Produktionen kräver enligt henne fler offer för varje år: föregående år har den dödat 50 000 människor i Amerika. Arbetaren har gjorts till en maskindel utan egen vilja.
+  Produktionen kräver enligt henne fler offer för varje år: året innan dödade den 50 000 människor i Amerika. Arbetaren har gjorts till en maskindel utan egen vilja.
 
   Staten skyddar ägarna med sina lagar, poliser och fängelser. Goldman kallar den för den största av alla brottslingar. En vanlig människas brott är energi som har letts åt fel håll, och det föregås av fattigdom och förtvivlan. Så länge människor tvingas leva på ett sätt som de avskyr kan lagarna bara öka brottsligheten.
 

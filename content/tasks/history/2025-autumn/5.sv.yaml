@@ -11,7 +11,7 @@ parts:
           - text: Du behandlade de skriftliga källorna och konstaterade att sådana finns att tillgå från och med medeltiden.
       - text: Du lyfte fram befolkningens mångfald.
         items:
-          - text: Du berättade att det har funnits inflyttare från och handelskontakter åt flera håll.
+          - text: Du berättade att det har kommit inflyttare från flera håll och funnits handelskontakter i flera riktningar.
           - text: Du berättade att grupperna skilde sig åt i fråga om språk, arvsmassa eller näringar.
       - text: Du bedömde metodernas begränsningar.
         levels:

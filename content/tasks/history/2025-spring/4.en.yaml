@@ -35,7 +35,7 @@ parts:
       - text: You stated that in the 1980s and 1990s commercialism grew stronger and the mainstream became less inclined to take a stand.
       - text: You took the assessment further. Not every item is needed for full points.
         items:
-          - text: You explained the strength of youth culture by the baby boom generation.
+          - text: You attributed the strength of youth culture to the baby boom generation.
           - text: You traced the development with precise examples from all four decades.
           - text: You linked several of the news items on the track to the situation in 1966 and interpreted their message.
           - text: You interpreted the clash between the beautiful song and the grim news.

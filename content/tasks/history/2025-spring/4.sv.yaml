@@ -11,7 +11,7 @@ material: |
 
   Paul Simon och Art Garfunkel sjunger stilla och tvåstämmigt till pianoackompanjemang. Julsångens ord berättar om en lugn, helig natt och om ett barn som sover i himmelsk frid. Bakom sången börjar en nyhetsuppläsares sakliga röst höras, och den blir starkare mot slutet. Nyheterna är sex till antalet:
 
-  1. I representanthuset har man tvistat om en medborgarrättslag. President Johnson hade föreslagit att all diskriminering på bostadsmarknaden ska förbjudas, men förslaget hade inga chanser att gå igenom. Ett utskott har med möda fått till stånd en kompromiss.
+  1. I representanthuset har man tvistat om en medborgarrättslag. President Johnson hade föreslagit att all diskriminering på bostadsmarknaden skulle förbjudas, men förslaget hade inga chanser att gå igenom. Ett utskott har med möda fått till stånd en kompromiss.
   2. Komikern Lenny Bruce har dött i Los Angeles. Orsaken misstänks vara en överdos av narkotika.
   3. Martin Luther King tänker inte ställa in en marsch mot bostadsdiskriminering till Cicero, en förstad till Chicago, trots att sheriffen har bett om det. Polisen tänker kalla in nationalgardet till hjälp.
   4. Målet mot Richard Speck, som misstänks för mord på nio sjukskötarstuderande, har behandlats i en domstol i Chicago.
@@ -52,7 +52,7 @@ explanation: |
   - **Vietnamkriget** (5 och 6). USA hade satt in marktrupper i striderna 1965, och inkallelserna gällde just de unga. Under kalla kriget behandlades krigsmotståndarna som fiendens hantlangare.
   - **Narkotika och våld** (2 och 4) fullbordar bilden av ett land som mår dåligt trots sitt välstånd.
 
-  Sångarna säger inte sin åsikt, utan budskapet uppstår ur motsättningen. De allt högre nyheterna överröstar julfriden, det vill säga verkligheten är långt från de värden som det kristna Amerika säger sig stå för. Nyheterna har valts i det syftet, så låten är ett ställningstagande och inte en opartisk tidsbild.
+  Sångarna säger inte sin åsikt, utan budskapet uppstår ur motsättningen. Nyheterna hörs allt starkare och överröstar julfriden, det vill säga verkligheten är långt från de värden som det kristna Amerika säger sig stå för. Nyheterna har valts i det syftet, så låten är ett ställningstagande och inte en opartisk tidsbild.
 
   ### Utvecklingen årtionde för årtionde
   **1960-talet: motkultur.** Bob Dylans och Joan Baez sånger ljöd på demonstrationerna. Hippierna tog avstånd från kriget, konsumtionen och sina föräldrars sexualmoral, och Woodstockfestivalen 1969 blev rörelsens symbol. Studenterna revolterade 1968 i Paris och ockuperade Gamla studenthuset i Helsingfors. Protesterna ökade trycket på att lämna Vietnam, även om också förlusterna och krigets pris bidrog till tillbakadragandet.
