@@ -192,7 +192,7 @@ explanation: |
 
   **2.8 limbiska.** Till det **limbiska systemet** räknas förutom amygdala bland annat hippocampus (2), som knyter en upplevelse till tid och plats, och hypotalamus, som sätter i gång kroppens reaktioner. Adjektivet står i bestämd form efter genitiven *hjärnans*.
 
-  **2.9 pannloben** eller **prefrontalbarken.** Den främre delen av pannloben (A) jämför känsloreaktionen med situationen och målen och kan dämpa aktiviteten i amygdala (pilen i figuren). Tack vare den låter du bli att skicka det arga meddelandet. Området mognar ännu i tidig vuxen ålder.
+  **2.9 pannloben** eller **prefrontalbarken.** Den främre delen av pannloben (A) jämför känsloreaktionen med situationen och målen och kan dämpa aktiviteten i amygdala (pilen i figuren). Tack vare den låter du bli att skicka det arga meddelandet. Området fortsätter att mogna i tidig vuxen ålder.
 
   ### Känsloreglering
   **2.10 copingstrategier.** Det avgörande ordet är *medvetet*. **Hanterings- eller copingstrategier** kan vara inriktade på problemet, som när man gör upp en läsplan före ett prov, eller på känslan, som när man talar med en vän om sin nervositet. Också *regleringsstrategier* och *bemästringsstrategier* passar i meningen.

@@ -102,7 +102,7 @@ explanation: |
   **Under en sensitiv period lär man sig en viss färdighet lättast.** De neurala nätverk som behövs för färdigheten har då mognat tillräckligt och formas särskilt lätt. Till exempel tillägnar man sig uttalet i ett språk utan möda i den tidiga barndomen. Man kan lära sig också senare, men det kräver mer arbete.
 
   ### 1.9 Habituering
-  **Människan slutar reagera på ett stimulus.** Den som har flyttat till ett hus invid järnvägen rycker till en början till vid varje tåg, men efter några veckor märker hen dem knappt. Nervsystemet har lärt sig att ljudet är ofarligt, och uppmärksamheten frigörs för annat. I principskissen minskar reaktionens styrka (R) när samma stimulus upprepas gång på gång (n).
+  **Människan slutar reagera på ett stimulus.** Den som har flyttat till ett hus invid järnvägen rycker först till vid varje tåg, men efter några veckor märker hen dem knappt. Nervsystemet har lärt sig att ljudet är ofarligt, och uppmärksamheten frigörs för annat. I principskissen minskar reaktionens styrka (R) när samma stimulus upprepas gång på gång (n).
 
   ![Ett stapeldiagram med talen ett till åtta på den vågräta axeln n och R på den lodräta axeln. Den första stapeln är högst, och varje följande stapel är lägre än den föregående.](1-habituation.svg)
 

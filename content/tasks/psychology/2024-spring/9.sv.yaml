@@ -19,7 +19,7 @@ material: |
 
   Vitsorden är mest tvåor på en skala från ett till fem.
 
-  ”Jag säger till mig själv att man ju inte kan åstadkomma något bättre på en natt. Å andra sidan vet jag inte längre vad jag egentligen skulle klara av, när jag inte har gjort något ordentligt på flera år. På sociala medier sitter andra studerande i biblioteket klockan åtta på morgonen med sina vackra anteckningar. Bredvid dem känner jag mig helt usel.”
+  ”Jag säger till mig själv att man ju inte kan åstadkomma något bättre på en natt. Å andra sidan vet jag inte längre vad jag egentligen skulle klara av, när jag inte har gjort något ordentligt på flera år. På sociala medier sitter andra studerande i biblioteket klockan åtta på morgonen med sina vackra anteckningar. Jämfört med dem känner jag mig helt usel.”
 
   Efter varje inlämning lovar Venla sig själv att börja i tid nästa gång.
 parts:
@@ -55,7 +55,7 @@ explanation: |
 
   En uppgift som tolkas som hotfull (1) väcker ångest (2). Undvikandet (3) ger lättnad (4), men följs av brådska och självförebråelser (5). Efter dem ser uppgiften ännu hotfullare ut. Flera mekanismer håller cirkeln i gång.
 
-  1. **Lättnaden förstärker undvikandet.** Vid **operant betingning** ökar eller minskar ett beteende beroende på vad som följer på det. När ångesten försvinner av att man tar upp telefonen är det fråga om **negativ förstärkning**. Det betyder inte straff utan att något obehagligt försvinner. Omedelbar lättnad lär effektivare än ett vitsord som kommer flera veckor senare. Samtidigt får Venla aldrig uppleva att ångesten också skulle lägga sig om hon arbetade.
+  1. **Lättnaden förstärker undvikandet.** Vid **operant betingning** ökar eller minskar ett beteende beroende på vad som följer på det. När ångesten försvinner av att man tar upp telefonen är det fråga om **negativ förstärkning**. Det betyder inte straff utan att något obehagligt försvinner. Av omedelbar lättnad lär man sig effektivare än av ett vitsord som kommer flera veckor senare. Samtidigt får Venla aldrig uppleva att ångesten också skulle lägga sig om hon arbetade.
   2. **Att klara sig i sista stund är belönande.** Venla har alltid blivit godkänd, och inlämningen följs av en ”underbar” lättnad. Varje sådan gång bevisar att man klarar sig också så här. Hon har också vant sig vid att arbetet kommer i gång först med hjälp av stark stress, så en lugn tisdag känns inte som rätt stund att börja.
   3. **Upprepning gör vanan automatisk.** Hon har ”redan telefonen i handen” utan att ha fattat något beslut. Den tomma filen har blivit en signal som utlöser en rutin som hon har övat in ända sedan gymnasiet. Enbart ett löfte ändrar inte på den, eftersom signalen och belöningen förblir desamma.
   4. **Brådskan skyddar självkänslan.** En **attribution** är en människas förklaring till vad en händelse beror på. Venla förklarar tvåorna med tidsbrist, alltså med en yttre orsak, och då blir hennes förmåga inte föremål för bedömning. När man själv ordnar ett sådant hinder på förhand talar man om en **självhandikappande strategi**. Att börja i tid vore en risk, för då skulle det inte finnas någon bortförklaring till ett svagt resultat.

@@ -33,7 +33,7 @@ explanation: |
 
   ### Varför fungerar svaret?
   1. **Definitionen stannar inte vid ett slagord.** Svaret anger vilka funktioner som följs upp och skiljer kunskaper från färdigheter. Skillnaden är verklig: en studerande kan veta att telefonen stör koncentrationen och ändå ha den på bordet.
-  2. **Det finns ett enda exempel, och det förs till slut.** Venla följer upp sitt kunnande, upptäcker en brist, ändrar sitt arbetssätt och bedömer resultatet. Begreppen från definitionen återkommer i exemplet.
+  2. **Det finns ett enda exempel, och det fullföljs.** Venla följer upp sitt kunnande, upptäcker en brist, ändrar sitt arbetssätt och bedömer resultatet. Begreppen från definitionen återkommer i exemplet.
   3. **Nyttan motiveras med psykologi.** Igenkänning är lättare än fri återkallning, så känslan av att något är bekant vilseleder. Djupbearbetning är att fundera över betydelser och samband, ett schema är en inre modell som har byggts upp i minnet, och tilltro till den egna förmågan är tron på att man klarar en uppgift.
 
   Ett lika bra exempel kunde byggas kring provsituationen. Examinanden märker att ämnet för en uppgift känns bekant men kontrollerar känslan genom att lista de begrepp som hör till det. När listan blir kort byter examinanden i tid till en uppgift som hen verkligen kan.

@@ -13,7 +13,7 @@ material: |
 
   I suppose I've always been a worrier. Even in primary school I got nervous about trips and lay awake wondering whether something would happen to Mum on her way to work. But I always went along, and I usually ended up having fun.
 
-  About six months ago I was in the car with my cousin when a van came out of a side road and straight into the side of us. I had time to think, this is it, we're going to die. We got away with bruises, and everyone said we'd been lucky. But everything's been harder since then. I can be sitting in the canteen, and suddenly I see those lights again and hear the glass breaking, just as if it were happening all over again. I dream about the crash a couple of times a week, and afterwards I can't get back to sleep.
+  About six months ago I was in the car with my cousin when a van came out of a side road and drove straight into the side of us. I had time to think, this is it, we're going to die. We got away with bruises, and everyone said we'd been lucky. But everything's been harder since then. I can be sitting in the canteen, and suddenly I see those lights again and hear the glass breaking, just as if it were happening all over again. I dream about the crash a couple of times a week, and afterwards I can't get back to sleep.
 
   I was supposed to start driving lessons, but I've already cancelled twice. I'm afraid that behind the wheel those images would come back worse than ever and I wouldn't learn anything. Sometimes I get anxious for no reason at all, too, like in the queue at the shop. My heart pounds and my hands shake so much that I hide them in my pockets.
 
@@ -43,7 +43,7 @@ explanation: |
   Grief, fear and anxiety are part of a healthy life too. We speak of a **disorder** when the symptoms are severe and long-lasting, cause suffering or impair the ability to function, and meet the criteria in the classification of diseases.
 
   ### 2. Anna in the light of the definition
-  Anna says herself that she is not doing well. She cannot put her abilities to use, as she has left study units unfinished and has not started her driving lessons. Her participation has also decreased, because she stays at home. So both her wellbeing and her ability to function have declined, and she needs help whether or not the criteria for any disorder are met.
+  Anna says herself that she is not doing well. She cannot put her abilities to use: she has left study units unfinished and has not started her driving lessons. Her participation has also decreased, because she stays at home. So both her wellbeing and her ability to function have declined, and she needs help whether or not the criteria for any disorder are met.
 
   ### 3. The most likely explanation
   The crash was a **traumatic event**, because Anna thought she was going to die. The fact that the injuries were minor does not cancel out the experience. The symptoms fit **post-traumatic stress disorder** (PTSD), which has three key features.

@@ -9,11 +9,11 @@ material: |
 
   *En fiktiv berättelse.*
 
-  Jag bokade den här tiden för att jag inte mår bra och inte riktigt känner igen mig själv. Skolan har alltid gått ganska bra för mig, men nu har två studieavsnitt blivit på hälft. Jag läser samma sida tre gånger och vet ändå inte vad det stod på den. Nog vandrade mina tankar i väg på lektionerna ibland förr också, men inte på det här sättet. Jag vet att jag skulle kunna bättre.
+  Jag bokade den här tiden för att jag inte mår bra och inte riktigt känner igen mig själv. Skolan har alltid gått ganska bra för mig, men nu har två studieavsnitt blivit på hälft. Jag läser samma sida tre gånger och vet ändå inte vad det stod på den. Nog vandrade mina tankar i väg på lektionerna ibland förr också, men inte på det här sättet. Jag vet att jag kan bättre.
 
   Jag har väl alltid varit en sådan som oroar sig. Redan i lågstadiet var jag nervös inför utfärder och låg vaken och undrade om det skulle hända mamma något på vägen till jobbet. Men jag åkte alltid med, och oftast hade jag roligt till slut.
 
-  För ungefär ett halvår sedan åkte jag med min kusin när en paketbil kom från en sidoväg och körde rakt in i sidan på oss. Jag hann tänka att nu dör vi. Vi klarade oss med blåmärken, och alla sa att vi hade tur. Ändå har allt varit svårare efter det. Jag kan sitta i matsalen, och plötsligt ser jag de där lyktorna igen och hör glaset gå sönder, precis som om det hände på nytt. Jag drömmer om krocken ett par gånger i veckan, och sedan kan jag inte somna om.
+  För ungefär ett halvår sedan åkte jag bil med min kusin när en paketbil kom från en sidoväg och körde rakt in i sidan på oss. Jag hann tänka att nu dör vi. Vi klarade oss med blåmärken, och alla sa att vi hade tur. Ändå har allt varit svårare efter det. Jag kan sitta i matsalen, och plötsligt ser jag de där lyktorna igen och hör glaset gå sönder, precis som om det hände på nytt. Jag drömmer om krocken ett par gånger i veckan, och sedan kan jag inte somna om.
 
   Jag skulle börja i bilskola, men jag har redan avbokat det två gånger. Jag är rädd att de där bilderna skulle bli ännu värre bakom ratten och att jag inte skulle lära mig någonting. Ibland får jag också ångest helt utan orsak, till exempel i kön i butiken. Hjärtat bultar och händerna skakar så att jag gömmer dem i fickorna.
 
@@ -43,7 +43,7 @@ explanation: |
   Sorg, rädsla och ångest hör också till ett friskt liv. Om en **störning** talar man när symtomen är starka och långvariga, orsakar lidande eller försämrar funktionsförmågan och uppfyller kriterierna i sjukdomsklassifikationen.
 
   ### 2. Anna i ljuset av definitionen
-  Anna säger själv att hon inte mår bra. Hon kan inte utnyttja sina förmågor, eftersom hon inte har slutfört alla studieavsnitt och inte har börjat i bilskolan. Också delaktigheten har minskat, eftersom hon stannar hemma. Både välbefinnandet och funktionsförmågan har alltså försämrats, och hon behöver hjälp oavsett om kriterierna för någon störning uppfylls eller inte.
+  Anna säger själv att hon inte mår bra. Hon kan inte utnyttja sina förmågor: hon har inte slutfört alla studieavsnitt och inte börjat i bilskolan. Också delaktigheten har minskat, eftersom hon stannar hemma. Både välbefinnandet och funktionsförmågan har alltså försämrats, och hon behöver hjälp oavsett om kriterierna för någon störning uppfylls eller inte.
 
   ### 3. Den sannolikaste förklaringen
   Krocken var en **traumatisk händelse**, eftersom Anna trodde att hon skulle dö. Att skadorna var lindriga upphäver inte upplevelsen. Symtomen passar in på **posttraumatiskt stressyndrom** (PTSD), som har tre centrala kännetecken.
