@@ -70,7 +70,7 @@ goodAnswerFeatures: |
   - Olika antaganden ger lite olika resultat. Varje väl förklarad och rimlig modell kan ge 12 poäng. Andelen får också anges som bråk eller decimaltal.
   - Om du utgick från antalet rader och kolumner ska du ge poäng så här: antagandet om rektanglar 2 p., en lämplig indelning 2 p., förhållandet mellan sidorna 1 p., förhållandet mellan antalen bitar 1 p., jämförelsen av förhållandena och konstaterandet att bitens form är rimlig 2 p., antalet kantbitar 2 p. och andelen 2 p.
   - Indelningen är lämplig när det blir 950–1 050 bitar och förhållandet mellan antalen bitar är mindre än 3. Till exempel $40 \cdot 25$, $37 \cdot 27$ och $50 \cdot 20$ duger.
-  - När man utgår från arean måste man inte avrunda antalet bitar längs en sida till ett heltal.
+  - När man utgår från arean behöver man inte avrunda antalet bitar längs en sida till ett heltal.
   - Att glömma hörnbitarna eller behandla dem fel kostar en poäng.
   - Om biten är orimligt avlång (förhållandet mellan sidorna över 3, till exempel 1 cm × 3,5 cm) får man högst 8 poäng.
   - Om man gissar bitens storlek så att antalet bitar avviker mer än 5 % från tusen får man högst 6 poäng.

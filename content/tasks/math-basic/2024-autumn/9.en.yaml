@@ -4,7 +4,7 @@ prompt: |
 
   $$\begin{aligned} &\binom{6}{4} \left(\frac{1}{6}\right)^4 \left(\frac{5}{6}\right)^2 \\ &= \frac{125}{15\,552} \approx 0.00804 \end{aligned}$$
 
-  Justify why the formula gives the correct probability in this situation. Explain both each part of the formula and the whole that the parts make up.
+  Justify why the formula gives the correct probability in this situation. Explain each part of the formula as well as how the parts combine into a whole.
 parts:
   - criteria:
       - text: You explained that 1/6 is the probability of a six on one roll.

@@ -9,7 +9,7 @@ parts:
   - criteria:
       - text: Du gjorde minst en enhetsomvandling rätt, till exempel 6 378 km = 6 378 000 m.
       - text: 'Av din lösning framgick att trottoarens längd är jordens omkrets (1 p.), och för den bildade du uttrycket $2\pi \cdot 6\,378\,000$ m, det vill säga cirka 40 074 km (2 p.).'
-      - text: Du visade med en ekvation, ett uttryck eller ord att volymen är produkten av längden, bredden och höjden eller att höjden fås genom att volymen divideras med längden och bredden. Talen behöver inte vara rätt.
+      - text: Du visade med en ekvation, med ett uttryck eller i ord att volymen är produkten av längden, bredden och höjden eller att höjden fås genom att volymen divideras med längden och bredden. Talen behöver inte vara rätt.
       - text: Du satte in volymen (1 p.), omkretsen (1 p.) och bredden (1 p.) på rätt plats i uttrycket för höjden.
       - text: Du avrundade ett resultat som var beräknat enligt rätt princip till en eller två gällande siffror.
       - text: Du fick höjden cirka 3,7 cm eller 4 cm (0,037 m eller 0,04 m).

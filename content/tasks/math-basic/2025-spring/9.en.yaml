@@ -2,8 +2,8 @@ title: Electricity contracts
 prompt: |
   Viima is planning to change electricity contracts and is comparing two offers from the same company.
 
-  - **Contract A:** energy has a fixed price of 9.80 cents/kWh, and the standing charge is 5.99 €/month.
-  - **Contract B:** a consumption effect is added to the fixed energy price of 8.99 cents/kWh, and the standing charge is 3.99 €/month.
+  - **Contract A:** energy has a fixed price of 9.80 cents/kWh, and the standing charge is €5.99/month.
+  - **Contract B:** a consumption effect is added to the fixed energy price of 8.99 cents/kWh, and the standing charge is €3.99/month.
 
   The consumption effect is determined separately for each month. Its unit is cents/kWh, and it can also be negative. The consumption effect is the value of the expression
 
