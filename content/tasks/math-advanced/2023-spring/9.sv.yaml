@@ -57,7 +57,7 @@ explanation: |
   Algoritmen returnerar talet **1,44**.
 
   ### 9.2
-  Pseudokoden kan översättas till Python nästan som sådan. Två saker ändras: potens skrivs `**`, och slingans övre gräns blir `n + 1`, eftersom `range` inte tar med sin övre gräns.
+  Pseudokoden kan översättas till Python nästan som den är. Två saker ändras: potens skrivs `**`, och slingans övre gräns blir `n + 1`, eftersom `range` inte tar med sin övre gräns.
 
   ```
   a = -1

@@ -6,7 +6,7 @@ prompt: |
 
   The points $P$ and $Q$ are the *foci* of the ellipse, and $|PZ|$ denotes the distance between the points $P$ and $Z$.
 
-  Let $a > 1$. A certain ellipse passes through the points $(\pm a, 0)$ and $(0, \pm 1)$, and both coordinate axes are its axes of symmetry. Its foci then lie on the $x$-axis.
+  Let $a > 1$. A certain ellipse passes through the points $(\pm a, 0)$ and $(0, \pm 1)$, and it is symmetrical about both coordinate axes. Its foci then lie on the $x$-axis.
 
   Determine the coordinates of the foci in terms of $a$. Also show that the ellipse has the equation
 

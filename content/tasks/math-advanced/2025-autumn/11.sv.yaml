@@ -8,7 +8,7 @@ prompt: |
 
   Låt $a > 1$. En ellips går genom punkterna $(\pm a, 0)$ och $(0, \pm 1)$, och båda koordinataxlarna är symmetriaxlar för den. Dess brännpunkter ligger då på $x$-axeln.
 
-  Bestäm brännpunkternas koordinater med hjälp av talet $a$. Visa dessutom att ellipsen har ekvationen
+  Bestäm brännpunkternas koordinater uttryckta med hjälp av talet $a$. Visa dessutom att ellipsen har ekvationen
 
   $$\frac{x^2}{a^2} + y^2 = 1.$$
 
@@ -31,7 +31,7 @@ explanation: |
   ### Brännpunkterna ligger innanför ellipsen
   Om brännpunkterna vet man till en början bara att de ligger på $x$-axeln. Beteckna $P = (p, 0)$ och $Q = (q, 0)$, där $p \le q$. Tänk dig en punkt som rör sig längs $x$-axeln.
 
-  - På sträckan $PQ$ är summan av avstånden $|PQ|$. Den är mindre än $k$, så ingen av ellipsens punkter ligger på sträckan.
+  - På sträckan $PQ$ är summan av avstånden lika med $|PQ|$. Den är mindre än $k$, så ingen av ellipsens punkter ligger på sträckan.
   - Till höger om sträckan växer båda avstånden när punkten avlägsnar sig. Summan kan alltså vara $k$ på bara ett ställe. Detsamma gäller till vänster om sträckan.
 
   Av ellipsens punkter $(-a, 0)$ och $(a, 0)$ måste därför den ena ligga till vänster om sträckan och den andra till höger om den. Alltså är $-a < p \le q < a$.
@@ -46,7 +46,7 @@ explanation: |
   ### Brännpunkternas koordinater
   Enligt Pythagoras sats är avståndet från punkten $(0, 1)$ till vardera brännpunkten $\sqrt{c^2 + 1}$.
 
-  ![En ellips och dess brännpunkter P och Q på avståndet c från origo. Från punkten (0, 1) är avståndet a till vardera brännpunkten. Den markerade rätvinkliga triangeln har kateterna 1 och c och hypotenusan a.](11-foci.svg)
+  ![En ellips och dess brännpunkter P och Q på avståndet c från origo. Avståndet från punkten (0, 1) till vardera brännpunkten är a. Den markerade rätvinkliga triangeln har kateterna 1 och c och hypotenusan a.](11-foci.svg)
 
   Också summan av de här avstånden är $k = 2a$:
 

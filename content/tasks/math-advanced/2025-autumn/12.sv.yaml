@@ -10,7 +10,7 @@ parts:
     text: 'Låt $f(x) = 3x + 2$. Ge ett exempel på en sådan funktion $g\colon [1, 2] \to \mathbf{R}$ att $f$ och $g$ är ortogonala.'
     criteria:
       - text: Du valde att pröva en funktion som innehåller minst en parameter.
-      - text: 'Den funktion du valde byter för ett lämpligt värde på parametern tecken i intervallet $[1, 2]$, såsom $g(x) = x - c$.'
+      - text: 'För ett lämpligt värde på parametern byter den funktion du valde tecken i intervallet $[1, 2]$, såsom $g(x) = x - c$.'
       - text: 'Du beräknade integralen av produkten $f(x)g(x)$ över intervallet $[1, 2]$. För funktionen $g(x) = x - c$ är den $10 - 13c/2$. Du får poängen också om du med programvara löste ut parametern direkt ur villkoret att den här integralen är noll.'
       - text: 'Du bestämde det värde på parametern för vilket integralen är noll. För funktionen $g(x) = x - c$ är det $c = 20/13$.'
   - number: "12.2"
