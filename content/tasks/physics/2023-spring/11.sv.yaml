@@ -1,6 +1,6 @@
 title: Rymdteleskopet James Webb
 prompt: |
-  Rymdteleskopet James Webb sköts upp med en Ariane 5-raket från Franska Guyana den 25 december 2021. Det observerar huvudsakligen infraröd strålning, och dess objekt är till exempel de mest avlägsna galaxerna och planeter som kretsar kring andra stjärnor.
+  Rymdteleskopet James Webb sköts upp med en Ariane 5-raket från Franska Guyana den 25 december 2021. Det observerar huvudsakligen infraröd strålning, och till observationsobjekten hör till exempel de mest avlägsna galaxerna och planeter som kretsar kring andra stjärnor.
 
   Teleskopet är placerat i solens och jordens Lagrangepunkt L2. Där kretsar det kring solen så att solen, jorden och teleskopet hela tiden ligger ungefär på samma räta linje, i den här ordningen. Anta att teleskopets avstånd från jorden inte förändras.
 substitutionNote: Bilderna av teleskopet och dess bana har ersatts med appens egna schematiska figurer. De värden som i provet söktes i tabellboken har samlats i en tabell.
@@ -56,7 +56,7 @@ explanation: |
   Varje kropp sänder ut värmestrålning. Strålningen från en rumstempererad kropp är kraftigast vid en våglängd på cirka 10 µm, alltså just i det infraröda området. Om teleskopet var varmt **skulle dess egen värmestrålning dränka den svaga strålningen från avlägsna objekt**, precis som om spegeln i ett vanligt teleskop glödde. När speglarna och mätinstrumenten kyls ner försvagas deras strålning kraftigt och förskjuts mot längre våglängder.
 
   ### 11.2
-  Värme kan överföras genom ledning, genom konvektion med ett ämne eller genom strålning. Solen hettar upp sköldens yttre yta. **I ett sammanhängande skikt skulle värmen ledas genom materialet** till ytan på teleskopets sida, som skulle värmas upp och stråla mot speglarna.
+  Värme kan överföras genom ledning, genom konvektion med strömmande materia eller genom strålning. Solen hettar upp sköldens yttre yta. **I ett sammanhängande skikt skulle värmen ledas genom materialet** till ytan på teleskopets sida, som skulle värmas upp och stråla mot speglarna.
 
   Mellan de separata skikten finns **vakuum, där värme inte leds** och inte heller överförs genom konvektion. Energin kommer över mellanrummet bara som strålning. Blanka ytor sänder ut och absorberar strålning dåligt, och en del av den slipper ut i rymden vid springornas kanter. Varje skikt är därför kallare än det föregående.
 

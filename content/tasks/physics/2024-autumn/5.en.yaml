@@ -50,7 +50,7 @@ explanation: |
 
   $$\begin{aligned} G_\text{DM} &= \gamma\,\frac{m_\text{D} M}{r_\text{D}^2} \\ &\approx 1.400 \cdot 10^{14}\ \text{N}. \end{aligned}$$
 
-  The masses of the moons are known to three figures, so the forces are **6.54 · 10⁶ N** and **1.40 · 10¹⁴ N**. The ratio $G_\text{DM}/G_\text{DP}$ is **2.14 · 10⁷**. So Mars attracts Deimos with a force more than 20 million times as great as Phobos does.
+  The masses of the moons are known to three figures, so the forces are **6.54 · 10⁶ N** and **1.40 · 10¹⁴ N**. The ratio $G_\text{DM}/G_\text{DP}$ is **2.14 · 10⁷**. So Mars attracts Deimos more than 20 million times as strongly as Phobos does.
 
   ### 5.2
   The force between the moons is negligible even compared with the force with which Mars attracts Deimos. Phobos is heavier and closer to the planet, so Mars attracts it more strongly still. The attraction of Deimos can therefore be left out, and there is no air resistance in space. Only the gravitational force of Mars, $G_\text{PM}$, remains in the free-body diagram. No force is needed in the direction of motion, because the speed does not change.

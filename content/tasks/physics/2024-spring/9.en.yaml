@@ -34,7 +34,7 @@ material: |
   In the interval 840–1020 min there is a reading every half hour, and otherwise every hour. At night the power is zero.
 parts:
   - number: "9.1"
-    text: Production varies with the time of day if only because in early August the sun is above the horizon only from roughly 5 to 22 hours after midnight. Give three other reasons why production varies within the same day.
+    text: One reason why production varies with the time of day is that in early August the sun is above the horizon only from roughly 5:00 to 22:00. Give three other reasons why production varies within the same day.
     criteria:
       - text: You gave reasons that change production in the course of a day.
         items:

@@ -44,7 +44,7 @@ parts:
           - text: Du nämnde att panelernas verkningsgrad försämras när de värms upp.
           - text: Du nämnde någon annan giltig orsak, till exempel att ljus från en lågt stående sol dämpas mer i atmosfären.
   - number: "9.2"
-    text: Vilken är den största energi som kraftverket kunde producera under ett dygn i början av augusti? Rita utgående från tabellen en graf som lämpar sig för ändamålet och bestäm energin ur den.
+    text: Vilken är den största energi som kraftverket skulle kunna producera under ett dygn i början av augusti? Rita utgående från tabellen en graf som lämpar sig för ändamålet och bestäm energin ur den.
     criteria:
       - text: Du valde för varje tidpunkt den största av de olika dagarnas effekter.
       - text: Du ritade den största effekten som funktion av klockslaget eller av tiden från midnatt.
@@ -107,7 +107,7 @@ explanation: |
   | 14–17 | 19,6 | 0,5 | 9,80 |
   | 17–22 | 6,25 | 1 | 6,25 |
 
-  Sammanlagt är arean 25,9 kWh. Kraftverket kunde alltså på ett dygn producera högst **cirka 26 kWh**, det vill säga 93 MJ.
+  Sammanlagt är arean 25,9 kWh. På ett dygn skulle kraftverket alltså kunna producera högst **cirka 26 kWh**, det vill säga 93 MJ.
 
   ### 9.3
   Energi samlas snabbast när effekten är störst. Toppen i grafen i deluppgift 9.2 är flack: effekten hålls på 3,5 kilowatt i intervallet 900–990 min. Produktionen är alltså som störst **ungefär klockan 15.00–16.30, det vill säga i 90 minuter**.

@@ -48,9 +48,9 @@ explanation: |
   - **The refraction of light from air into water.** The ray bends towards the normal to the surface. According to Huygens' principle, the wavefront turns because the part of it that reaches the water first travels more slowly.
 
   ### 8.2
-  **Very faint light on an image sensor.** Light is dimmed until it is extremely faint and is directed onto a sensitive sensor. The sensor is not exposed evenly and dimly; instead, individual dots appear on it in different places at different times.
+  **Very faint light on an image sensor.** Light is dimmed until it is extremely faint and is directed onto a sensitive image sensor. The sensor is not exposed evenly and dimly; instead, individual dots appear on it in different places at different times.
 
-  The energy of a wave would be spread over the whole surface at once. The dots are explained by the light interacting with the sensor as photons, each of which gives up all its energy at one spot. If there is a double slit in front, the dots gradually build up into an interference pattern, and both sides of light are seen in the same experiment.
+  The energy of a wave would be spread over the whole surface at once. The dots are explained by the light interacting with the sensor as photons, each of which gives up all its energy at one spot. If there is a double slit in front, the dots gradually build up into an interference pattern, and both aspects of light are seen in the same experiment.
 
   An equally good example is **Compton's experiment**. When X-rays are scattered by graphite, the wavelength of some of the radiation increases, and the larger the scattering angle, the larger the increase. A photon collides elastically with an electron, like a billiard ball, so that energy and momentum are conserved. The electron takes some of the energy, so the scattered photon has a longer wavelength. The photoelectric experiment is also acceptable, provided that you explain it as an encounter between one photon and one electron.
 

@@ -30,7 +30,7 @@ parts:
     criteria:
       - text: Du angav att kolven utför arbete på gasen.
       - text: Du angav att ingen värme hinner överföras från gasen.
-      - text: Du namngav den första huvudsatsen och drog med den, utgående från både arbetet och värmen, slutsatsen att den inre energin ökar.
+      - text: Du namngav den första huvudsatsen och använde den för att utgående från både arbetet och värmen dra slutsatsen att den inre energin ökar.
   - number: "9.2.1"
     intro: "**Skede 2.** Kolven hålls i det nedre läget."
     text: Vad händer enligt mätningen med luftens temperatur i skede 2, och vad beror det på?
@@ -42,14 +42,14 @@ parts:
     criteria:
       - text: Du angav att arbetet är noll.
       - text: Du angav att gasen avger värme.
-      - text: Du namngav den första huvudsatsen och drog med den, utgående från både arbetet och värmen, slutsatsen att den inre energin minskar.
+      - text: Du namngav den första huvudsatsen och använde den för att utgående från både arbetet och värmen dra slutsatsen att den inre energin minskar.
   - number: "9.3.1"
     intro: "**Skede 3.** Kolven släpps och far upp."
     text: Vad händer med luftens inre energi i skede 3? Förklara med en lämplig huvudsats i termodynamiken.
     criteria:
       - text: Du angav att den expanderande gasen utför arbete.
       - text: Du angav att ingen värme hinner överföras till gasen.
-      - text: Du namngav den första huvudsatsen och drog med den, utgående från både arbetet och värmen, slutsatsen att den inre energin minskar.
+      - text: Du namngav den första huvudsatsen och använde den för att utgående från både arbetet och värmen dra slutsatsen att den inre energin minskar.
   - number: "9.3.2"
     text: Vad händer enligt mätningen med luftens temperatur i skede 3, och vad beror det på?
     criteria:
@@ -71,7 +71,7 @@ explanation: |
 
   $$\Delta U = Q + W$$
 
-  Här är $Q$ den värme som överförts till gasen och $W$ det arbete som utförts på gasen. Ställ två frågor i varje skede. Rör sig kolven? Om inte, är arbetet noll. Hinner värme överföras? I ett snabbt skede hinner den knappast det.
+  Här är $Q$ den värme som överförts till gasen och $W$ det arbete som utförts på gasen. Ställ två frågor i varje skede. Rör sig kolven? Om inte, är arbetet noll. Hinner värme överföras? I ett snabbt skede hinner nästan ingen värme överföras.
 
   ### 9.1.1
   **Trycket ökar** från 100 kPa till cirka 250 kPa. Enligt graferna halveras volymen och temperaturen stiger från 290 K till cirka 365 K. I tillståndsekvationen minskar alltså nämnaren medan täljaren ökar, och båda förändringarna höjer trycket. Någon beräkning krävs inte, men den bekräftar förklaringen:

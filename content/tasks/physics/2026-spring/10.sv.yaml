@@ -1,6 +1,6 @@
 title: Ett gammaspektrum
 prompt: |
-  Mätningen av gammaspektret från ett radioaktivt preparat har simulerats med olika inställningar. Välj bland resultaten dem som du behöver i varje deluppgift, och ange i ditt svar vilka resultat du använde.
+  Mätningen av gammaspektret från ett radioaktivt preparat har simulerats med olika inställningar. Välj ut de resultat som du behöver i varje deluppgift, och ange i ditt svar vilka resultat du använde.
 substitutionNote: I provet användes en simulering där man själv valde inställningarna. Den har ersatts med appens egen beskrivning, egna figurer och resultattabeller. De mätvärden som behövs i modellösningen följer nämndens lösning. De övriga mätvärdena och spektren är illustrativa.
 material: |
   **Försöksuppställning.** Preparatet (1) placeras alltid på samma ställe framför detektorn (3). Mellan dem kan man sätta en blyskiva (2), och mätningen kan också göras utan preparat. Detektorn mäter energin $E$ för varje gammafoton som den registrerar. En dator (4) sorterar observationerna i energiintervall med bredden 10 keV och ritar ett linjespektrum där linjens höjd är antalet fotoner $N$ som hamnat i intervallet. I simuleringen påverkar blyskivan inte de resultat som fås utan preparat.
@@ -93,7 +93,7 @@ explanation: |
 
   $$\begin{aligned} N_0 &= 1\,863 - 352 = 1\,511, \\ N &= 1\,123 - 352 = 771. \end{aligned}$$
 
-  ![Mätvärdena i intervallet 340–350 keV med 0, 1 och 2 mm bly. Den grå bakgrunden är alltid 352 fotoner. Preparatets blå andel är 1 511, 1 076 och 771 fotoner.](10-net-counts.svg)
+  ![Mätvärdena i intervallet 340–350 keV med 0, 1 och 2 mm bly. Den grå bakgrunden är alltid 352 fotoner. Preparatets andel, i blått, är 1 511, 1 076 och 771 fotoner.](10-net-counts.svg)
 
   Intensiteten är strålningens energi per area och tid. Fotonens energi, detektorns area och mättiden är desamma i mätningarna, så **intensiteten är direkt proportionell mot antalet fotoner**:
 

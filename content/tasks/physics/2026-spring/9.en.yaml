@@ -11,7 +11,7 @@ material: |
   | Specific latent heat of fusion | 506 kJ/kg |
 parts:
   - number: "9.1"
-    text: At the bottom of a lava flow, a thin layer that conducts heat poorly solidifies, and the molten lava advances on top of it. Consider a freshly erupted batch of lava that has an initial volume of 1.0 m³ and flows at a speed of 0.25 m/s. Assume that the batch loses heat by conduction alone and that the average power is 15 kW. How far does the batch travel before it has solidified completely?
+    text: The bottom of a lava flow solidifies into a thin layer that conducts heat poorly, and the molten lava advances on top of it. Consider a freshly erupted batch of lava that has an initial volume of 1.0 m³ and flows at a speed of 0.25 m/s. Assume that the batch loses heat by conduction alone and that the average power is 15 kW. How far does the batch travel before it has solidified completely?
     criteria:
       - text: 'You wrote the heat released in cooling, $cm\Delta T$, and the heat released in solidifying, $sm$, and used both correctly.'
       - text: 'You obtained an equation in symbols for the distance in terms of the heat, for example $x = vQ/P$.'
