@@ -38,6 +38,8 @@ explanation: |
 
   ![Map of the Atlantic. Arrow A runs from Europe to the Americas, arrow B from the Americas to Europe, and two arrows C from Africa to the Caribbean and Brazil.](1-exchange.svg)
 
+  *The base map has been simplified from Natural Earth data.*
+
   - **A, to the Americas:** wheat, rice, sugar cane and coffee; horses, cattle, pigs and sheep; and smallpox, measles and influenza.
   - **B, from the Americas:** potatoes, maize, cassava, tomatoes, cocoa, tobacco and turkeys, and probably syphilis.
   - **C:** the transport of enslaved Africans, which followed from the exchange.

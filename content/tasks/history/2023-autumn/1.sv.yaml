@@ -38,6 +38,8 @@ explanation: |
 
   ![Karta över Atlanten. Pil A går från Europa till Amerika, pil B från Amerika till Europa och två pilar C från Afrika till Karibien och Brasilien.](1-exchange.svg)
 
+  *Baskartan är förenklad utifrån data från Natural Earth.*
+
   - **A, till Amerika:** vete, ris, sockerrör och kaffe, hästar, nötkreatur, svin och får samt smittkoppor, mässling och influensa.
   - **B, från Amerika:** potatis, majs, maniok, tomat, kakao, tobak och kalkon samt sannolikt syfilis.
   - **C:** transporterna av förslavade afrikaner, som var en följd av utbytet.

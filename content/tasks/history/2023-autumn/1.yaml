@@ -49,6 +49,8 @@ explanation: |
 
   ![Atlantin kartta. Nuoli A kulkee Euroopasta Amerikkaan, nuoli B Amerikasta Eurooppaan ja kaksi nuolta C Afrikasta Karibialle ja Brasiliaan.](1-exchange.svg)
 
+  *Karttapohja on pelkistetty Natural Earth -aineistosta.*
+
   - **A, Amerikkaan:** vehnä, riisi, sokeriruoko ja kahvi, hevonen, nauta, sika ja lammas sekä isorokko, tuhkarokko ja influenssa.
   - **B, Amerikasta:** peruna, maissi, maniokki, tomaatti, kaakao, tupakka ja kalkkuna sekä todennäköisesti kuppa.
   - **C:** orjuutettujen afrikkalaisten kuljetukset, jotka seurasivat vaihdosta.

@@ -27,6 +27,8 @@ explanation: |
 
   ![Map of East Asia. A small island, 2, lies off the south-east coast of a large state, 1. To its north are countries 3 and 4, and to its south is an island state, 5.](2-map.svg)
 
+  *The base map has been simplified from Natural Earth data.*
+
   China (1) and Taiwan (2) are separated by a strait about 130 kilometres wide at its narrowest. South Korea (3), Japan (4) and the Philippines (5) are allies of the United States. Taiwan lies in the middle of the chain that separates China from the open Pacific.
 
   ### Two Chinas

@@ -27,6 +27,8 @@ explanation: |
 
   ![Karta över Östasien. Den lilla ön 2 ligger utanför sydostkusten av den stora staten 1. Norr om ön ligger länderna 3 och 4 och söder om den östaten 5.](2-map.svg)
 
+  *Baskartan är förenklad utifrån data från Natural Earth.*
+
   Kina (1) och Taiwan (2) skiljs åt av ett sund som är omkring 130 kilometer brett där det är som smalast. Sydkorea (3), Japan (4) och Filippinerna (5) är allierade med USA. Taiwan ligger mitt i den kedja som skiljer Kina från det öppna Stilla havet.
 
   ### Två Kina

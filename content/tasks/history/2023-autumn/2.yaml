@@ -37,6 +37,8 @@ explanation: |
 
   ![Itä-Aasian kartta. Pieni saari 2 on suuren valtion 1 kaakkoisrannikon edustalla. Sen pohjoispuolella ovat maat 3 ja 4 ja eteläpuolella saarivaltio 5.](2-map.svg)
 
+  *Karttapohja on pelkistetty Natural Earth -aineistosta.*
+
   Kiinan (1) ja Taiwanin (2) erottaa kapeimmillaan noin 130 kilometriä leveä salmi. Etelä-Korea (3), Japani (4) ja Filippiinit (5) ovat Yhdysvaltojen liittolaisia. Taiwan on keskellä ketjua, joka erottaa Kiinan avoimesta Tyynestämerestä.
 
   ### Kaksi Kiinaa

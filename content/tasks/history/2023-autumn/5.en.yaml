@@ -44,6 +44,8 @@ explanation: |
 
   ![Approximate map of the Baltic Sea. Sweden, Finland and northern Estonia are light blue. The dark blue areas 1–5 are east of Finland, in the Baltic lands, on the Norwegian border, on islands in the Baltic Sea, in northern Germany and on the south and west coasts of Sweden.](5-map.svg)
 
+  *The base map has been simplified from Natural Earth data.*
+
   The light blue area is the realm in about 1600. The most important new territories were these:
 
   1. The province of Kexholm and Ingria from Russia (Treaty of Stolbovo, 1617)

@@ -44,6 +44,8 @@ explanation: |
 
   ![En ungefärlig karta över Östersjön. Sverige, Finland och norra Estland är ljusblå. De mörkblå områdena 1–5 ligger öster om Finland, i Baltikum, vid gränsen mot Norge, på öar i Östersjön, i norra Tyskland samt på Sveriges syd- och västkust.](5-map.svg)
 
+  *Baskartan är förenklad utifrån data från Natural Earth.*
+
   Det ljusblå området är riket omkring år 1600. De viktigaste nya områdena var följande:
 
   1. Kexholms län och Ingermanland från Ryssland (freden i Stolbova 1617)

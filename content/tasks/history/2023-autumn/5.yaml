@@ -54,6 +54,8 @@ explanation: |
 
   ![Suuntaa antava Itämeren kartta. Ruotsi, Suomi ja Pohjois-Viro ovat vaaleansinisiä. Tummansiniset alueet 1–5 ovat Suomen itäpuolella, Baltiassa, Norjan rajalla, Itämeren saarilla, Pohjois-Saksassa sekä Ruotsin etelä- ja länsirannikolla.](5-map.svg)
 
+  *Karttapohja on pelkistetty Natural Earth -aineistosta.*
+
   Vaaleansininen alue on valtakunta vuoden 1600 tienoilla. Tärkeimmät uudet alueet olivat nämä:
 
   1. Käkisalmen lääni ja Inkeri Venäjältä (Stolbovan rauha 1617)

@@ -96,6 +96,8 @@ explanation: |
 
   ![Map of Europe. Western Europe, Scandinavia, Italy, Greece and Turkey are blue (1), and the Soviet Union and eastern Europe red (2). Finland (3), Spain (4) and Yugoslavia are grey.](8-map.svg)
 
+  *The base map has been simplified from Natural Earth data.*
+
   The countries that took part in the programme (1), and the Soviet Union and its sphere of influence (2). Finland (3), Franco's Spain (4) and Yugoslavia also remained outside.
 
   ### 8.2

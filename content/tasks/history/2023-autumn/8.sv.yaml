@@ -96,6 +96,8 @@ explanation: |
 
   ![Karta över Europa. Västeuropa, Skandinavien, Italien, Grekland och Turkiet är blå (1), Sovjetunionen och östra Europa röda (2). Finland (3), Spanien (4) och Jugoslavien är grå.](8-map.svg)
 
+  *Baskartan är förenklad utifrån data från Natural Earth.*
+
   De länder som deltog i programmet (1) samt Sovjetunionen och dess maktsfär (2). Utanför stod också Finland (3), Francos Spanien (4) och Jugoslavien.
 
   ### 8.2

@@ -111,6 +111,8 @@ explanation: |
 
   ![Euroopan kartta. Länsi-Eurooppa, Skandinavia, Italia, Kreikka ja Turkki ovat sinisiä (1), Neuvostoliitto ja itäinen Eurooppa punaisia (2). Suomi (3), Espanja (4) ja Jugoslavia ovat harmaita.](8-map.svg)
 
+  *Karttapohja on pelkistetty Natural Earth -aineistosta.*
+
   Ohjelmaan osallistuneet maat (1) sekä Neuvostoliitto ja sen valtapiiri (2). Ulkopuolelle jäivät myös Suomi (3), Francon Espanja (4) ja Jugoslavia.
 
   ### 8.2

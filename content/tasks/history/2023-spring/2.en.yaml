@@ -26,6 +26,8 @@ explanation: |
 
   ![A map of south-eastern Europe. The north-western part of the Balkan Peninsula is coloured, with a point S in the middle of it. An arrow points at the area from the north (1). Another arrow runs from the north-east (2) across the Black Sea to the straits, beyond which lies area 3.](2-map.svg)
 
+  *The base map has been simplified from Natural Earth data.*
+
   Austria-Hungary (1) and Russia (2) sought to move into the areas from which the Ottoman Empire (3) was retreating. The ring marks the Turkish Straits and S marks Sarajevo. The later Yugoslavia is coloured orange.
 
   ### What did Bismarck mean?

@@ -26,6 +26,8 @@ explanation: |
 
   ![Karta över sydöstra Europa. Balkanhalvöns nordvästra del är färglagd, och mitt i den finns punkten S. En pil pekar mot området från norr (1). En annan pil går från nordost (2) över Svarta havet till sunden, och bortom dem ligger område 3.](2-map.svg)
 
+  *Baskartan är förenklad utifrån data från Natural Earth.*
+
   Österrike-Ungern (1) och Ryssland (2) strävade in i de områden som Osmanska riket (3) drog sig tillbaka från. Ringen visar de turkiska sunden och S Sarajevo. Det senare Jugoslavien är färglagt med orange.
 
   ### Vad menade Bismarck?

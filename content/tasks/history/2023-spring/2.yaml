@@ -36,6 +36,8 @@ explanation: |
 
   ![Kaakkois-Euroopan kartta. Balkanin niemimaan luoteisosa on väritetty, ja sen keskellä on piste S. Alueelle osoittaa nuoli pohjoisesta (1). Toinen nuoli kulkee koillisesta (2) Mustanmeren yli salmille, joiden takana on alue 3.](2-map.svg)
 
+  *Karttapohja on pelkistetty Natural Earth -aineistosta.*
+
   Itävalta-Unkari (1) ja Venäjä (2) pyrkivät alueille, joilta osmanien valtakunta (3) vetäytyi. Rengas osoittaa Turkin salmet ja S Sarajevon. Myöhempi Jugoslavia on väritetty oranssilla.
 
   ### Mitä Bismarck tarkoitti?

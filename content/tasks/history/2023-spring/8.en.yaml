@@ -71,6 +71,8 @@ explanation: |
 
   ![A map of Europe with years in red: Italy 1922; Portugal, Poland and Lithuania 1926; Yugoslavia 1929; Germany and Austria 1933; Estonia, Latvia and Bulgaria 1934; Greece 1936; Romania 1938; and Spain 1939. There are blue dots in northern and western Europe and in Czechoslovakia.](8-map.svg)
 
+  *The base map has been simplified from Natural Earth data.*
+
   A red number shows the year in which a dictator or an authoritarian regime came to power: in Italy in 1922; in Portugal, Poland and Lithuania in 1926; in Yugoslavia in 1929; in Germany and Austria in 1933; in Estonia, Latvia and Bulgaria in 1934; in Greece in 1936; in Romania in 1938; and in the whole of Spain in 1939. The Soviet Union, Hungary and Spain's dictatorship of the 1920s, for example, are not marked. The blue dots are democracies at the beginning of 1938.
 
   **The phenomenon affected most of the continent.** Most of the dictatorships were not fascist but authoritarian regimes that relied on the army, such as Józef Piłsudski's Poland and Konstantin Päts's Estonia. Of the new states of continental Europe, only Finland and Czechoslovakia remained democracies, the latter until Germany carved it up in 1938–1939. In Finland, President Svinhufvud quelled the Mäntsälä rebellion in 1932, and the Agrarian League and the Social Democrats joined the same government in 1937. The Depression alone, then, did not bring democracy down. What was decisive was whether the moderate parties and the leaders of the state defended it.

@@ -71,6 +71,8 @@ explanation: |
 
   ![Karta över Europa med röda årtal: Italien 1922, Portugal, Polen och Litauen 1926, Jugoslavien 1929, Tyskland och Österrike 1933, Estland, Lettland och Bulgarien 1934, Grekland 1936, Rumänien 1938 och Spanien 1939. De blå punkterna finns i Nord- och Västeuropa och i Tjeckoslovakien.](8-map.svg)
 
+  *Baskartan är förenklad utifrån data från Natural Earth.*
+
   Den röda siffran anger vilket år en diktator eller en auktoritär regim kom till makten: i Italien 1922, i Portugal, Polen och Litauen 1926, i Jugoslavien 1929, i Tyskland och Österrike 1933, i Estland, Lettland och Bulgarien 1934, i Grekland 1936, i Rumänien 1938 och i hela Spanien 1939. Till exempel Sovjetunionen, Ungern och Spaniens diktatur på 1920-talet är inte markerade. De blå punkterna är demokratier i början av år 1938.
 
   **Fenomenet gällde största delen av världsdelen.** De flesta diktaturerna var inte fascistiska utan auktoritära regimer som stödde sig på armén, såsom Józef Piłsudskis Polen och Konstantin Päts Estland. Av de nya staterna på det europeiska fastlandet förblev bara Finland och Tjeckoslovakien demokratier, det senare tills Tyskland styckade det 1938–1939. I Finland stävjade president Svinhufvud Mäntsäläupproret 1932, och Agrarförbundet och socialdemokraterna gick in i samma regering 1937. Depressionen ensam fällde alltså inte demokratin. Det avgörande var om de moderata partierna och statsledningen försvarade den.

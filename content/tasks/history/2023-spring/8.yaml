@@ -84,6 +84,8 @@ explanation: |
 
   ![Euroopan kartta, jossa on punaisia vuosilukuja: Italia 1922, Portugali, Puola ja Liettua 1926, Jugoslavia 1929, Saksa ja Itävalta 1933, Viro, Latvia ja Bulgaria 1934, Kreikka 1936, Romania 1938 ja Espanja 1939. Siniset pisteet ovat Pohjois- ja Länsi-Euroopassa sekä Tšekkoslovakiassa.](8-map.svg)
 
+  *Karttapohja on pelkistetty Natural Earth -aineistosta.*
+
   Punainen luku kertoo, minä vuonna diktaattori tai autoritaarinen hallinto nousi valtaan: Italiassa 1922, Portugalissa, Puolassa ja Liettuassa 1926, Jugoslaviassa 1929, Saksassa ja Itävallassa 1933, Virossa, Latviassa ja Bulgariassa 1934, Kreikassa 1936, Romaniassa 1938 ja koko Espanjassa 1939. Esimerkiksi Neuvostoliittoa, Unkaria ja Espanjan 1920-luvun diktatuuria ei ole merkitty. Siniset pisteet ovat demokratioita vuoden 1938 alussa.
 
   **Ilmiö koski suurinta osaa maanosaa.** Useimmat diktatuurit eivät olleet fasistisia vaan armeijaan nojaavia autoritaarisia hallintoja, kuten Józef Piłsudskin Puola ja Konstantin Pätsin Viro. Manner-Euroopan uusista valtioista demokratioina pysyivät vain Suomi ja Tšekkoslovakia, jälkimmäinen siihen asti, kun Saksa pilkkoi sen 1938–1939. Suomessa presidentti Svinhufvud taltutti Mäntsälän kapinan 1932, ja maalaisliitto ja sosiaalidemokraatit menivät samaan hallitukseen 1937. Lama ei siis yksin kaatanut demokratiaa. Ratkaisevaa oli, puolustivatko maltilliset puolueet ja valtion johto sitä.

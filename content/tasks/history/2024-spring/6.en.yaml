@@ -1,7 +1,7 @@
 title: The image of Africa in The Star of Africa
 prompt: |
   The board game *The Star of Africa* (*Afrikan tähti*) by Kari Mannerla (1930–2006) dates from 1951. In autumn 2021 it was the subject of a heated public dispute. How do Africa and Africans appear on the game board? Analyse the image conveyed by the game board with the help of material 6.A.
-substitutionNote: The exam had a picture of the game board. It has been replaced with the app's own description and diagram, based on the motifs mentioned by the Matriculation Examination Board and on general information about the game. The diagram does not reproduce the game board, and the routes and the positions of the motifs are approximate.
+substitutionNote: The exam had a picture of the game board. It has been replaced with the app's own description and diagram, based on the motifs mentioned by the Matriculation Examination Board and on general information about the game. The diagram does not reproduce the game board, and the routes and the positions of the motifs are approximate. The base map has been simplified from Natural Earth data.
 material: |
   ### 6.A The game board of The Star of Africa
 

@@ -1,7 +1,7 @@
 title: Bilden av Afrika i Afrikas stjärna
 prompt: |
   Kari Mannerlas (1930–2006) brädspel *Afrikas stjärna* är från 1951. Hösten 2021 var det föremål för en häftig offentlig debatt. Hur framstår Afrika och afrikanerna på spelbrädet? Analysera med hjälp av material 6.A den bild som brädet förmedlar.
-substitutionNote: I provet fanns en bild av spelbrädet. Den har ersatts med appens egen beskrivning och skiss, som bygger på de bildmotiv som nämnden nämner och på allmänna uppgifter om spelet. Skissen är ingen kopia av brädet, och rutterna och motivens placering är ungefärliga.
+substitutionNote: I provet fanns en bild av spelbrädet. Den har ersatts med appens egen beskrivning och skiss, som bygger på de bildmotiv som nämnden nämner och på allmänna uppgifter om spelet. Skissen är ingen kopia av brädet, och rutterna och motivens placering är ungefärliga. Baskartan är förenklad utifrån data från Natural Earth.
 material: |
   ### 6.A Spelbrädet i Afrikas stjärna
 

@@ -73,6 +73,8 @@ explanation: |
 
   ![A map of Europe in 1955. Most of Western Europe, as well as Greece and Turkey, is blue. The Soviet Union (1) is red, and its seven allies are pink. West Germany (2) lies on the border between the areas, and Austria (3) is grey.](8-blocs.svg)
 
+  *The base map has been simplified from Natural Earth data.*
+
   NATO (blue) and the Warsaw Pact (shades of red) in 1955. The Soviet Union (1), West Germany (2) and Austria (3) are marked on the map.
 
   **The immediate cause was West Germany's NATO membership.** The North Atlantic grouping in the treaty is NATO, which West Germany joined in May 1955, only about a week before the Warsaw treaty. The German invasion and occupation were fresh in people's memories in the East, so arming the Germans aroused genuine fear. The alliance was built as a counterweight to NATO: the promise of assistance in Article 4 corresponds to NATO's Article Five.
@@ -89,6 +91,8 @@ explanation: |
   **Rice's interpretation** explains why the alliance grew even though the threat had receded. Militarily NATO means collective defence; politically it means a community of Western democracies. The conditions of membership were largely about reforming society, and the initiative came from the applicants, who wanted to be part of the West. The interpretation can still be supplemented: Poland and the Baltic states remembered Soviet rule and were also seeking military protection against Russia.
 
   ![A map of Europe in spring 2024. East of the dark blue countries is a light blue zone stretching from Estonia to the Balkans. Finland and Sweden are green. Russia (R) is pink, and Ukraine (U) and Georgia (G) are grey.](8-enlargement.svg)
+
+  *The base map has been simplified from Natural Earth data.*
 
   The dark blue countries belonged to NATO at the end of 1990. The light blue ones joined in 1999–2020 and the green ones in 2023–2024. R is Russia, U Ukraine and G Georgia.
 

@@ -73,6 +73,8 @@ explanation: |
 
   ![Karta över Europa år 1955. Största delen av Västeuropa samt Grekland och Turkiet är blå. Sovjetunionen (1) är röd, och dess sju allierade är ljusröda. Västtyskland (2) ligger vid gränsen mellan områdena, och Österrike (3) är grått.](8-blocs.svg)
 
+  *Baskartan är förenklad utifrån data från Natural Earth.*
+
   Nato (blått) och Warszawapakten (röda nyanser) år 1955. På kartan har Sovjetunionen (1), Västtyskland (2) och Österrike (3) märkts ut.
 
   **Den omedelbara orsaken var Västtysklands Natomedlemskap.** Fördragets nordatlantiska gruppering är Nato, som Västtyskland anslöt sig till i maj 1955, bara ungefär en vecka före fördraget i Warszawa. I öst hade man Tysklands anfall och ockupation i färskt minne, så upprustningen av tyskarna väckte äkta rädsla. Pakten byggdes upp som en motvikt till Nato: löftet om bistånd i artikel 4 motsvarar Natos femte artikel.
@@ -89,6 +91,8 @@ explanation: |
   **Rices tolkning** förklarar varför alliansen växte trots att hotet hade gett vika. Militärt betyder Nato ett gemensamt försvar, politiskt en gemenskap av västliga demokratier. Medlemsvillkoren gällde till stor del samhällsreformer, och initiativet kom från de sökande, som ville bli en del av väst. Tolkningen kan ändå kompletteras: Polen och de baltiska länderna mindes sovjetväldet och sökte också militärt skydd med tanke på Ryssland.
 
   ![Karta över Europa våren 2024. Öster om de mörkblå länderna finns en ljusblå zon från Estland till Balkan. Finland och Sverige är gröna. Ryssland (R) är ljusrött, Ukraina (U) och Georgien (G) är grå.](8-enlargement.svg)
+
+  *Baskartan är förenklad utifrån data från Natural Earth.*
 
   De mörkblå länderna hörde till Nato i slutet av 1990. De ljusblå anslöt sig 1999–2020 och de gröna 2023–2024. R är Ryssland, U Ukraina och G Georgien.
 

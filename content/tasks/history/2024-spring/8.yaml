@@ -88,6 +88,8 @@ explanation: |
 
   ![Euroopan kartta vuonna 1955. Suurin osa Länsi-Euroopasta sekä Kreikka ja Turkki ovat sinisiä. Neuvostoliitto (1) on punainen, ja sen seitsemän liittolaista ovat vaaleanpunaisia. Länsi-Saksa (2) on alueiden rajalla, ja Itävalta (3) on harmaa.](8-blocs.svg)
 
+  *Karttapohja on pelkistetty Natural Earth -aineistosta.*
+
   Nato (sininen) ja Varsovan liitto (punaisen sävyt) vuonna 1955. Karttaan on merkitty Neuvostoliitto (1), Länsi-Saksa (2) ja Itävalta (3).
 
   **Välitön syy oli Länsi-Saksan Nato-jäsenyys.** Sopimuksen Pohjois-Atlantin ryhmittymä on Nato, johon Länsi-Saksa liittyi toukokuussa 1955, vain noin viikkoa ennen Varsovan sopimusta. Saksan hyökkäys ja miehitys olivat idässä tuoreessa muistissa, joten saksalaisten aseistaminen herätti aitoa pelkoa. Liitto rakennettiin Naton vastapainoksi: artiklan 4 avunantolupaus vastaa Naton viidettä artiklaa.
@@ -104,6 +106,8 @@ explanation: |
   **Ricen tulkinta** selittää, miksi liitto kasvoi, vaikka uhka oli väistynyt. Sotilaallisesti Nato tarkoittaa yhteistä puolustusta, poliittisesti läntisten demokratioiden yhteisöä. Jäsenehdot koskivat paljolti yhteiskunnan uudistamista, ja aloite tuli hakijoilta, jotka halusivat osaksi länttä. Tulkintaa voi silti täydentää: Puola ja Baltian maat muistivat neuvostovallan ja hakivat myös sotilaallista turvaa Venäjän varalta.
 
   ![Euroopan kartta keväällä 2024. Tummansinisten maiden itäpuolella on vaaleansininen vyöhyke Virosta Balkanille. Suomi ja Ruotsi ovat vihreitä. Venäjä (R) on vaaleanpunainen, Ukraina (U) ja Georgia (G) ovat harmaita.](8-enlargement.svg)
+
+  *Karttapohja on pelkistetty Natural Earth -aineistosta.*
 
   Tummansiniset maat kuuluivat Natoon vuoden 1990 lopussa. Vaaleansiniset liittyivät 1999–2020 ja vihreät 2023–2024. R on Venäjä, U Ukraina ja G Georgia.
 

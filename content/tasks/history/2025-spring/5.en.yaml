@@ -1,7 +1,7 @@
 title: Witch trials
 prompt: |
   How did witch trials differ between western and eastern Finland? Analyse the differences and discuss the reasons for them. Use texts 5.A and 5.B to help you.
-substitutionNote: The exam's two extracts have been replaced by the app's own texts, which are based on research. They show the same main differences as the exam's material, but the examples may be different. The map has been added by the app.
+substitutionNote: The exam's two extracts have been replaced by the app's own texts, which are based on research. They show the same main differences as the exam's material, but the examples may be different. The map has been added by the app. The base map has been simplified from Natural Earth data.
 material: |
   ### 5.A From the district courts of Åland and the west coast
 

@@ -1,7 +1,7 @@
 title: Häxprocesserna
 prompt: |
   Hur skilde sig häxprocesserna i västra och östra Finland från varandra? Analysera skillnaderna och diskutera orsakerna till dem. Ta hjälp av texterna 5.A och 5.B.
-substitutionNote: Provets två textutdrag har ersatts med appens egna texter, som bygger på forskning. I dem finns samma huvudsakliga skillnader som i provets material, men exemplen kan vara andra. Kartan är appens tillägg.
+substitutionNote: Provets två textutdrag har ersatts med appens egna texter, som bygger på forskning. I dem finns samma huvudsakliga skillnader som i provets material, men exemplen kan vara andra. Kartan är appens tillägg. Baskartan är förenklad utifrån data från Natural Earth.
 material: |
   ### 5.A Från tingen på Åland och västkusten
 

@@ -26,6 +26,8 @@ explanation: |
 
   ![Map of Africa with the countries coloured by when they became independent. Much of the north became independent in the 1950s, West and Central Africa mainly in 1960, Algeria and most of East Africa in 1961–1968, and many countries in southern Africa in 1974–1990.](6-map.svg)
 
+  *The base map has been simplified from Natural Earth data.*
+
   The colour shows the date of independence, and the borders are those of today. The numbered countries are 1 Ghana, 2 Algeria, 3 Kenya, 4 Angola and 5 Mozambique. South Sudan is given the same colour as Sudan. Eritrea and Western Sahara, shown in white, came under the control of a neighbour after the colonial period.
 
   ### The colonies demanded freedom

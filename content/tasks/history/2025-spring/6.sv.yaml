@@ -26,6 +26,8 @@ explanation: |
 
   ![Karta över Afrika där länderna är färglagda efter när de blev självständiga. En stor del av norra Afrika blev självständig på 1950-talet, Väst- och Centralafrika huvudsakligen 1960, Algeriet och största delen av Östafrika 1961–1968 och många länder i södra Afrika 1974–1990.](6-map.svg)
 
+  *Baskartan är förenklad utifrån data från Natural Earth.*
+
   Färgen anger när landet blev självständigt, och gränserna är de nuvarande. De numrerade länderna är 1 Ghana, 2 Algeriet, 3 Kenya, 4 Angola och 5 Moçambique. Sydsudan har samma färg som Sudan. Eritrea och Västsahara, som är markerade med vitt, hamnade efter kolonialtiden under ett grannlands kontroll.
 
   ### Kolonierna krävde frihet

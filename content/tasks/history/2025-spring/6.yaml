@@ -37,6 +37,8 @@ explanation: |
 
   ![Afrikan kartta, jossa maat on väritetty itsenäistymisajan mukaan. Suuri osa pohjoisesta itsenäistyi 1950-luvulla, Länsi- ja Keski-Afrikka pääosin 1960, Algeria ja suurin osa Itä-Afrikasta 1961–1968 ja moni eteläisen Afrikan maa 1974–1990.](6-map.svg)
 
+  *Karttapohja on pelkistetty Natural Earth -aineistosta.*
+
   Väri kertoo itsenäistymisen ajankohdan, ja rajat ovat nykyiset. Numeroidut maat ovat 1 Ghana, 2 Algeria, 3 Kenia, 4 Angola ja 5 Mosambik. Etelä-Sudan on väritetty Sudanin mukaan. Valkoisella merkityt Eritrea ja Länsi-Sahara joutuivat siirtomaakauden jälkeen naapurinsa haltuun.
 
   ### Siirtomaat vaativat vapautta

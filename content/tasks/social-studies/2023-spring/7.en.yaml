@@ -1,7 +1,7 @@
 title: The state of democracy in the world
 prompt: |
   Chart 7.A shows how common four types of regime were in the world in 1972–2020. Map 7.B shows how strong liberal democracy was in different countries in 2020. Answer both parts.
-substitutionNote: The exam's charts have been replaced with the app's own drawings, based on the V-Dem Institute's democracy assessments and the World Bank's population figures. Chart 7.A has been fitted to the board's description, so its figures are indicative. The assessments on the map were updated later, and an individual country's category may differ from the map in the exam.
+substitutionNote: The exam's charts have been replaced with the app's own drawings, based on the V-Dem Institute's democracy assessments and the World Bank's population figures. Chart 7.A has been fitted to the board's description, so its figures are indicative. The assessments on the map were updated later, and an individual country's category may differ from the map in the exam. The sources are V-Dem (CC BY-SA 4.0) as processed by Our World in Data, the World Bank's World Development Indicators (CC BY 4.0) and, for the base map, Natural Earth.
 material: |
   ### 7.A Types of regime, 1972–2020
 

@@ -1,7 +1,7 @@
 title: Demokratins tillstånd i världen
 prompt: |
   Diagram 7.A visar hur vanliga fyra styrelseformer var i världen åren 1972–2020. Karta 7.B visar hur stark den liberala demokratin var i olika länder år 2020. Besvara båda deluppgifterna.
-substitutionNote: Provets diagram har ersatts med appens egna, som bygger på V-Dem-institutets demokratibedömningar och Världsbankens befolkningssiffror. Diagram 7.A har anpassats till nämndens beskrivning, så siffrorna i det är riktgivande. Kartans bedömningar har uppdaterats i efterhand, och ett enskilt lands klass kan avvika från kartan i provet.
+substitutionNote: Provets diagram har ersatts med appens egna, som bygger på V-Dem-institutets demokratibedömningar och Världsbankens befolkningssiffror. Diagram 7.A har anpassats till nämndens beskrivning, så siffrorna i det är riktgivande. Kartans bedömningar har uppdaterats i efterhand, och ett enskilt lands klass kan avvika från kartan i provet. Källorna är V-Dem (CC BY-SA 4.0) i bearbetning av Our World in Data, Världsbankens World Development Indicators (CC BY 4.0) och för baskartans del Natural Earth.
 material: |
   ### 7.A Styrelseformer 1972–2020
 

@@ -1,7 +1,7 @@
 title: Germany, France and the European Union
 prompt: |
   Materials 9.A–9.C show three meetings between the leaders of France and Germany in the period since the Second World War. Answer both parts.
-substitutionNote: The exam had three photographs. They have been replaced with the app's own descriptions and simplified drawings, which convey the gestures and symbols but not the exact composition. The occasions and dates have been inferred from the board's description.
+substitutionNote: The exam had three photographs. They have been replaced with the app's own descriptions and simplified drawings, which convey the gestures and symbols but not the exact composition. The occasions and dates have been inferred from the board's description. The base map has been simplified from Natural Earth data.
 material: |
   *The drawings and descriptions were made for the app. Use them to analyse the situations and the news photographs published of them.*
 

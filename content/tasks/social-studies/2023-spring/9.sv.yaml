@@ -1,7 +1,7 @@
 title: Tyskland, Frankrike och Europeiska unionen
 prompt: |
   Material 9.A–9.C visar tre möten mellan Frankrikes och Tysklands ledare från tiden efter andra världskriget. Besvara båda deluppgifterna.
-substitutionNote: I provet fanns tre fotografier. De har ersatts med appens egna beskrivningar och förenklade teckningar, som förmedlar gesterna och symbolerna men inte den exakta kompositionen. Tillfällena och tidpunkterna har härletts ur nämndens beskrivning.
+substitutionNote: I provet fanns tre fotografier. De har ersatts med appens egna beskrivningar och förenklade teckningar, som förmedlar gesterna och symbolerna men inte den exakta kompositionen. Tillfällena och tidpunkterna har härletts ur nämndens beskrivning. Baskartan är förenklad utifrån data från Natural Earth.
 material: |
   *Teckningarna och beskrivningarna är gjorda för appen. Analysera med hjälp av dem situationerna och de nyhetsbilder som publicerades av dem.*
 
