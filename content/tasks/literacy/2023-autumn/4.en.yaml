@@ -48,9 +48,9 @@ explanation: |
 
   **Place.** Harrowmere is a realistically depicted manor: the house has a name of its own, and it has a drawing room, a library, an east wing and a dumb waiter. It is *kuusi mailia* (‘six miles’) to the station, so we are in the countryside. The English names, the pounds and shillings and the taking of tea point to Britain.
 
-  **Time.** No year is mentioned. The grand piano is brought by horses, water for washing is carried to the room, and a pony can be had for twenty pounds. On the other hand, the railway and the wind-up gramophone are already in use. The clues fit the early 1900s.
+  **Time.** No year is mentioned. The grand piano is brought by horses, water for washing is carried to the room, and a pony can be had for twenty pounds. On the other hand, the railway and the wind-up gramophone are already in use. The clues fit the early 20th century.
 
-  **The social setting.** The family has a gardener and Betsy, who we can infer is a servant, and the children play music and row. The form of address *lady Thackwell* and the ancestors *kullatuissa kehyksissä* (‘in gilded frames’) tell of an old, aristocratic family. The roof leaking into a Chinese bowl may suggest an aristocrat’s nonchalance, or that the splendour has begun to decay.
+  **The social setting.** The family has a gardener and Betsy, who we can infer is a servant, and the children play music and go rowing. The form of address *lady Thackwell* and the ancestors *kullatuissa kehyksissä* (‘in gilded frames’) tell of an old, aristocratic family. The roof leaking into a Chinese bowl may suggest an aristocrat’s nonchalance, or that the splendour has begun to decay.
 
   **The ideological setting.** Only winning is good enough for the father: members of the family came first, *tai sitten he eivät osallistuneet* (‘or else they did not take part’). The trophies are polished but the roof is not repaired, so what matters most is what can be seen. The mother buys a recommendation, which is at once a way of protecting her daughter and of keeping up appearances. The siblings are close, but even they make bets, and Imogen reminds her brother that the grand piano cost more than the pony. The *tyhjä kohta* (‘empty space’) on the mantelpiece shows what the setting does to her: she believes that only an achievement will win her a place in the family.
 

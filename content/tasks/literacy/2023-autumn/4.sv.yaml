@@ -50,7 +50,7 @@ explanation: |
 
   **Tiden.** Inget årtal nämns. Flygeln fraktas med hästar, tvättvattnet bärs till rummet och en ponny får man för tjugo pund. Å andra sidan är järnvägen och vevgrammofonen redan i bruk. Ledtrådarna passar in på början av 1900-talet.
 
-  **Den sociala miljön.** Familjen har en trädgårdsmästare och Betsy, som man kan sluta sig till är en tjänare, och barnen musicerar och ror. Tilltalet *lady Thackwell* och förfäderna *kullatuissa kehyksissä* (”i förgyllda ramar”) vittnar om en gammal förnäm släkt. Taket som läcker ner i en kinesisk skål kan tyda på aristokratisk sorglöshet eller på att prakten har börjat förfalla.
+  **Den sociala miljön.** Familjen har en trädgårdsmästare och Betsy, som av allt att döma hör till tjänstefolket, och barnen musicerar och ror. Tilltalet *lady Thackwell* och förfäderna *kullatuissa kehyksissä* (”i förgyllda ramar”) vittnar om en gammal förnäm släkt. Taket som läcker ner i en kinesisk skål kan tyda på aristokratisk sorglöshet eller på att prakten har börjat förfalla.
 
   **Den ideologiska miljön.** För fadern duger bara seger: släktens medlemmar kom först, *tai sitten he eivät osallistuneet* (”eller så deltog de inte”). Priserna putsas men taket lagas inte, så det viktigaste är det som syns. Modern köper en rekommendation, vilket på samma gång är ett sätt att skydda dottern och att värna om fasaden. Syskonen står varandra nära, men också de slår vad, och Imogen påminner sin bror om att flygeln kostade mer än ponnyn. Spiselkransens *tyhjä kohta* (”tomma plats”) visar vad miljön gör med henne: hon tror att hon får en plats i familjen först genom en prestation.
 

@@ -56,17 +56,17 @@ explanation: |
   ### 1.1 Tes och syfte
   Tesen är det huvudpåstående som allt annat i texten stöder. Pröva ditt förslag genom att fråga om det förklarar varje stycke. För att försvara coronapasset skulle varken kejsaren eller Estland behövas, så tesen måste vara bredare: **Finland måste överge sitt långsamma beslutsfattande, som tar skydd bakom paragrafer.** Påståendet syns som en bild i rubriken och mer direkt i ingressen, alltså det inledande stycket: om rädslan för formfel heter det *ei ole enää varaa* (”den har vi inte längre råd med”). Att utvidga passet är ett åtgärdsförslag som har härletts ur tesen, *vasta alkua* (”bara början”). Argumenten består av exempel där lagens bokstav och *maalaisjärki* (”bondförnuftet”) ställs mot varandra.
 
-  Syftet är det som texten är tänkt att åstadkomma. Kaarnivaara vill att läsaren ska börja se noggrannheten, som har betraktats som en dygd, som räddhågsenhet och kräva förändring. Tidpunkten är gynnsam, för *toisen koronajoulun alla* (”inför den andra coronajulen”) har folk tröttnat på restriktionerna.
+  Syftet är det som texten är tänkt att åstadkomma. Kaarnivaara vill att läsaren ska börja se räddhågsenhet i den noggrannhet som har ansetts vara en dygd, och kräva förändring. Tidpunkten är gynnsam, för *toisen koronajoulun alla* (”inför den andra coronajulen”) har folk tröttnat på restriktionerna.
 
   ### 1.1 Målgrupp
-  **Kolumnen riktar sig till ganska välutbildade vuxna finländare som följer med i samhället, och via dem till beslutsfattarna.** Det kan man sluta sig till av fyra saker.
+  **Kolumnen riktar sig till ganska välutbildade vuxna finländare som följer samhällsfrågorna, och via dem till beslutsfattarna.** Det kan man sluta sig till av fyra saker.
 
   - **Förutsatta kunskaper.** *Muistamme kaikki* (”vi minns alla”) förutsätter att läsaren känner till Aleksis Kivis Seitsemän veljestä (Sju bröder), fast varken verket eller författaren nämns vid namn. Inte heller februarimanifestet från 1899, som inskränkte Finlands självstyre, förklaras.
   - **Ordförråd.** De främmande orden *legalismi* (betoning av lagens bokstav) och *dogmi* (lärosats) samt anspelningen på den absurda teatern förutsätter allmänbildning. De vardagliga *mäihä* (”flax”) och *hopi hopi* (”raska på”) lättar upp texten och gör att också andra hänger med.
   - **Tilltal.** Kravet *Päättäjien täytyy* (”beslutsfattarna måste”) är avsett att läsas av makthavarna. Uttrycket *me muut* (”vi andra”) avslöjar ändå att den primära läsaren är väljaren.
   - **Publiceringskanal.** En avgiftsfri nyhetssajt når en bred publik, och en fast kolumnist har sina egna följare.
 
-  En sådan publik påverkas av Kaarnivaaras etos, alltså den bild han ger av sig själv: han är en beläst och skämtsam professor men också en far- eller morfar som längtar efter sina barnbarn. Några forskningsrön om passets effekt lägger han inte fram, och en geofysiker är ingen expert på epidemier eller juridik. Den som läser en kolumn väntar sig också framför allt en personlig syn på saken.
+  En sådan publik påverkas av Kaarnivaaras etos, alltså den bild han ger av sig själv: han är en beläst och skämtsam professor men också en far- eller morfar som längtar efter sina barnbarn. Några forskningsrön om passets effekt lägger han inte fram, och en geofysiker är ingen expert på epidemier eller juridik. Den som läser en kolumn väntar sig ju framför allt en personlig syn på saken.
 
   ### 1.2 Greppens gemensamma funktion
   Börja med ett sammanfattande påstående: **greppen gör dröjandet löjligt och handling till det enda förnuftiga alternativet.** Gå sedan från strukturen till satserna och orden. I svaret ryms sju eller åtta grepp när du för vart och ett anger namn, exempel och funktion.

@@ -23,7 +23,7 @@ parts:
       - text: You interpreted Inkeri’s conflicted attitude to Raili.
         levels:
           - text: You stated that Raili both frightens or angers her and fascinates her.
-          - text: You supported the conflict with the text, for example with the simile of the tooth or the hiding of her tears.
+          - text: You gave evidence of the conflict from the text, for example the simile of the tooth or the hiding of her tears.
       - text: You interpreted the balance of power between the girls with examples from the text.
         items:
           - text: You showed that the reckless Raili leads and tests the more cautious Inkeri.
@@ -51,7 +51,7 @@ explanation: |
 
   **Rhythm and foreshadowing.** The early winter is dealt with in a few sentences, but on the stairs the narration slows until it advances step by step. At the same time, the creaking stair lodges in the reader’s mind. When the text later states *Alhaalla narahti kahdestoista porras* (‘down below, the twelfth stair creaked’), the reader knows without explanation that someone is coming. The creak is also effective because it is preceded by two false alarms: the white men and the faceless creature were explained, but now both girls are in the attic, and the sound cannot be a prank by either of them. In the escape, the rhythm quickens into a list: *palotikkaat, hanki, aita, katu* (‘the fire ladder, the snow, the fence, the street’).
 
-  **Gaps and characters.** A gap is something that the text leaves to the reader’s imagination. We are not told who the Stoker (*Lämmittäjä*) is or *mitä hän poltti* (‘what he burned’), and whoever climbs the stairs is not even seen. That person is only *askel ja kolahdus* (‘a step and a clunk’) and wheezing breath. There is no safety: the girls are small, the mother is at work, and the only companion bites, disappears and threatens to hit.
+  **Gaps and characters.** A gap is something that the text leaves to the reader’s imagination. We are not told who the Stoker (*Lämmittäjä*) is or *mitä hän poltti* (‘what he burned’), and whoever climbs the stairs is not even seen. That person is only *askel ja kolahdus* (‘a step and a clunk’) and wheezing breath. There is no safety: the girls are small, the mother is at work, and the only companion bites, disappears and threatens violence.
 
   **The horror tradition.** A deserted hospital, a door that opens as if by itself, a candle and a faceless figure are the ingredients of a ghost story, so the reader knows to expect the worst. The simile *aivan kuin talo olisi nieleskellyt* (‘just as if the house were swallowing’) turns even the building into a beast that the girls have ended up inside.
 
@@ -66,7 +66,7 @@ explanation: |
 
   **The turning point reveals the dependence.** By blowing out the candle, Inkeri does to Raili what Raili did to her: she disappears. Raili’s lines move from a command (*Sytytä*, ‘light it’) to a threat (*Minä lyön*, ‘I’ll hit you’) and a plea (*Inkeri, älä mene*, ‘Inkeri, don’t go’). She says Inkeri’s name for the first time. Now it also becomes clear why she always *vilkaisi taakseen* (‘glanced back’): she is brave only when someone is watching. For Inkeri the moment is *onnellisin* (‘the happiest’), because she learns that she matters. Her shame, in turn, shows that even the good girl enjoyed power.
 
-  **Raili remains an enigma.** The narrator is the adult Inkeri (*häpeän sitä yhä*, ‘I am still ashamed of it’), so Raili’s feelings have to be inferred from her actions. The marks on her arms may hint at a violent home. In that case, her hardness would be a protective shell and bossing the only way she knows of asking for company. Present such a conclusion as a possibility, since the text does not confirm it.
+  **Raili remains an enigma.** The narrator is the adult Inkeri (*häpeän sitä yhä*, ‘I am still ashamed of it’), so Raili’s feelings have to be inferred from her actions. The marks on her arms may hint at a violent home. In that case, her hardness would be a protective shell and ordering Inkeri about would be the only way she knows of asking for company. Present such a conclusion as a possibility, since the text does not confirm it.
 
   **The ending restores order only on the surface.** Raili dictates a version of events in which she did not lose (*Se sammui vedosta*, ‘the draught blew it out’). Then she hides the mitten so that Inkeri will have to come (*pakko tulla*) tomorrow too. Inkeri notices the lie and protects Raili as she did at the start of the chapter, but now she knows why she is being ordered about. The distance of three paces has shortened to two: the girls have grown closer, but they do not walk side by side.
 

@@ -33,7 +33,7 @@ parts:
         items:
           - text: Relationer är för huvudpersonen ett socialt kapital att dra nytta av.
           - text: Kunskap om konst är för henne ett kulturellt kapital som främjar karriären.
-          - text: Titeln syftar också på att vara på sin vakt, på livstid eller på inre resurser.
+          - text: Titeln syftar också på att vara på sin vakt, på den tid man har att leva eller på inre resurser.
       - text: Du lade fram en helhetstolkning som bygger på titeln.
         levels:
           - text: Du angav ett tema, till exempel att hålla dödsskräcken under kontroll eller kritik av nyttotänkandet.
@@ -44,7 +44,7 @@ explanation: |
   ### 3.1
   **Tes.** Berättandet påminner om bokföring: jagberättaren rapporterar noggrant allt utom sina känslor, som läsaren måste sluta sig till.
 
-  **Berättare och perspektiv.** De yttre händelserna är få, och huvudrollen spelas av de iakttagelser och kalkyler som en kurator gör på en arbetsresa. Hon iakttar både andra och sig själv. Wien beskrivs knappt, och till och med de närstående förblir namnlösa och definieras genom henne (*mieheni*, ”min man”, *kurssitoverilleni*, ”till min kurskamrat”). Däremot får läsaren veta spårvagnens nummer och biljettens pris. Summorna och siffrorna är ett **motiv**, det vill säga ett återkommande, betydelsebärande element: de vittnar om ett behov av att ha kontroll över livet.
+  **Berättare och perspektiv.** De yttre händelserna är få, och huvudrollen spelas av de iakttagelser och kalkyler som en konstkurator gör på en arbetsresa. Hon iakttar både andra och sig själv. Wien beskrivs knappt, och till och med de närstående förblir namnlösa och definieras genom henne (*mieheni*, ”min man”, *kurssitoverilleni*, ”till min kurskamrat”). Däremot får läsaren veta spårvagnens nummer och biljettens pris. Summorna och siffrorna är ett **motiv**, det vill säga ett återkommande, betydelsebärande element: de vittnar om ett behov av att ha kontroll över livet.
 
   **Opålitlighet.** Med siffror är berättaren noggrann, men sig själv tolkar hon fel. Påståendet *Nukun hyvin* (”jag sover bra”) följs genast av att hon vaknar klockan 3.40, *kuten edellisinäkin öinä* (”liksom de föregående nätterna”). Den fruktade torsdagen påstås vara *aivan tavallinen* (”alldeles vanlig”), och blodsockret får duga som förklaring till att hon blir som förlamad. Läsaren förstår mer än berättaren medger. Det är knappast en slump att mannen håller kvar sin fru i telefonen tills torsdagen är över: dagboken ligger under just den blå mapp som berättaren har nämnt för honom, så han har antagligen läst kalkylerna.
 

@@ -56,7 +56,7 @@ explanation: |
   4. Visualisering (*visualization*): mamman läser i fåtöljen, och familjen skrattar.
   5. Handling (*action*): kollegan griper telefonen, och tittaren uppmanas att be om en demonstration.
 
-  **Motargumenten vederläggs.** Familjens gamla kvinna, *isoäiti* (barnens mormor eller farmor), säger högt det som tittaren befarar: maskinen river sönder tvätten, blir dyr och är svår att använda. Varje invändning får genast ett svar. När den strängaste kritikern till slut konstaterar *Ehjä on* (”helt är det”), väger vittnesmålet tyngre än en försäljares lovord.
+  **Motargumenten vederläggs.** Familjens gamla kvinna, *isoäiti* (barnens mormor eller farmor), säger högt det som tittaren befarar: maskinen river sönder tvätten, blir dyr och är svår att använda. Varje invändning får genast ett svar. När den strängaste kritikern till slut konstaterar *Ehjä on* (”lakanet är helt”), väger vittnesmålet tyngre än en försäljares lovord.
 
   **Förnuft och känsla.** Animationen visar vad som händer inne i den främmande apparaten, och den leende skjortan gör den ofarlig. Ingenjörerna, garantin och fabrikens långa historia bygger upp förtroendet för märket. Till känslorna vädjar den vanliga familjen, Pirkkos barnsliga fråga och orden *kuka teistä suostuisi moisiin työoloihin* (”vem av er skulle gå med på dylika arbetsförhållanden”), som ger mannen dåligt samvete.
 

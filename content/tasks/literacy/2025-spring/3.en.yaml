@@ -1,7 +1,7 @@
 title: The devices and interpretation of a horror story
 prompt: |
   Read the short story *Kahdeksas malja*. Analyse how it creates horror, and present an overall interpretation of it. Aim for an answer of about 4 500 characters.
-substitutionNote: In the exam, candidates read Edgar Allan Poe’s short story Varjo (‘Shadow’). It has been replaced by a short story written for the app in imitation of the Gothic Romanticism of the 1800s. The criteria have been adapted to it.
+substitutionNote: In the exam, candidates read Edgar Allan Poe’s short story Varjo (‘Shadow’). It has been replaced by a short story written for the app in imitation of 19th-century Gothic Romanticism. The criteria have been adapted to it.
 parts:
   - criteria:
       - text: You analysed at least two narrative devices (for example, an unreliable narrator, foreshadowing, delay) and their effect.
