@@ -93,7 +93,7 @@ parts:
       In a certain pansy, the different alleles of one individual show in the flower at the same time, so the flower can be multicoloured. Allele Y produces yellow, B blue and W white. The alleles control the formation of pigments, and regulatory genes determine in which part of the flower the colour genes are active and where they are switched off. The blue colour comes from anthocyanins and the yellow from carotenoids.
 
       | Genotype | Flower colour |
-      | --- | --- |
+      |---|---|
       | YY | all yellow |
       | YB | yellow and blue |
       | YW | yellow and white |

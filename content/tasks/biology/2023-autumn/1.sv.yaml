@@ -93,7 +93,7 @@ parts:
       Hos en viss viol syns samma individs olika alleler samtidigt i blomman, så blomman kan vara flerfärgad. Allelen Y ger gul, B blå och W vit färg. Allelerna styr bildningen av färgämnen, och reglergener bestämmer i vilken del av blomman färggenerna är aktiva och var de är avstängda. Den blå färgen kommer från antocyaner och den gula från karotenoider.
 
       | Genotyp | Blommans färg |
-      | --- | --- |
+      |---|---|
       | YY | helt gul |
       | YB | gul och blå |
       | YW | gul och vit |

@@ -133,7 +133,7 @@ parts:
       Eräällä orvokilla saman yksilön eri alleelit näkyvät kukassa yhtä aikaa, joten kukka voi olla kirjava. Alleeli Y tuottaa keltaista, B sinistä ja W valkoista väriä. Alleelit ohjaavat väriaineiden muodostumista, ja säätelygeenit määräävät, missä kukan osassa värigeenit toimivat ja missä ne ovat sammuksissa. Sininen väri tulee antosyaaneista ja keltainen karotenoideista.
 
       | Genotyyppi | Kukan väri |
-      | --- | --- |
+      |---|---|
       | YY | kokonaan keltainen |
       | YB | keltainen ja sininen |
       | YW | keltainen ja valkoinen |

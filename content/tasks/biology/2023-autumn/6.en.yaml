@@ -8,7 +8,7 @@ material: |
   A granular mineral fertiliser that is placed in the soil at sowing.
 
   | Nutrient | Share of mass |
-  | --- | --- |
+  |---|---|
   | **Nitrogen (N)** | 20.0% |
   | as ammonium nitrogen | 11.5% |
   | as nitrate nitrogen | 8.5% |

@@ -8,7 +8,7 @@ material: |
   Granulerat mineralgödselmedel som myllas ner i jorden i samband med sådden.
 
   | Näringsämne | Andel av massan |
-  | --- | --- |
+  |---|---|
   | **Kväve (N)** | 20,0 % |
   | som ammoniumkväve | 11,5 % |
   | som nitratkväve | 8,5 % |

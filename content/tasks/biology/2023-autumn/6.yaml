@@ -11,7 +11,7 @@ material: |
   Rakeinen kivennäislannoite, joka sijoitetaan maahan kylvön yhteydessä.
 
   | Ravinne | Osuus massasta |
-  | --- | --- |
+  |---|---|
   | **Typpi (N)** | 20,0 % |
   | ammoniumtyppenä | 11,5 % |
   | nitraattityppenä | 8,5 % |

@@ -6,7 +6,7 @@ material: |
   Partial pressure is one gas's share of the pressure of a gas mixture. The amount of oxygen dissolved in the blood is also described by its partial pressure.
 
   | Altitude (km) | Air pressure (kPa) | Oxygen in the air |
-  | --- | --- | --- |
+  |---|---|---|
   | 0 | 101 | 21% |
   | 2 | 81 | 21% |
   | 4 | 63 | 21% |

@@ -6,7 +6,7 @@ material: |
   Partialtrycket är den del av trycket i en gasblandning som en enskild gas står för. Också mängden syre som är löst i blodet beskrivs med partialtrycket.
 
   | Höjd (km) | Lufttryck (kPa) | Syre i luften |
-  | --- | --- | --- |
+  |---|---|---|
   | 0 | 101 | 21 % |
   | 2 | 81 | 21 % |
   | 4 | 63 | 21 % |

@@ -9,7 +9,7 @@ material: |
   Osapaine on yhden kaasun osuus kaasuseoksen paineesta. Myös vereen liuenneen hapen määrää kuvataan osapaineella.
 
   | Korkeus (km) | Ilmanpaine (kPa) | Happea ilmassa |
-  | --- | --- | --- |
+  |---|---|---|
   | 0 | 101 | 21 % |
   | 2 | 81 | 21 % |
   | 4 | 63 | 21 % |

@@ -6,7 +6,7 @@ material: |
   ### 4.A Base triplets of the coding strand of DNA
 
   | Meaning | Triplets |
-  | --- | --- |
+  |---|---|
   | alanine | GCT, GCC, GCA, GCG |
   | arginine | CGT, CGC, CGA, CGG, AGA, AGG |
   | asparagine | AAT, AAC |
@@ -87,7 +87,7 @@ explanation: |
   **Three is the shortest length that is enough.** Each position in the code can hold any of the four bases (A, T, C or G).
 
   | Bases in the code | Combinations | Enough? |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | $4$ | no |
   | 2 | $4^2 = 16$ | no |
   | 3 | $4^3 = 64$ | yes |
@@ -108,7 +108,7 @@ explanation: |
   So divide the messenger RNA into triplets from the beginning, replace U with T and look the triplets up in the table.
 
   | RNA | DNA | Meaning |
-  | --- | --- | --- |
+  |---|---|---|
   | AUG | ATG | methionine (start) |
   | AAA | AAA | lysine |
   | GAC | GAC | aspartic acid |

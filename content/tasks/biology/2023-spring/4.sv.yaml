@@ -6,7 +6,7 @@ material: |
   ### 4.A Bastripletterna i den kodande DNA-strängen
 
   | Betydelse | Tripletter |
-  | --- | --- |
+  |---|---|
   | alanin | GCT, GCC, GCA, GCG |
   | arginin | CGT, CGC, CGA, CGG, AGA, AGG |
   | asparagin | AAT, AAC |
@@ -87,7 +87,7 @@ explanation: |
   **Tre är den kortaste längd som räcker.** På varje plats i koden kan vilken som helst av de fyra baserna stå (A, T, C eller G).
 
   | Baser i koden | Kombinationer | Räcker det? |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | $4$ | nej |
   | 2 | $4^2 = 16$ | nej |
   | 3 | $4^3 = 64$ | ja |
@@ -108,7 +108,7 @@ explanation: |
   Dela alltså in budbärar-RNA i tripletter räknat från början, byt ut U mot T och sök upp tripletterna i tabellen.
 
   | RNA | DNA | Betydelse |
-  | --- | --- | --- |
+  |---|---|---|
   | AUG | ATG | metionin (start) |
   | AAA | AAA | lysin |
   | GAC | GAC | asparaginsyra |

@@ -9,7 +9,7 @@ material: |
   ### 4.A DNA:n koodaavan juosteen emäskolmikot
 
   | Merkitys | Kolmikot |
-  | --- | --- |
+  |---|---|
   | alaniini | GCT, GCC, GCA, GCG |
   | arginiini | CGT, CGC, CGA, CGG, AGA, AGG |
   | asparagiini | AAT, AAC |
@@ -98,7 +98,7 @@ explanation: |
   **Kolme on lyhyin riittävä pituus.** Koodin jokaiseen paikkaan voi tulla mikä tahansa neljästä emäksestä (A, T, C tai G).
 
   | Emäksiä koodissa | Yhdistelmiä | Riittääkö? |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | $4$ | ei |
   | 2 | $4^2 = 16$ | ei |
   | 3 | $4^3 = 64$ | kyllä |
@@ -119,7 +119,7 @@ explanation: |
   Jaa siis lähetti-RNA alusta lukien kolmikoiksi, vaihda U:n tilalle T ja etsi kolmikot taulukosta.
 
   | RNA | DNA | Merkitys |
-  | --- | --- | --- |
+  |---|---|---|
   | AUG | ATG | metioniini (aloitus) |
   | AAA | AAA | lysiini |
   | GAC | GAC | asparagiinihappo |

@@ -12,7 +12,7 @@ material: |
   Each row is one amphipod. The numbers are illustrative.
 
   | Individual | Length (mm) | Plastic (pieces) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | 13 | 1 |
   | 2 | 6 | 0 |
   | 3 | 19 | 3 |

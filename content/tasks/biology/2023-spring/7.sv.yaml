@@ -12,7 +12,7 @@ material: |
   Varje rad är en märlkräfta. Talen är illustrativa.
 
   | Individ | Längd (mm) | Plast (st.) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | 13 | 1 |
   | 2 | 6 | 0 |
   | 3 | 19 | 3 |

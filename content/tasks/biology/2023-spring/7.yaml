@@ -15,7 +15,7 @@ material: |
   Kukin rivi on yksi katka. Luvut ovat havainnollistavia.
 
   | Yksilö | Pituus (mm) | Muovia (kpl) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | 13 | 1 |
   | 2 | 6 | 0 |
   | 3 | 19 | 3 |

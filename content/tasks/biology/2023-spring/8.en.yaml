@@ -83,7 +83,7 @@ explanation: |
   **The other senses complete the flavour.** The most important of them is smell. As you chew, volatile substances rise through the pharynx into the nasal cavity, which has hundreds of different olfactory receptors. Their combinations explain the great number of flavours, and this is why food tastes bland when you have a cold.
 
   | Information | Ice cream | Hamburger |
-  | --- | --- | --- |
+  |---|---|---|
   | Smell | cocoa, vanilla | fried meat, onion |
   | Temperature | cold | warm |
   | Touch | smooth, melting | crisp, chewy |

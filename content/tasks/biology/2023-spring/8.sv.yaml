@@ -83,7 +83,7 @@ explanation: |
   **De andra sinnena kompletterar smaken.** Viktigast av dem är luktsinnet. När du tuggar stiger flyktiga ämnen via svalget upp i näshålan, där det finns hundratals olika luktreceptorer. Kombinationerna av dem förklarar det stora antalet smaker, och därför smakar maten inte mycket när du har snuva.
 
   | Information | Glass | Hamburgare |
-  | --- | --- | --- |
+  |---|---|---|
   | Lukt | kakao, vanilj | stekt kött, lök |
   | Temperatur | kall | varm |
   | Känsel | slät, smältande | frasig, med tuggmotstånd |

@@ -100,7 +100,7 @@ explanation: |
   **Muut aistit täydentävät maun.** Tärkein niistä on hajuaisti. Pureskeltaessa haihtuvia aineita nousee nielun kautta nenäonteloon, jossa on satoja erilaisia hajureseptoreita. Niiden yhdistelmät selittävät makujen suuren määrän, ja siksi ruoka maistuu nuhaisena laimealta.
 
   | Tieto | Jäätelö | Hampurilainen |
-  | --- | --- | --- |
+  |---|---|---|
   | Haju | kaakao, vanilja | paistettu liha, sipuli |
   | Lämpö | kylmä | lämmin |
   | Tunto | sileä, sulava | rapea, pureskeltava |

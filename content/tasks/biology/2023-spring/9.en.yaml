@@ -18,7 +18,7 @@ material: |
   The masses are orders of magnitude. A dagger (†) means that the whole group died out. In the other groups some of the species survived.
 
   | Group | Mass | Way of life |
-  | --- | --- | --- |
+  |---|---|---|
   | Large theropods † | 1–8 t | on land, ate large animals |
   | Ceratopsians † | 1–8 t | on land, ate the leaves of plants |
   | Mammals | usually under 1 kg | on land and in burrows, ate insects and seeds |

@@ -18,7 +18,7 @@ material: |
   Massorna anger storleksordningen. Ett kors (†) betyder att hela gruppen försvann. I de övriga grupperna överlevde en del av arterna.
 
   | Grupp | Massa | Levnadssätt |
-  | --- | --- | --- |
+  |---|---|---|
   | Stora teropoder † | 1–8 t | på land, åt stora djur |
   | Ceratopsier † | 1–8 t | på land, åt blad av växter |
   | Däggdjur | oftast under 1 kg | på land och i hålor, åt insekter och frön |

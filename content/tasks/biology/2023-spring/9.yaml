@@ -21,7 +21,7 @@ material: |
   Massat ovat suuruusluokkia. Risti (†) tarkoittaa, että koko ryhmä hävisi. Muista ryhmistä osa lajeista säilyi.
 
   | Ryhmä | Massa | Elintavat |
-  | --- | --- | --- |
+  |---|---|---|
   | Suuret petoliskot † | 1–8 t | maalla, söivät suuria eläimiä |
   | Sarvinaamat † | 1–8 t | maalla, söivät kasvien lehtiä |
   | Nisäkkäät | yleensä alle 1 kg | maalla ja koloissa, söivät hyönteisiä ja siemeniä |

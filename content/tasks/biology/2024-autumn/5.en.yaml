@@ -26,7 +26,7 @@ parts:
       Next, the researcher crossed one F₁ female with one F₁ male. The table gives the numbers of individuals in the resulting F₂ generation.
 
       | Eyes | Females | Males |
-      | --- | --- | --- |
+      |---|---|---|
       | Red | 363 | 374 |
       | Purple | 119 | 120 |
     text: Above, you deduced the mode of inheritance and the genotype of the F₁ individuals. Using a genetic diagram, deduce what ratio of phenotypes they lead to in the F₂ generation and whether the researcher's result fits it.
@@ -67,7 +67,7 @@ explanation: |
   You can see the same by comparing numbers of individuals. There are 976 offspring, and according to the prediction a quarter of them are purple-eyed.
 
   | Eyes | Expected | Observed |
-  | --- | --- | --- |
+  |---|---|---|
   | Red | 732 (75%) | 737 (75.5%) |
   | Purple | 244 (25%) | 239 (24.5%) |
 

@@ -26,7 +26,7 @@ parts:
       Därefter korsade forskaren en F₁-hona med en F₁-hane. Tabellen visar antalet individer i den F₂-generation som då uppstod.
 
       | Ögon | Honor | Hanar |
-      | --- | --- | --- |
+      |---|---|---|
       | Röda | 363 | 374 |
       | Violetta | 119 | 120 |
     text: Du har ovan slutit dig till nedärvningssättet och F₁-individernas genotyp. Avgör med hjälp av ett korsningsschema vilket talförhållande mellan fenotyperna de leder till i F₂-generationen och om forskarens resultat stämmer med det.
@@ -67,7 +67,7 @@ explanation: |
   Samma sak ser du genom att jämföra individantalen. Avkomlingarna är 976, och enligt förutsägelsen är en fjärdedel av dem violettögda.
 
   | Ögon | Väntat | Observerat |
-  | --- | --- | --- |
+  |---|---|---|
   | Röda | 732 (75 %) | 737 (75,5 %) |
   | Violetta | 244 (25 %) | 239 (24,5 %) |
 

@@ -32,7 +32,7 @@ parts:
       Seuraavaksi tutkija risteytti yhden F₁-naaraan yhden F₁-koiraan kanssa. Taulukossa on näin saadun F₂-sukupolven yksilömäärät.
 
       | Silmät | Naaraita | Koiraita |
-      | --- | --- | --- |
+      |---|---|---|
       | Punaiset | 363 | 374 |
       | Violetit | 119 | 120 |
     text: Olet edellä päätellyt periytymistavan ja F₁-yksilöiden genotyypin. Päättele risteytyskaavion avulla, mikä fenotyyppien lukusuhde niistä seuraa F₂-sukupolveen ja sopiiko tutkijan tulos siihen.
@@ -73,7 +73,7 @@ explanation: |
   Saman näkee vertaamalla yksilömääriä. Jälkeläisiä on 976, ja ennusteen mukaan niistä neljäsosa on violettisilmäisiä.
 
   | Silmät | Odotettu | Havaittu |
-  | --- | --- | --- |
+  |---|---|---|
   | Punaiset | 732 (75 %) | 737 (75,5 %) |
   | Violetit | 244 (25 %) | 239 (24,5 %) |
 

@@ -67,7 +67,7 @@ explanation: |
   In a healthy body, lymphocytes that react to its own structures are weeded out or kept in check. In an autoimmune disease this fails: the immune system **does not recognise some cells as its own**, and T cells and antibodies **attack them**. The target does not leave the body as a pathogen does, so the disease is usually chronic.
 
   | Disease | What is damaged |
-  | --- | --- |
+  |---|---|
   | Type 1 diabetes | The insulin-producing cells of the pancreas |
   | Multiple sclerosis | The myelin sheaths of the central nervous system |
   | Rheumatoid arthritis | The synovial membranes |

@@ -67,7 +67,7 @@ explanation: |
   I en frisk kropp gallras lymfocyter som reagerar på de egna strukturerna bort eller hålls i schack. Vid en autoimmun sjukdom sviker det här: immunsystemet **känner inte igen vissa celler som sina egna**, utan T-celler och antikroppar **angriper dem**. Målet försvinner inte ur kroppen så som en sjukdomsalstrare gör, så sjukdomen är i allmänhet långvarig.
 
   | Sjukdom | Det som skadas |
-  | --- | --- |
+  |---|---|
   | Typ 1-diabetes | Bukspottkörtelns celler som producerar insulin |
   | MS | Myelinskidorna i centrala nervsystemet |
   | Ledgångsreumatism | Ledhinnorna |

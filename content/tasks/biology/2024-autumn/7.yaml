@@ -74,7 +74,7 @@ explanation: |
   Terveessä elimistössä omiin rakenteisiin reagoivat imusolut karsitaan tai pidetään kurissa. Autoimmuunisairaudessa tämä pettää: immuunijärjestelmä **ei tunnista joitakin soluja omikseen**, vaan T-solut ja vasta-aineet **hyökkäävät niitä vastaan**. Kohde ei poistu elimistöstä kuten taudinaiheuttaja, joten sairaus on yleensä pitkäaikainen.
 
   | Sairaus | Vaurion kohde |
-  | --- | --- |
+  |---|---|
   | Tyypin 1 diabetes | Haiman insuliinia tuottavat solut |
   | MS-tauti | Keskushermoston myeliinitupet |
   | Nivelreuma | Nivelkalvot |

@@ -6,7 +6,7 @@ material: |
   ### 11.A The first food
 
   | Nutritional content | Per 100 grams |
-  | --- | --- |
+  |---|---|
   | Energy | 830 kJ |
   | Fat | 5.0 g |
   | Carbohydrate | 13 g |
@@ -23,7 +23,7 @@ material: |
   ### 11.B The second food
 
   | Nutritional content | Per 100 grams |
-  | --- | --- |
+  |---|---|
   | Energy | 200 kJ |
   | Fat | 1.5 g |
   | Carbohydrate | 4.8 g |

@@ -6,7 +6,7 @@ material: |
   ### 11.A Det första livsmedlet
 
   | Näringsinnehåll | Per 100 gram |
-  | --- | --- |
+  |---|---|
   | Energi | 830 kJ |
   | Fett | 5,0 g |
   | Kolhydrater | 13 g |
@@ -23,7 +23,7 @@ material: |
   ### 11.B Det andra livsmedlet
 
   | Näringsinnehåll | Per 100 gram |
-  | --- | --- |
+  |---|---|
   | Energi | 200 kJ |
   | Fett | 1,5 g |
   | Kolhydrater | 4,8 g |

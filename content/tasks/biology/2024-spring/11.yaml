@@ -9,7 +9,7 @@ material: |
   ### 11.A Ensimmäinen elintarvike
 
   | Ravintosisältö | 100 grammassa |
-  | --- | --- |
+  |---|---|
   | Energia | 830 kJ |
   | Rasva | 5,0 g |
   | Hiilihydraatit | 13 g |
@@ -26,7 +26,7 @@ material: |
   ### 11.B Toinen elintarvike
 
   | Ravintosisältö | 100 grammassa |
-  | --- | --- |
+  |---|---|
   | Energia | 200 kJ |
   | Rasva | 1,5 g |
   | Hiilihydraatit | 4,8 g |

@@ -82,7 +82,7 @@ explanation: |
   The letter *r* comes from the population's rate of increase. This strategy pays off in an unstable environment, where a good moment must be used quickly. The letter *K* stands for the carrying capacity of the environment. In a stable environment the population stays close to it, and large, well-tended offspring do well in the competition. Compare a mayfly and an elephant in your mind.
 
   | Feature | Strategy |
-  | --- | --- |
+  |---|---|
   | 2.1.1 Care of offspring | **K** |
   | 2.1.2 Many offspring | **r** |
   | 2.1.3 Late sexual maturity | **K** |

@@ -82,7 +82,7 @@ explanation: |
   Bokstaven *r* kommer från populationens tillväxtkoefficient. Den här strategin lönar sig i en instabil miljö, där ett gynnsamt tillfälle måste utnyttjas snabbt. Bokstaven *K* står för miljöns bärkraft. I en stabil miljö håller sig populationen nära den, och det är stora, välskötta avkomlingar som klarar sig i konkurrensen. Jämför i tankarna en dagslända med en elefant.
 
   | Drag | Strategi |
-  | --- | --- |
+  |---|---|
   | 2.1.1 Vård av avkomman | **K** |
   | 2.1.2 Många avkomlingar | **r** |
   | 2.1.3 Sen könsmognad | **K** |

@@ -118,7 +118,7 @@ explanation: |
   Kirjain *r* tulee populaation kasvukertoimesta. Tämä strategia kannattaa epävakaassa ympäristössä, jossa hyvä hetki on käytettävä nopeasti. Kirjain *K* tarkoittaa ympäristön kantokykyä. Vakaassa ympäristössä populaatio pysyy lähellä sitä, ja kilpailussa pärjäävät suuret, hyvin hoidetut jälkeläiset. Vertaa mielessäsi päivänkorentoa ja norsua.
 
   | Piirre | Strategia |
-  | --- | --- |
+  |---|---|
   | 2.1.1 Jälkeläisten hoito | **K** |
   | 2.1.2 Paljon jälkeläisiä | **r** |
   | 2.1.3 Myöhäinen sukukypsyys | **K** |

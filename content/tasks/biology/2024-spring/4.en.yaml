@@ -66,7 +66,7 @@ explanation: |
   **3. Different food.** Use the figure here.
 
   | Bird | Beak | Food |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | conical | seeds |
   | 2 | very thick | hard seeds |
   | 3 | strong hook | larvae from inside branches |

@@ -66,7 +66,7 @@ explanation: |
   **3. Olika föda.** Använd bilden här.
 
   | Fågel | Näbb | Föda |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | konisk | frön |
   | 2 | mycket tjock | hårda frön |
   | 3 | kraftig krok | larver inne i grenar |

@@ -73,7 +73,7 @@ explanation: |
   **3. Erilainen ravinto.** Käytä tässä kuvaa.
 
   | Lintu | Nokka | Ravinto |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | kartiomainen | siemenet |
   | 2 | hyvin paksu | kovat siemenet |
   | 3 | vahva koukku | toukat oksien sisältä |

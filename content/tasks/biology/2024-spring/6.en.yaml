@@ -7,7 +7,7 @@ material: |
   The values apply to a measurement taken at rest at a clinic. The unit is the millimetre of mercury (mmHg).
 
   | Category | Systolic | Diastolic |
-  | --- | --- | --- |
+  |---|---|---|
   | Optimal | below 120 | below 80 |
   | Normal | 120–129 | 80–84 |
   | High normal | 130–139 | 85–89 |

@@ -7,7 +7,7 @@ material: |
   Värdena gäller mätning i vila på en mottagning. Enheten är millimeter kvicksilver (mmHg).
 
   | Klass | Systoliskt | Diastoliskt |
-  | --- | --- | --- |
+  |---|---|---|
   | Optimalt | under 120 | under 80 |
   | Normalt | 120–129 | 80–84 |
   | Högt normalt | 130–139 | 85–89 |

@@ -10,7 +10,7 @@ material: |
   Arvot koskevat vastaanotolla levossa tehtyä mittausta. Yksikkö on elohopeamillimetri (mmHg).
 
   | Luokka | Systolinen | Diastolinen |
-  | --- | --- | --- |
+  |---|---|---|
   | Ihanne | alle 120 | alle 80 |
   | Normaali | 120–129 | 80–84 |
   | Tyydyttävä | 130–139 | 85–89 |

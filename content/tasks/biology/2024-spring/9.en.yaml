@@ -26,7 +26,7 @@ material: |
   The table shows what proportion of an individual's genome consists of sequences typical of Neanderthals (N) or Denisovans (D).
 
   | Population | N | D |
-  | --- | --- | --- |
+  |---|---|---|
   | Sub-Saharan Africa | about 0% | about 0% |
   | Europe | about 2% | about 0% |
   | East Asia | about 2% | about 0.2% |

@@ -26,7 +26,7 @@ material: |
   Tabellen visar hur stor del av en individs arvsmassa som består av sekvenser som är typiska för neandertalmänniskan (N) eller denisovamänniskan (D).
 
   | Befolkning | N | D |
-  | --- | --- | --- |
+  |---|---|---|
   | Afrika söder om Sahara | cirka 0 % | cirka 0 % |
   | Europa | cirka 2 % | cirka 0 % |
   | Östasien | cirka 2 % | cirka 0,2 % |

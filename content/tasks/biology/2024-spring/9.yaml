@@ -29,7 +29,7 @@ material: |
   Taulukko kertoo, kuinka suuri osa yksilön perimästä on neandertalinihmiselle (N) tai denisovanihmiselle (D) tyypillisiä jaksoja.
 
   | Väestö | N | D |
-  | --- | --- | --- |
+  |---|---|---|
   | Saharan eteläpuolinen Afrikka | noin 0 % | noin 0 % |
   | Eurooppa | noin 2 % | noin 0 % |
   | Itä-Aasia | noin 2 % | noin 0,2 % |

@@ -102,7 +102,7 @@ explanation: |
   Any four of the following are enough.
 
   | Observation | Trait or skill |
-  | --- | --- |
+  |---|---|
   | Walking with a straight back | **upright posture** |
   | Needle between the fingertips | **precision grip** |
   | Fish over the flames | **use of fire** |

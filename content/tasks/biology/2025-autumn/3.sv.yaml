@@ -102,7 +102,7 @@ explanation: |
   Vilka fyra som helst av följande räcker.
 
   | Iakttagelse | Egenskap eller färdighet |
-  | --- | --- |
+  |---|---|
   | Gång med rak rygg | **upprätt ställning** |
   | Nålen mellan fingerspetsarna | **precisionsgrepp** |
   | Fiskarna över lågorna | **användning av eld** |

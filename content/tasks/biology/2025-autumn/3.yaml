@@ -109,7 +109,7 @@ explanation: |
   Mitkä tahansa neljä seuraavista riittävät.
 
   | Havainto | Ominaisuus tai taito |
-  | --- | --- |
+  |---|---|
   | Kävely selkä suorana | **pystyasento** |
   | Neula sormenpäissä | **tarkkuusote** |
   | Kalat liekkien yllä | **tulen käyttö** |

@@ -8,7 +8,7 @@ material: |
   **One person's results in an eight-hour water deprivation test**
 
   | Time (h) | Urine volume (ml) | Urine concentration (mosm/kg) |
-  | --- | --- | --- |
+  |---|---|---|
   | 0 | 480 | 85 |
   | 1 | 470 | 90 |
   | 2 | 460 | 95 |

@@ -8,7 +8,7 @@ material: |
   **En persons resultat i ett åtta timmar långt törstprov**
 
   | Tid (h) | Urinens mängd (ml) | Urinens koncentration (mosm/kg) |
-  | --- | --- | --- |
+  |---|---|---|
   | 0 | 480 | 85 |
   | 1 | 470 | 90 |
   | 2 | 460 | 95 |

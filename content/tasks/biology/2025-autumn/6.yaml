@@ -11,7 +11,7 @@ material: |
   **Erään henkilön tulokset kahdeksan tunnin vesipaastossa**
 
   | Aika (h) | Virtsan määrä (ml) | Virtsan väkevyys (mosm/kg) |
-  | --- | --- | --- |
+  |---|---|---|
   | 0 | 480 | 85 |
   | 1 | 470 | 90 |
   | 2 | 460 | 95 |

@@ -109,7 +109,7 @@ explanation: |
   **The CRISPR technique (B)** edits the cell's own DNA. The researcher designs a guide RNA (4) that pairs with the chosen base sequence, and the Cas9 enzyme cuts the DNA at that site (5). When the cell repairs the break, an error is often left there that makes the gene non-functional. This gives a knockout organism. If the cell is given a repair template, the desired base sequence can be placed at the site.
 
   | Part | Answer |
-  | --- | --- |
+  |---|---|
   | 1.2.1 Knockout | CRISPR (or both) |
   | 1.2.2 Insulin | recombinant DNA |
   | 1.2.3 Desired trait | both |

@@ -109,7 +109,7 @@ explanation: |
   **I CRISPR-tekniken (B)** redigerar man cellens eget DNA. Forskaren utformar ett guide-RNA (4) som parar sig med den valda bassekvensen, och enzymet Cas9 klipper av DNA på det stället (5). När cellen reparerar brottet blir det ofta kvar ett fel som gör att genen inte fungerar. Så får man en knockout-organism. Om cellen får en reparationsmall kan man få in den önskade bassekvensen på stället.
 
   | Deluppgift | Svar |
-  | --- | --- |
+  |---|---|
   | 1.2.1 Knockout | CRISPR (eller båda) |
   | 1.2.2 Insulin | rekombinant-DNA |
   | 1.2.3 Önskad egenskap | båda |

@@ -140,7 +140,7 @@ explanation: |
   **CRISPR-tekniikassa (B)** muokataan solun omaa DNA:ta. Tutkija suunnittelee opas-RNA:n (4), joka pariutuu valitun emäsjakson kanssa, ja Cas9-entsyymi katkaisee DNA:n siitä kohdasta (5). Kun solu korjaa katkoksen, kohtaan jää usein virhe, joka tekee geenistä toimimattoman. Näin saadaan poistogeeninen eliö. Jos solulle annetaan korjausmalli, kohtaan saadaan haluttu emäsjärjestys.
 
   | Kohta | Vastaus |
-  | --- | --- |
+  |---|---|
   | 1.2.1 Poistogeenisyys | CRISPR (tai molemmat) |
   | 1.2.2 Insuliini | yhdistelmä-DNA |
   | 1.2.3 Toivottu ominaisuus | molemmat |

@@ -8,7 +8,7 @@ material: |
   ![The flows of matter between five compartments. Waste (a) passes from compartment 5 to compartment 1. Fatty acids (b), minerals (c) and ammonium ions pass from compartment 1 to compartment 2. From compartment 2, minerals and ammonium ions pass to compartment 3 and biomass (f) to compartment 5. Minerals and nitrate ions pass from compartment 3 to compartment 4. Carbon dioxide passes from compartments 1, 2 and 5 to compartment 4. From compartment 4, oxygen, water and food (d) pass to compartment 5, oxygen to compartment 3 and plant parts (e) to compartment 1. Compartments 2 and 4 have a picture of the sun.](10-loop.svg)
 
   | Compartment | Organisms |
-  | --- | --- |
+  |---|---|
   | 1 | bacteria living in a hot, oxygen-free space |
   | 2 | photoheterotrophic bacteria |
   | 3 | bacteria that need oxygen |

@@ -8,7 +8,7 @@ material: |
   ![Ämnesflödena mellan fem avdelningar. Från avdelning 5 går avfall (a) till avdelning 1. Från avdelning 1 går fettsyror (b), mineralämnen (c) och ammoniumjoner till avdelning 2. Från avdelning 2 går mineralämnen och ammoniumjoner till avdelning 3 samt biomassa (f) till avdelning 5. Från avdelning 3 går mineralämnen och nitratjoner till avdelning 4. Från avdelningarna 1, 2 och 5 går koldioxid till avdelning 4. Från avdelning 4 går syre, vatten och mat (d) till avdelning 5, syre till avdelning 3 och växtdelar (e) till avdelning 1. I avdelningarna 2 och 4 finns en bild av solen.](10-loop.svg)
 
   | Avdelning | Organismer |
-  | --- | --- |
+  |---|---|
   | 1 | bakterier som lever i ett hett och syrefritt utrymme |
   | 2 | fotoheterotrofa bakterier |
   | 3 | bakterier som behöver syre |

@@ -11,7 +11,7 @@ material: |
   ![Viiden osaston väliset ainevirrat. Osastosta 5 kulkee osastoon 1 jätettä (a). Osastosta 1 kulkee osastoon 2 rasvahappoja (b), kivennäisaineita (c) ja ammoniumioneja. Osastosta 2 kulkee osastoon 3 kivennäisaineita ja ammoniumioneja sekä osastoon 5 biomassaa (f). Osastosta 3 kulkee osastoon 4 kivennäisaineita ja nitraatti-ioneja. Osastoista 1, 2 ja 5 kulkee osastoon 4 hiilidioksidia. Osastosta 4 kulkee osastoon 5 happea, vettä ja ruokaa (d), osastoon 3 happea ja osastoon 1 kasvinosia (e). Osastoissa 2 ja 4 on auringon kuva.](10-loop.svg)
 
   | Osasto | Eliöt |
-  | --- | --- |
+  |---|---|
   | 1 | kuumassa ja hapettomassa tilassa eläviä bakteereja |
   | 2 | fotoheterotrofisia bakteereja |
   | 3 | happea tarvitsevia bakteereja |

@@ -18,7 +18,7 @@ material: |
   **Största kontraktionskraft (N) vid olika retningsspänningar**
 
   | Intervall (ms) | 2 V | 4 V | 6 V |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 25 | 1,8 | 4,0 | 4,4 |
   | 50 | 1,5 | 3,4 | 3,8 |
   | 75 | 1,2 | 2,8 | 3,1 |

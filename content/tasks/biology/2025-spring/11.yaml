@@ -21,7 +21,7 @@ material: |
   **Suurin supistusvoima (N) eri ärsytysjännitteillä**
 
   | Väli (ms) | 2 V | 4 V | 6 V |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 25 | 1,8 | 4,0 | 4,4 |
   | 50 | 1,5 | 3,4 | 3,8 |
   | 75 | 1,2 | 2,8 | 3,1 |

@@ -70,7 +70,7 @@ explanation: |
   First find the thin ring, the cambium. Its cells divide and produce xylem inwards and phloem outwards. The xylem gains a new annual ring every summer, so it becomes the widest layer of the stem.
 
   | Part | Name | Function |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | outer bark | protects |
   | **2** | **phloem** | carries sugar |
   | 3 | cambium | produces cells |

@@ -70,7 +70,7 @@ explanation: |
   Leta först upp den tunna ringen, kambiet. Dess celler delar sig och bildar ved inåt och silvävnad utåt. Varje sommar får veden en ny årsring, så den blir stammens bredaste skikt.
 
   | Del | Namn | Uppgift |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | ytterbark | skyddar |
   | **2** | **sildel** | transporterar socker |
   | 3 | kambium | bildar celler |

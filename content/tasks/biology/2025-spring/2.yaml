@@ -91,7 +91,7 @@ explanation: |
   Etsi ensin ohut rengas, jälsi. Sen solut jakautuvat ja tuottavat sisäänpäin puuta ja ulospäin nilaa. Puuta kertyy joka kesä uusi vuosirengas, joten siitä tulee varren levein kerros.
 
   | Osa | Nimi | Tehtävä |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | ulkokuori | suojaa |
   | **2** | **nilaosa** | kuljettaa sokeria |
   | 3 | jälsi | tuottaa soluja |

@@ -59,7 +59,7 @@ explanation: |
   The chromosomes are moved in the same way in both: the nuclear envelope breaks down and spindle fibres pull the chromosomes to the poles of the cell. The difference lies in what is separated. Mitosis separates the identical halves of a replicated chromosome, the sister chromatids. In meiosis the homologous chromosomes first pair up and then end up in different cells.
 
   | Part | Answer |
-  | --- | --- |
+  |---|---|
   | 4.1.1 Spindle fibres | both |
   | 4.1.2 Identical cells | mitosis |
   | 4.1.3 Nuclear envelope breaks down | both |

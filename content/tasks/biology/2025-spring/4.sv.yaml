@@ -59,7 +59,7 @@ explanation: |
   Kromosomerna flyttas på samma sätt i båda: kärnmembranet löses upp och kärnspolens trådar drar kromosomerna till cellens poler. Skillnaden ligger i vad som skiljs åt. I mitosen skiljs den fördubblade kromosomens likadana halvor, systerkromatiderna, åt. I meiosen bildar de homologa kromosomerna först par och hamnar sedan i olika celler.
 
   | Deluppgift | Svar |
-  | --- | --- |
+  |---|---|
   | 4.1.1 Kärnspolens trådar | båda |
   | 4.1.2 Identiska celler | mitos |
   | 4.1.3 Kärnmembranet löses upp | båda |

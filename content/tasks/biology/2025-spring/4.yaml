@@ -76,7 +76,7 @@ explanation: |
   Kromosomit siirretään molemmissa samalla tavalla: tumakotelo hajoaa ja sukkularihmat vetävät kromosomit solun päihin. Ero on siinä, mitä erotetaan. Mitoosissa erotetaan kahdentuneen kromosomin samanlaiset puoliskot eli sisarkromatidit. Meioosissa vastinkromosomit ensin pariutuvat ja joutuvat sitten eri soluihin.
 
   | Kohta | Vastaus |
-  | --- | --- |
+  |---|---|
   | 4.1.1 Sukkularihmat | kumpikin |
   | 4.1.2 Identtiset solut | mitoosi |
   | 4.1.3 Tumakotelo hajoaa | kumpikin |

@@ -68,7 +68,7 @@ explanation: |
   Let A stand for the working allele and a for the faulty one. The columns of the table show the gametes of a father with normal vision and the rows the gametes of a carrier mother.
 
   | Gametes | $X^A$ | $Y$ |
-  | --- | --- | --- |
+  |---|---|---|
   | $X^A$ | $X^A X^A$ | $X^A Y$ |
   | $X^a$ | $X^A X^a$ | $X^a Y$ |
 

@@ -68,7 +68,7 @@ explanation: |
   Vi betecknar den fungerande allelen med A och den defekta med a. Tabellens kolumner visar könscellerna hos en far med normalt färgseende och raderna könscellerna hos en mor som är bärare.
 
   | Könsceller | $X^A$ | $Y$ |
-  | --- | --- | --- |
+  |---|---|---|
   | $X^A$ | $X^A X^A$ | $X^A Y$ |
   | $X^a$ | $X^A X^a$ | $X^a Y$ |
 

@@ -79,7 +79,7 @@ explanation: |
   Merkitään toimivaa alleelia A:lla ja viallista a:lla. Taulukon sarakkeissa ovat normaalisti näkevän isän sukusolut ja riveillä kantajaäidin sukusolut.
 
   | Sukusolut | $X^A$ | $Y$ |
-  | --- | --- | --- |
+  |---|---|---|
   | $X^A$ | $X^A X^A$ | $X^A Y$ |
   | $X^a$ | $X^A X^a$ | $X^a Y$ |
 

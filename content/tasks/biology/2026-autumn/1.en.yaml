@@ -142,7 +142,7 @@ explanation: |
   Name the structures before you assess the statements.
 
   | Letter | Structure |
-  | --- | --- |
+  |---|---|
   | a | nucleus |
   | b | mitochondrion |
   | c | central vacuole, or sap vacuole |

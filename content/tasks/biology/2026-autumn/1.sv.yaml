@@ -142,7 +142,7 @@ explanation: |
   Namnge strukturerna innan du bedömer påståendena.
 
   | Bokstav | Struktur |
-  | --- | --- |
+  |---|---|
   | a | cellkärna |
   | b | mitokondrie |
   | c | centralvakuol, alltså cellsaftrum |

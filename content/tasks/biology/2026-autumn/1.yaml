@@ -176,7 +176,7 @@ explanation: |
   Nimeä rakenteet ennen kuin arvioit väitteitä.
 
   | Kirjain | Rakenne |
-  | --- | --- |
+  |---|---|
   | a | tuma |
   | b | mitokondrio |
   | c | keskusvakuoli eli solunesterakkula |

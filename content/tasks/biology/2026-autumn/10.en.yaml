@@ -77,7 +77,7 @@ explanation: |
   ![A Punnett square. The gametes of each parent are A and a. The boxes hold the genotypes AA, Aa, Aa and aa, the last of which is highlighted.](10-cross.svg)
 
   | Genotype | Phenotype | Proportion |
-  | --- | --- | --- |
+  |---|---|---|
   | AA | healthy | 1/4 |
   | Aa | healthy carrier | 2/4 |
   | aa | affected | 1/4 |

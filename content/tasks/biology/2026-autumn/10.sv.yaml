@@ -77,7 +77,7 @@ explanation: |
   ![Korsningsschema. Båda föräldrarnas könsceller är A och a. I rutorna står genotyperna AA, Aa, Aa och aa, av vilka den sista är framhävd.](10-cross.svg)
 
   | Genotyp | Fenotyp | Andel |
-  | --- | --- | --- |
+  |---|---|---|
   | AA | frisk | 1/4 |
   | Aa | frisk bärare | 2/4 |
   | aa | sjuk | 1/4 |

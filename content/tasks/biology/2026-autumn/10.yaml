@@ -86,7 +86,7 @@ explanation: |
   ![Risteytyskaavio. Kummankin vanhemman sukusolut ovat A ja a. Ruuduissa ovat genotyypit AA, Aa, Aa ja aa, joista viimeinen on korostettu.](10-cross.svg)
 
   | Genotyyppi | Fenotyyppi | Osuus |
-  | --- | --- | --- |
+  |---|---|---|
   | AA | terve | 1/4 |
   | Aa | terve kantaja | 2/4 |
   | aa | sairas | 1/4 |

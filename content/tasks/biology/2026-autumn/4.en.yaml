@@ -63,7 +63,7 @@ explanation: |
   The name of the group tells you the antigens. You get the antibodies by seeing which letter is missing from the name.
 
   | Group | Antigens | Antibodies |
-  | --- | --- | --- |
+  |---|---|---|
   | A | A | anti-B |
   | B | B | anti-A |
   | AB | A and B | neither |

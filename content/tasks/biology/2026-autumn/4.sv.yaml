@@ -63,7 +63,7 @@ explanation: |
   Gruppens namn anger antigenerna. Antikropparna får du fram genom att se vilken bokstav som saknas i namnet.
 
   | Grupp | Antigener | Antikroppar |
-  | --- | --- | --- |
+  |---|---|---|
   | A | A | anti-B |
   | B | B | anti-A |
   | AB | A och B | ingendera |

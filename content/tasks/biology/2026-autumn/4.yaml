@@ -85,7 +85,7 @@ explanation: |
   Ryhmän nimi kertoo antigeenit. Vasta-aineet saat katsomalla, mikä kirjain nimestä puuttuu.
 
   | Ryhmä | Antigeenit | Vasta-aineet |
-  | --- | --- | --- |
+  |---|---|---|
   | A | A | anti-B |
   | B | B | anti-A |
   | AB | A ja B | ei kumpaakaan |

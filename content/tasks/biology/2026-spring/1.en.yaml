@@ -86,7 +86,7 @@ explanation: |
   In predation, grazing and parasitism, one species benefits and the other suffers. They are told apart by whether the target dies and how long the relationship lasts.
 
   | Relationship | Target | Duration |
-  | --- | --- | --- |
+  |---|---|---|
   | Predation | dies | short |
   | Grazing | survives | short |
   | Parasitism | usually survives | long |

@@ -86,7 +86,7 @@ explanation: |
   Vid predation, betning och parasitism gynnas den ena arten medan den andra missgynnas. De skiljs åt efter om den som utnyttjas dör och hur länge förhållandet varar.
 
   | Förhållande | Den utnyttjade | Varaktighet |
-  | --- | --- | --- |
+  |---|---|---|
   | Predation | dör | kort |
   | Betning | överlever | kort |
   | Parasitism | överlever oftast | lång |

@@ -109,7 +109,7 @@ explanation: |
   Saalistuksessa, laidunnuksessa ja loisinnassa toinen laji hyötyy ja toinen kärsii. Ne erotetaan sen mukaan, kuoleeko kohde ja kuinka kauan suhde kestää.
 
   | Suhde | Kohde | Kesto |
-  | --- | --- | --- |
+  |---|---|---|
   | Saalistus | kuolee | lyhyt |
   | Laidunnus | jää henkiin | lyhyt |
   | Loisinta | jää yleensä henkiin | pitkä |

@@ -16,7 +16,7 @@ material: |
   **The night of six hummingbird species** (illustrative means)
 
   | Species | T (°C) | Duration of torpor (h) | Weight loss (%) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 | 9 | 7.5 | 7.0 |
   | 2 | 5 | 10.5 | 3.5 |
   | 3 | 12 | 5.0 | 9.5 |

@@ -16,7 +16,7 @@ material: |
   **Natten för sex kolibriarter** (illustrativa medelvärden)
 
   | Art | T (°C) | Dvalans längd (h) | Viktförlust (%) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 | 9 | 7,5 | 7,0 |
   | 2 | 5 | 10,5 | 3,5 |
   | 3 | 12 | 5,0 | 9,5 |

@@ -19,7 +19,7 @@ material: |
   **Kuuden kolibrilajin yö** (havainnollistavat keskiarvot)
 
   | Laji | T (°C) | Horroksen kesto (h) | Painonlasku (%) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 | 9 | 7,5 | 7,0 |
   | 2 | 5 | 10,5 | 3,5 |
   | 3 | 12 | 5,0 | 9,5 |

@@ -8,7 +8,7 @@ material: |
   ![A food web with organisms A–J. The arrows run as follows: from E to C, from F to C and G, from C to B and J, from G to J and A, from J to A, H and I, from I to D and H, and from A to H.](2-food-web.svg)
 
   | Letter | Organism |
-  | --- | --- |
+  |---|---|
   | A | harp seal |
   | B | bowhead whale |
   | C | copepod |
@@ -79,7 +79,7 @@ explanation: |
   ![An energy pyramid of five steps that narrows towards the top. From the bottom up, the energy shares of levels 1–5 are 100%, 10%, 1%, 0.1% and 0.01%. The widths of the steps are not to scale.](2-energy-pyramid.svg)
 
   | Level | Organism | Role |
-  | --- | --- | --- |
+  |---|---|---|
   | 5 | polar bear | apex predator |
   | 4 | ringed seal | tertiary consumer |
   | 3 | cod | secondary consumer |

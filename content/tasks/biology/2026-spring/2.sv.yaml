@@ -8,7 +8,7 @@ material: |
   ![En näringsväv med organismerna A–J. Pilarna går så här: från E till C, från F till C och G, från C till B och J, från G till J och A, från J till A, H och I, från I till D och H samt från A till H.](2-food-web.svg)
 
   | Bokstav | Organism |
-  | --- | --- |
+  |---|---|
   | A | grönlandssäl |
   | B | grönlandsval |
   | C | hoppkräfta |
@@ -77,7 +77,7 @@ explanation: |
   ![En energipyramid med fem steg som smalnar av uppåt. Energiandelarna för nivåerna 1–5 är nerifrån räknat 100 %, 10 %, 1 %, 0,1 % och 0,01 %. Stegens bredder är inte skalenliga.](2-energy-pyramid.svg)
 
   | Nivå | Organism | Roll |
-  | --- | --- | --- |
+  |---|---|---|
   | 5 | isbjörn | toppredator |
   | 4 | vikare | 3:e gradens konsument |
   | 3 | torsk | 2:a gradens konsument |

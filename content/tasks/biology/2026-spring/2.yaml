@@ -11,7 +11,7 @@ material: |
   ![Ravintoverkko, jossa on eliöt A–J. Nuolet kulkevat näin: E:stä C:hen, F:stä C:hen ja G:hen, C:stä B:hen ja J:hin, G:stä J:hin ja A:han, J:stä A:han, H:hon ja I:hin, I:stä D:hen ja H:hon sekä A:sta H:hon.](2-food-web.svg)
 
   | Kirjain | Eliö |
-  | --- | --- |
+  |---|---|
   | A | grönlanninhylje |
   | B | grönlanninvalas |
   | C | hankajalkainen |
@@ -97,7 +97,7 @@ explanation: |
   ![Viisiportainen, ylöspäin kapeneva energiapyramidi. Tasojen 1–5 energiaosuudet ovat alhaalta lukien 100 %, 10 %, 1 %, 0,1 % ja 0,01 %. Portaiden leveydet eivät ole mittakaavassa.](2-energy-pyramid.svg)
 
   | Taso | Eliö | Asema |
-  | --- | --- | --- |
+  |---|---|---|
   | 5 | jääkarhu | huippupeto |
   | 4 | norppa | 3. asteen kuluttaja |
   | 3 | turska | 2. asteen kuluttaja |

@@ -45,7 +45,7 @@ explanation: |
   Start by defining the symbols: **K** is the dominant allele for hairlessness and **k** the recessive allele for a coat.
 
   | Genotype | Phenotype |
-  | --- | --- |
+  |---|---|
   | KK | dies as an embryo |
   | Kk | hairless |
   | kk | coated |

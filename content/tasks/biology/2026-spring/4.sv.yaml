@@ -45,7 +45,7 @@ explanation: |
   Börja med att definiera beteckningarna: **K** är den dominanta allelen för hårlöshet och **k** den recessiva allelen för päls.
 
   | Genotyp | Fenotyp |
-  | --- | --- |
+  |---|---|
   | KK | dör som embryo |
   | Kk | hårlös |
   | kk | pälsklädd |

@@ -52,7 +52,7 @@ explanation: |
   Aloita määrittelemällä merkinnät: **K** on dominoiva karvattomuuden alleeli ja **k** resessiivinen karvaisuuden alleeli.
 
   | Genotyyppi | Fenotyyppi |
-  | --- | --- |
+  |---|---|
   | KK | kuolee alkiona |
   | Kk | karvaton |
   | kk | karvainen |

@@ -20,7 +20,7 @@ explanation: |
   Here are the totals for all the platforms:
 
   | Platform | At least 2 | At most 2 |
-  | --- | --- | --- |
+  |---|---|---|
   | Print | 39% | 78% |
   | Television | **76%** | 57% |
   | Social media | 68% | 50% |

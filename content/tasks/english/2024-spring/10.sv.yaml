@@ -20,7 +20,7 @@ explanation: |
   Här är summorna för alla medier:
 
   | Medium | Minst 2 | Högst 2 |
-  | --- | --- | --- |
+  |---|---|---|
   | Tryckta tidningar | 39 % | 78 % |
   | Tv | **76 %** | 57 % |
   | Sociala medier | 68 % | 50 % |

@@ -13,7 +13,7 @@ material: |
   **Number of sources consulted (% of each platform's news users)**
 
   | Platform | 1 | 2 | 3 | 4+ |
-  | --- | --- | --- | --- | --- |
+  |---|---|---|---|---|
   | Print | 61 | 17 | 13 | 9 |
   | TV | 24 | 33 | 25 | 18 |
   | Social media | 32 | 18 | 19 | 31 |
@@ -53,7 +53,7 @@ explanation: |
   Kaikkien välineiden summat ovat tässä:
 
   | Väline | Vähintään 2 | Enintään 2 |
-  | --- | --- | --- |
+  |---|---|---|
   | Painetut lehdet | 39 % | 78 % |
   | Televisio | **76 %** | 57 % |
   | Sosiaalinen media | 68 % | 50 % |

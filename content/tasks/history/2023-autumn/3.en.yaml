@@ -12,7 +12,7 @@ material: |
   **Anders Henriksson Korvenperä, Vihanti. Taken on credit in 1846:**
 
   | Date | Goods and quantity | Price |
-  | --- | --- | --- |
+  |---|---|---|
   | 14 Feb | salt, 1 barrel | 3.20 |
   | 14 Feb | bar iron, 2 lispounds | 1.40 |
   | 14 Feb | hemp, 10 pounds | 0.50 |

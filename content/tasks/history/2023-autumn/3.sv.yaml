@@ -12,7 +12,7 @@ material: |
   **Anders Henriksson Korvenperä, Vihanti. Tagit på kredit år 1846:**
 
   | Dag | Vara och mängd | Pris |
-  | --- | --- | --- |
+  |---|---|---|
   | 14.2. | salt, 1 tunna | 3,20 |
   | 14.2. | stångjärn, 2 lispund | 1,40 |
   | 14.2. | hampa, 10 skålpund | 0,50 |

@@ -16,7 +16,7 @@ material: |
   **Anders Henriksson Korvenperä, Vihanti. Ottanut velaksi vuonna 1846:**
 
   | Päivä | Tavara ja määrä | Hinta |
-  | --- | --- | --- |
+  |---|---|---|
   | 14.2. | suolaa 1 tynnyri | 3,20 |
   | 14.2. | kankirautaa 2 leiviskää | 1,40 |
   | 14.2. | hamppua 10 naulaa | 0,50 |

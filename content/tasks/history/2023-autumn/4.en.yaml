@@ -49,7 +49,7 @@ explanation: |
 
   ### How can the styles be recognised?
   | Feature | 4.A | 4.B |
-  | --- | --- | --- |
+  |---|---|---|
   | Light | even | sharply confined |
   | Space | open landscape | dark stable |
   | Composition | steady | slanting |

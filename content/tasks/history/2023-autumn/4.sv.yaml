@@ -49,7 +49,7 @@ explanation: |
 
   ### Hur känner man igen stilarna?
   | Drag | 4.A | 4.B |
-  | --- | --- | --- |
+  |---|---|---|
   | Ljus | jämnt | skarpt avgränsat |
   | Rum | vidsträckt landskap | mörkt stall |
   | Komposition | stabil | sned |

@@ -59,7 +59,7 @@ explanation: |
 
   ### Mistä tyylit tunnistaa?
   | Piirre | 4.A | 4.B |
-  | --- | --- | --- |
+  |---|---|---|
   | Valo | tasainen | jyrkästi rajattu |
   | Tila | avara maisema | pimeä talli |
   | Sommittelu | vakaa | vino |

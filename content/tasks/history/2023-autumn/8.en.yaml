@@ -22,7 +22,7 @@ material: |
   *Share of the vote (%). In 1946 a constituent assembly was elected, in the other years the Chamber of Deputies. DC stands for the Christian Democrats, PCI for the Communists and PSI for the Socialists.*
 
   | Year | DC | PCI | PSI |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1946 | 35.2 | 18.9 | 20.7 |
   | 1948 | 48.5 | 31.0¹ | –¹ |
   | 1953 | 40.1 | 22.6 | 12.7 |
@@ -43,7 +43,7 @@ material: |
   **Total gross domestic product (billions of dollars)**
 
   | Year | Germany | Britain | France |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1938 | 546 | 474 | 299 |
   | 1947 | 257 | 521 | 268 |
   | 1952 | 502 | 570 | 383 |

@@ -22,7 +22,7 @@ material: |
   *Andel av rösterna (%). År 1946 valdes en konstituerande församling, de övriga åren deputeradekammaren. DC står för kristdemokraterna, PCI för kommunisterna och PSI för socialisterna.*
 
   | År | DC | PCI | PSI |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1946 | 35,2 | 18,9 | 20,7 |
   | 1948 | 48,5 | 31,0¹ | –¹ |
   | 1953 | 40,1 | 22,6 | 12,7 |
@@ -43,7 +43,7 @@ material: |
   **Total bruttonationalprodukt (miljarder dollar)**
 
   | År | Tyskland | Storbritannien | Frankrike |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1938 | 546 | 474 | 299 |
   | 1947 | 257 | 521 | 268 |
   | 1952 | 502 | 570 | 383 |

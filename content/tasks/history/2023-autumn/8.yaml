@@ -26,7 +26,7 @@ material: |
   *Osuus äänistä (%). Vuonna 1946 valittiin perustuslakia säätävä kokous, muulloin edustajainhuone. DC tarkoittaa kristillisdemokraatteja, PCI kommunisteja ja PSI sosialisteja.*
 
   | Vuosi | DC | PCI | PSI |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1946 | 35,2 | 18,9 | 20,7 |
   | 1948 | 48,5 | 31,0¹ | –¹ |
   | 1953 | 40,1 | 22,6 | 12,7 |
@@ -47,7 +47,7 @@ material: |
   **Koko bruttokansantuote (miljardia dollaria)**
 
   | Vuosi | Saksa | Britannia | Ranska |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1938 | 546 | 474 | 299 |
   | 1947 | 257 | 521 | 268 |
   | 1952 | 502 | 570 | 383 |

@@ -8,7 +8,7 @@ material: |
   ### 3.A The Finns of St Petersburg and the city's population
 
   | Year | Finns | Inhabitants (millions) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1869 | 17 000 | 0.7 |
   | 1881 | 24 000 | 0.9 |
   | 1890 | 23 000 | 1.0 |

@@ -8,7 +8,7 @@ material: |
   ### 3.A Finländarna i S:t Petersburg och stadens folkmängd
 
   | År | Finländare | Invånare (milj.) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1869 | 17 000 | 0,7 |
   | 1881 | 24 000 | 0,9 |
   | 1890 | 23 000 | 1,0 |

@@ -12,7 +12,7 @@ material: |
   ### 3.A Pietarin suomalaiset ja kaupungin väkiluku
 
   | Vuosi | Suomalaisia | Asukkaita (milj.) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1869 | 17 000 | 0,7 |
   | 1881 | 24 000 | 0,9 |
   | 1890 | 23 000 | 1,0 |

@@ -69,7 +69,7 @@ explanation: |
   ### The characteristics in summary
 
   | Feature | Works |
-  | --- | --- |
+  |---|---|
   | The nature of one's own country | A, C |
   | Idealised country people | A |
   | A heroic ancient past and myths | B, C |

@@ -69,7 +69,7 @@ explanation: |
   ### Kännetecknen i sammandrag
 
   | Drag | Verk |
-  | --- | --- |
+  |---|---|
   | Det egna landets natur | A, C |
   | Idealiserad allmoge | A |
   | Hjältemodig forntid och myter | B, C |

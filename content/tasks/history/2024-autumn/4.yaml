@@ -80,7 +80,7 @@ explanation: |
   ### Tunnuspiirteet koottuina
 
   | Piirre | Teokset |
-  | --- | --- |
+  |---|---|
   | Oman maan luonto | A, C |
   | Ihannoitu maalaiskansa | A |
   | Sankarillinen muinaisuus ja myytit | B, C |

@@ -34,7 +34,7 @@ explanation: |
   **2. The Church was subordinated to the Crown.** The king was in debt to Lübeck, and the Church was rich. Luther's teaching that the Church had no need of worldly power therefore came at a convenient time. The **Diet of Västerås in 1527** gave permission to take Church property for the Crown. The bishops' castles, the Church's farms and silver and a large part of the tithes passed to the state, the monasteries withered away and the tie with the Pope was broken.
 
   | Share of farms | About 1520 | About 1560 |
-  | --- | --- | --- |
+  |---|---|---|
   | Crown | 6% | 28% |
   | Church | 21% | 0% |
   | Nobility | 21% | 22% |

@@ -34,7 +34,7 @@ explanation: |
   **2. Kyrkan underordnades kronan.** Kungen stod i skuld till Lübeck, och kyrkan var rik. Luthers lära, enligt vilken kyrkan inte behövde världslig makt, kom därför lägligt. **Riksdagen i Västerås 1527** gav tillstånd att dra in kyrklig egendom till kronan. Biskoparnas borgar, kyrkans gårdar och silver och en stor del av tiondet övergick till staten, klostren tynade bort och bandet till påven bröts.
 
   | Andel av gårdarna | Cirka 1520 | Cirka 1560 |
-  | --- | --- | --- |
+  |---|---|---|
   | Kronan | 6 % | 28 % |
   | Kyrkan | 21 % | 0 % |
   | Adeln | 21 % | 22 % |

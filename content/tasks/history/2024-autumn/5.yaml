@@ -46,7 +46,7 @@ explanation: |
   **2. Kirkko alistettiin kruunulle.** Kuningas oli velkaa Lyypekille, ja kirkko oli rikas. Lutherin oppi, jonka mukaan kirkko ei tarvinnut maallista valtaa, tuli siksi sopivaan aikaan. **Västeråsin valtiopäivät 1527** antoivat luvan ottaa kirkon omaisuutta kruunulle. Piispojen linnat, kirkon tilat, hopeat ja suuri osa kymmenyksistä siirtyivät valtiolle, luostarit kuihtuivat ja side paaviin katkesi.
 
   | Osuus tiloista | Noin 1520 | Noin 1560 |
-  | --- | --- | --- |
+  |---|---|---|
   | Kruunu | 6 % | 28 % |
   | Kirkko | 21 % | 0 % |
   | Aateli | 21 % | 22 % |

@@ -107,7 +107,7 @@ explanation: |
   - **Belief in a special mission.** Conquest is presented as protection, although those to be protected change.
 
   | Period | Ideology | Those to be protected |
-  | --- | --- | --- |
+  |---|---|---|
   | 16th century | the Third Rome | the Orthodox |
   | 19th century | Pan-Slavism | Slavs |
   | 20th century | communism | workers |

@@ -107,7 +107,7 @@ explanation: |
   - **Tron på en särskild mission.** Erövring framställs som beskydd, även om de som ska beskyddas växlar.
 
   | Tid | Ideologi | Skyddslingar |
-  | --- | --- | --- |
+  |---|---|---|
   | 1500-talet | det tredje Rom | de ortodoxa |
   | 1800-talet | panslavismen | slaverna |
   | 1900-talet | kommunismen | arbetarna |

@@ -122,7 +122,7 @@ explanation: |
   - **Usko erityiseen tehtävään.** Valloitus esitetään suojeluna, vaikka suojeltavat vaihtuvat.
 
   | Aika | Aate | Suojeltavat |
-  | --- | --- | --- |
+  |---|---|---|
   | 1500-luku | kolmas Rooma | ortodoksit |
   | 1800-luku | panslavismi | slaavit |
   | 1900-luku | kommunismi | työläiset |

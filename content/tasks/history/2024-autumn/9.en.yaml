@@ -18,7 +18,7 @@ material: |
   ![A bar chart. Around 1860 there are at most about 4 000 workers, in 1863–1867 none at all and in 1868–1869 about 11 000–12 000. After that the number rises and falls between a few hundred and about 8 000. In 1920–1939 it stays between about 4 000 and 5 000.](9-workers.svg)
 
   | Year | Population of Finland |
-  | --- | --- |
+  |---|---|
   | 1870 | 1.8 million |
   | 1900 | 2.7 million |
   | 1930 | 3.5 million |

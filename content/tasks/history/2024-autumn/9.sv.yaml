@@ -18,7 +18,7 @@ material: |
   ![Stapeldiagram. Kring år 1860 är arbetarna som mest cirka 4 000, åren 1863–1867 finns inga alls och åren 1868–1869 är de cirka 11 000–12 000. Därefter går antalet i vågor från några hundra till cirka 8 000. Åren 1920–1939 håller det sig mellan cirka 4 000 och 5 000.](9-workers.svg)
 
   | År | Finlands folkmängd |
-  | --- | --- |
+  |---|---|
   | 1870 | 1,8 miljoner |
   | 1900 | 2,7 miljoner |
   | 1930 | 3,5 miljoner |

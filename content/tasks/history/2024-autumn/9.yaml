@@ -22,7 +22,7 @@ material: |
   ![Pylväskuvio. Työntekijöitä on vuoden 1860 tienoilla enimmillään noin 4 000, vuosina 1863–1867 ei lainkaan ja vuosina 1868–1869 noin 11 000–12 000. Sen jälkeen määrä aaltoilee muutamasta sadasta noin 8 000:een. Vuosina 1920–1939 se pysyy noin 4 000:n ja 5 000:n välillä.](9-workers.svg)
 
   | Vuosi | Suomen väkiluku |
-  | --- | --- |
+  |---|---|
   | 1870 | 1,8 miljoonaa |
   | 1900 | 2,7 miljoonaa |
   | 1930 | 3,5 miljoonaa |

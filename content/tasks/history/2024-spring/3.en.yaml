@@ -44,7 +44,7 @@ explanation: |
   There are three questions: how the work changed, why it changed and why attitudes changed. Each text represents one stage, so it is best to build the answer in chronological order. Domestic work includes cooking, cleaning, laundry and caring for children and the elderly, for example.
 
   | Period | Who does the work | Attitude |
-  | --- | --- | --- |
+  |---|---|---|
   | About 1900 | A live-in maid | Help goes with status |
   | 1970s | The family, machines and the municipality | Help is a source of shame |
   | 2020s | Companies too | Help is a service like any other |

@@ -44,7 +44,7 @@ explanation: |
   Frågorna är tre: hur arbetet förändrades, varför det förändrades och varför attityderna förändrades. Varje text representerar ett skede, så det lönar sig att bygga upp svaret kronologiskt. Hushållsarbete är till exempel matlagning, städning, tvätt samt vård av barn och äldre.
 
   | Tid | Vem utför arbetet | Attityd |
-  | --- | --- | --- |
+  |---|---|---|
   | Omkring 1900 | En piga som bor i familjen | Hjälp hör till ställningen |
   | 1970-talet | Familjen, maskiner och kommunen | Man skäms för hjälpen |
   | 2020-talet | Också företag | Hjälp är en tjänst bland andra |

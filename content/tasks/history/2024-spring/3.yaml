@@ -55,7 +55,7 @@ explanation: |
   Kysymyksiä on kolme: miten työ muuttui, miksi se muuttui ja miksi asenteet muuttuivat. Kukin teksti edustaa yhtä vaihetta, joten vastaus kannattaa rakentaa aikajärjestykseen. Kotitaloustyötä ovat esimerkiksi ruoanlaitto, siivous, pyykinpesu sekä lasten ja vanhusten hoito.
 
   | Aika | Tekijä | Asenne |
-  | --- | --- | --- |
+  |---|---|---|
   | Noin 1900 | Perheessä asuva piika | Apu kuuluu asemaan |
   | 1970-luku | Perhe, koneet ja kunta | Apua hävetään |
   | 2020-luku | Myös yritys | Apu on palvelu muiden joukossa |

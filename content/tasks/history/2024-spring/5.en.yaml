@@ -8,7 +8,7 @@ material: |
   *The figures are illustrative numbers of people.*
 
   | Field | I | II | III | IV |
-  | --- | --- | --- | --- | --- |
+  |---|---|---|---|---|
   | Army | 55 | 200 | 55 | 270 |
   | Administration | 25 | 120 | 22 | 205 |
   | Law | 6 | 32 | 6 | 58 |

@@ -8,7 +8,7 @@ material: |
   *Siffrorna anger antal personer och är illustrativa.*
 
   | Område | I | II | III | IV |
-  | --- | --- | --- | --- | --- |
+  |---|---|---|---|---|
   | Armé | 55 | 200 | 55 | 270 |
   | Förvaltning | 25 | 120 | 22 | 205 |
   | Rätt | 6 | 32 | 6 | 58 |

@@ -12,7 +12,7 @@ material: |
   *Luvut ovat havainnollistavia henkilömääriä.*
 
   | Ala | I | II | III | IV |
-  | --- | --- | --- | --- | --- |
+  |---|---|---|---|---|
   | Armeija | 55 | 200 | 55 | 270 |
   | Hallinto | 25 | 120 | 22 | 205 |
   | Oikeus | 6 | 32 | 6 | 58 |

@@ -89,7 +89,7 @@ explanation: |
   **Differences**
 
   | | The Church | The Nazis |
-  | --- | --- | --- |
+  |---|---|---|
   | Basis | faith | descent |
   | Target in the material | Jews and Muslims | Jews |
   | Baptism | changed one's status | did not help |

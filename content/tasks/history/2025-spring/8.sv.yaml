@@ -89,7 +89,7 @@ explanation: |
   **Skillnader**
 
   | | Kyrkan | Nazisterna |
-  | --- | --- | --- |
+  |---|---|---|
   | Grund | tro | härkomst |
   | Gäller i materialet | judar och muslimer | judar |
   | Dopet | ändrade ställningen | hjälpte inte |

@@ -103,7 +103,7 @@ explanation: |
   **Erot**
 
   | | Kirkko | Natsit |
-  | --- | --- | --- |
+  |---|---|---|
   | Peruste | usko | syntyperä |
   | Kohde aineistossa | juutalaiset ja muslimit | juutalaiset |
   | Kaste | muutti aseman | ei auttanut |

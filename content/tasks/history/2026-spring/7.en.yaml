@@ -64,7 +64,7 @@ explanation: |
   You get a comparison by putting the same questions to each text.
 
   | Text | Basis of knowledge | Task of science |
-  | --- | --- | --- |
+  |---|---|---|
   | Bacon | experience | to surpass ancient knowledge |
   | Turku | tradition | to pass on the teaching |
   | Sprat | experiment and reason | to serve mankind |

@@ -64,7 +64,7 @@ explanation: |
   En jämförelse uppstår när du ställer samma frågor till varje text.
 
   | Text | Kunskapens grund | Vetenskapens uppgift |
-  | --- | --- | --- |
+  |---|---|---|
   | Bacon | erfarenhet | överträffa antikens kunskap |
   | Åbo | tradition | föra läran vidare |
   | Sprat | experiment och förnuft | tjäna mänskligheten |

@@ -79,7 +79,7 @@ explanation: |
   Vertailu syntyy, kun kysyt jokaiselta tekstiltä samat asiat.
 
   | Teksti | Tiedon perusta | Tieteen tehtävä |
-  | --- | --- | --- |
+  |---|---|---|
   | Bacon | kokemus | ylittää antiikin tieto |
   | Turku | perinne | siirtää oppi eteenpäin |
   | Sprat | koe ja järki | palvella ihmiskuntaa |

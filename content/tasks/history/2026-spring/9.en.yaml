@@ -22,7 +22,7 @@ material: |
   *Cases per year. The figures are illustrative and are not official statistics.*
 
   | Case | 1938 | 1945 |
-  | --- | --- | --- |
+  |---|---|---|
   | New marriages | 33 000 | 44 000 |
   | Divorces | 1 600 | 5 600 |
   | Thefts | 25 000 | 100 000 |

@@ -22,7 +22,7 @@ material: |
   *Antal fall per år. Siffrorna är illustrativa och inte officiell statistik.*
 
   | Fall | 1938 | 1945 |
-  | --- | --- | --- |
+  |---|---|---|
   | Ingångna äktenskap | 33 000 | 44 000 |
   | Skilsmässor | 1 600 | 5 600 |
   | Stölder | 25 000 | 100 000 |

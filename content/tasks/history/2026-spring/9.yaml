@@ -26,7 +26,7 @@ material: |
   *Tapauksia vuodessa. Luvut ovat havainnollistavia eivätkä virallista tilastoa.*
 
   | Tapaus | 1938 | 1945 |
-  | --- | --- | --- |
+  |---|---|---|
   | Solmitut avioliitot | 33 000 | 44 000 |
   | Avioerot | 1 600 | 5 600 |
   | Varkaudet | 25 000 | 100 000 |

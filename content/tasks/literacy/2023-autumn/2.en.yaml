@@ -35,7 +35,7 @@ explanation: |
   What you are comparing is the writers’ attitudes, not the concerts. An attitude rarely shows as a direct verdict. More often it lies in what writers choose to talk about, what they compare their subject to and whom they count themselves among. So divide the concert into parts (performance, performers, music, audience) and study each of them in both texts. You do not need to understand the musical terms: it is enough to notice what their use tells you.
 
   | Aspect | Kärppälä (2.A) | Aarnivuo (2.B) |
-  | --- | --- | --- |
+  |---|---|---|
   | performance | product | experience |
   | performer | capable entertainer | artist |
   | music | background noise | the main thing |

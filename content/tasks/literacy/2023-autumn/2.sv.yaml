@@ -35,7 +35,7 @@ explanation: |
   Det som ska jämföras är skribenternas attityder, inte konserterna. En attityd syns sällan som en direkt dom. Oftare ligger den i vad skribenten väljer att tala om, vad hen jämför sitt ämne med och vilka hen räknar sig till. Dela därför upp konserten i delar (föreställningen, artisterna, musiken, publiken) och undersök varje del i båda texterna. Du behöver inte förstå musiktermerna: det räcker att du märker vad användningen av dem berättar.
 
   | Del | Kärppälä (2.A) | Aarnivuo (2.B) |
-  | --- | --- | --- |
+  |---|---|---|
   | föreställning | produkt | upplevelse |
   | artist | kunnig underhållare | konstnär |
   | musik | bakgrundsljud | huvudsak |

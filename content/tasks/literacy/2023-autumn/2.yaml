@@ -88,7 +88,7 @@ explanation: |
   Vertailun kohteena ovat kirjoittajien asenteet, eivät konsertit. Asenne näkyy harvoin suorana tuomiona. Useammin se on siinä, mistä kirjoittaja päättää puhua, mihin hän kohdettaan vertaa ja keiden joukkoon hän itsensä laskee. Jaa siksi konsertti osiin (esitys, esiintyjät, musiikki, yleisö) ja tutki jokaista kummastakin tekstistä. Musiikkitermejä ei tarvitse ymmärtää: riittää, että huomaat, mitä niiden käyttö kertoo.
 
   | Kohde | Kärppälä (2.A) | Aarnivuo (2.B) |
-  | --- | --- | --- |
+  |---|---|---|
   | esitys | tuote | elämys |
   | esiintyjä | osaava viihdyttäjä | taiteilija |
   | musiikki | taustaääntä | pääasia |

@@ -66,7 +66,7 @@ explanation: |
   **They emphasise the turning point and express the feelings.** After the teacher’s assessment, the pleasurable sensations of the opening return spoiled:
 
   | Before | After |
-  | --- | --- |
+  |---|---|
   | sounds sparkle | words are like cold gravy |
   | a juicy pear | stinking mush |
   | yellow D major | a brown taste |

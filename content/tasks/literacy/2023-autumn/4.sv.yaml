@@ -66,7 +66,7 @@ explanation: |
   **De framhäver vändningen och uttrycker känslorna.** Efter lärarens omdöme återkommer de njutningsfulla förnimmelserna från början i fördärvad form:
 
   | Före | Efter |
-  | --- | --- |
+  |---|---|
   | ljuden glittrar | orden är som kallnad sås |
   | ett saftigt päron | stinkande mos |
   | gul D-dur | en brun smak |

@@ -114,7 +114,7 @@ explanation: |
   **Ne korostavat käännettä ja ilmaisevat tunteet.** Opettajan arvion jälkeen alun nautinnolliset aistimukset palaavat pilaantuneina:
 
   | Ennen | Jälkeen |
-  | --- | --- |
+  |---|---|
   | äänet kimaltavat | sanat ovat kuin jäähtynyt kastike |
   | mehukas päärynä | löyhkäävä mössö |
   | keltainen D-duuri | ruskea maku |

@@ -75,7 +75,7 @@ explanation: |
   **An intertextual frame.** An allusion to another text opens and closes the column. It works as an analogy: the reader is expected to conclude that the same solution will work in similar situations.
 
   | In the novel | In Finland |
-  | --- | --- |
+  |---|---|
   | the brothers | the people and their decision-makers |
   | the bulls | the virus and other threats |
   | huddling on the rock | waiting and restrictions |

@@ -75,7 +75,7 @@ explanation: |
   **Intertextuell ram.** En anspelning på en annan text inleder och avslutar kolumnen. Den fungerar som en analogi, det vill säga läsaren förväntas dra slutsatsen att samma lösning fungerar i likadana situationer.
 
   | I romanen | I Finland |
-  | --- | --- |
+  |---|---|
   | bröderna | folket och dess beslutsfattare |
   | oxarna | viruset och andra hot |
   | att kura på stenen | väntan och restriktionerna |

@@ -125,7 +125,7 @@ explanation: |
   **Intertekstuaalinen kehys.** Viittaus toiseen tekstiin avaa ja sulkee kolumnin. Se toimii analogiana, eli lukijan odotetaan päättelevän, että samanlaisissa tilanteissa tepsii sama ratkaisu.
 
   | Romaanissa | Suomessa |
-  | --- | --- |
+  |---|---|
   | veljekset | kansa ja sen päättäjät |
   | härät | virus ja muut uhat |
   | kivellä kököttäminen | odottelu ja rajoitukset |

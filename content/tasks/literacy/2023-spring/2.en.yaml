@@ -63,7 +63,7 @@ explanation: |
   The journalist does not take up the contradictions, although they are visible in her own text.
 
   | Helinä says | The feature reveals |
-  | --- | --- |
+  |---|---|
   | she is *hyvin vaatimaton* (‘very modest’) | she expects special treatment |
   | anyone can have a castle who *herää tarpeeksi aikaisin* (‘wakes up early enough’) | the castle belongs to her husband’s family, and the day begins at ten |
   | she does not believe in luck | she asks an astrologer for advice |

@@ -63,7 +63,7 @@ explanation: |
   Journalisten tar inte fasta på motsägelserna, fast de syns i hennes egen text.
 
   | Helinä säger | Av artikeln framgår |
-  | --- | --- |
+  |---|---|
   | hon är *hyvin vaatimaton* (”mycket anspråkslös”) | hon förväntar sig specialbehandling |
   | man får ett slott om man *herää tarpeeksi aikaisin* (”vaknar tillräckligt tidigt”) | slottet tillhör makens släkt, och dagen börjar klockan tio |
   | hon tror inte på tur | hon frågar en astrolog om råd |

@@ -135,7 +135,7 @@ explanation: |
   Toimittaja ei tartu ristiriitoihin, vaikka ne näkyvät hänen omassa tekstissään.
 
   | Helinä sanoo | Jutusta selviää |
-  | --- | --- |
+  |---|---|
   | on *hyvin vaatimaton* | odottaa erityiskohtelua |
   | linnan saa, jos *herää tarpeeksi aikaisin* | linna on puolison suvun, ja päivä alkaa kymmeneltä |
   | ei usko onneen | kysyy neuvoa astrologilta |

@@ -35,7 +35,7 @@ explanation: |
   The surest way to produce a comparison is to deal with both characters in every paragraph, from one point of view at a time.
 
   | Point of view | Tuomas | Inka |
-  | --- | --- | --- |
+  |---|---|---|
   | Benefit | bread | money and rest |
   | Feeling | freedom | childhood refuge |
   | Knowledge | experience | reading |

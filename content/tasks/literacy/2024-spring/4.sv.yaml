@@ -35,7 +35,7 @@ explanation: |
   Säkrast får du till en jämförelse när du i varje stycke behandlar båda personerna ur ett och samma perspektiv.
 
   | Perspektiv | Tuomas | Inka |
-  | --- | --- | --- |
+  |---|---|---|
   | Nytta | bröd | pengar och vila |
   | Känsla | frihet | barndomens trygghet |
   | Kunskap | erfarenhet | läsning |

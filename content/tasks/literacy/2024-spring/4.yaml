@@ -100,7 +100,7 @@ explanation: |
   Vertailu syntyy varmimmin, kun käsittelet joka kappaleessa molempia yhdestä näkökulmasta.
 
   | Näkökulma | Tuomas | Inka |
-  | --- | --- | --- |
+  |---|---|---|
   | Hyöty | leipä | raha ja lepo |
   | Tunne | vapaus | lapsuuden turva |
   | Tieto | kokemus | lukeminen |

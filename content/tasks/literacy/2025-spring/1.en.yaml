@@ -63,7 +63,7 @@ explanation: |
   In both texts, Kaskimo is self-confident, gets things done and is the centre of attention. The quotation *En olisi ehdolla, jos tuntisin jonkun paremman* (‘I would not be standing if I knew anyone better’) would fit into the column just as it is, but in the profile the word *rauhallisesti* (‘calmly’) turns it into a leader’s assurance. In the column, the same trait is megalomania. The column turns her other virtues into their opposites:
 
   | Profile | Column |
-  | --- | --- |
+  |---|---|
   | the train and a tax on flying | a friend’s aeroplane |
   | lunch in the box | diamonds in the box |
   | reads the supplements to laws | reads newspaper supplements, if she is on the cover |

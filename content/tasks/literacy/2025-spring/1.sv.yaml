@@ -63,7 +63,7 @@ explanation: |
   I båda texterna är Kaskimo självsäker och handlingskraftig och står i centrum för uppmärksamheten. Citatet *En olisi ehdolla, jos tuntisin jonkun paremman* (”jag skulle inte kandidera om jag kände någon som var bättre”) skulle som sådant passa i kolumnen, men i personporträttet gör ordet *rauhallisesti* (”lugnt”) det till en ledares säkerhet. I kolumnen är samma drag storhetsvansinne. De övriga dygderna vänder kolumnen till deras motsatser:
 
   | Personporträttet | Kolumnen |
-  | --- | --- |
+  |---|---|
   | tåg och flygskatt | en väns flygplan |
   | matsäck i lådan | diamanter i lådan |
   | läser lagarnas bilagor | läser tidningarnas bilagor, om hon är på omslaget |

@@ -133,7 +133,7 @@ explanation: |
   Kummankin tekstin Kaskimo on itsevarma, aikaansaava ja huomion keskipiste. Sitaatti *En olisi ehdolla, jos tuntisin jonkun paremman* sopisi sellaisenaan kolumniin, mutta henkilökuvassa sana *rauhallisesti* tekee siitä johtajan varmuutta. Kolumnissa sama piirre on suuruudenhulluutta. Muut hyveet kolumni kääntää vastakohdikseen:
 
   | Henkilökuva | Kolumni |
-  | --- | --- |
+  |---|---|
   | juna ja lentovero | ystävän lentokone |
   | rasiassa eväät | rasiassa timantit |
   | lukee lakien liitteet | lukee lehtien liitteet, jos on kannessa |

@@ -43,7 +43,7 @@ explanation: |
   The task does not ask how digestion works, but **how it is described and to whom**. A comparison includes both similarities and differences. Because the texts have the same subject, the devices come to light when you look for the same point in both:
 
   | Point | Book | Article |
-  | --- | --- | --- |
+  |---|---|---|
   | the food | *velliä* (‘gruel’) | *ruokamassaa* (‘food mass’) |
   | length of the gut | *yhtä pitkä kuin auto* (‘as long as a car’) | *3–5 metrin pituisessa* (‘three to five metres long’) |
   | the acid’s job | *nitistävät pöpöjä* (‘bump off bugs’) | *tuhoaa mikrobeja* (‘destroys microbes’) |

@@ -43,7 +43,7 @@ explanation: |
   Uppgiften frågar inte hur matsmältningen fungerar, utan **hur den beskrivs och för vem**. Till en jämförelse hör både likheter och skillnader. Eftersom texterna handlar om samma sak kommer greppen fram när du letar upp samma ställe i båda:
 
   | Sak | Boken | Artikeln |
-  | --- | --- | --- |
+  |---|---|---|
   | maten | *velliä* (”välling”) | *ruokamassaa* (”födomassa”) |
   | tarmens längd | *yhtä pitkä kuin auto* (”lika lång som en bil”) | *3–5 metrin pituisessa* (”tre till fem meter lång”) |
   | syrans uppgift | *nitistävät pöpöjä* (”tar kål på baciller”) | *tuhoaa mikrobeja* (”förstör mikrober”) |

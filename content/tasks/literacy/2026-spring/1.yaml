@@ -137,7 +137,7 @@ explanation: |
   Tehtävässä ei kysytä, miten ruoansulatus toimii, vaan **miten siitä kerrotaan ja kenelle**. Vertailuun kuuluvat sekä yhtäläisyydet että erot. Koska asia on teksteissä sama, keinot paljastuvat, kun etsit molemmista saman kohdan:
 
   | Asia | Kirja | Artikkeli |
-  | --- | --- | --- |
+  |---|---|---|
   | ruoka | *velliä* | *ruokamassaa* |
   | suolen mitta | *yhtä pitkä kuin auto* | *3–5 metrin pituisessa* |
   | hapon työ | *nitistävät pöpöjä* | *tuhoaa mikrobeja* |

@@ -47,7 +47,7 @@ explanation: |
   $$\begin{aligned} f'(1) &= 2 - 32 = -30 < 0 \\ f'(4) &= 8 - 0.5 = 7.5 > 0 \end{aligned}$$
 
   | Interval | $f'(x)$ | $f(x)$ |
-  | --- | --- | --- |
+  |---|---|---|
   | $0 < x < 2$ | $-$ | decreases |
   | $x > 2$ | $+$ | increases |
 

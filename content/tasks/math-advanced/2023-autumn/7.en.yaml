@@ -54,7 +54,7 @@ explanation: |
   Collect the answer in a table, where r is a jump to the right and d is a jump down.
 
   | Route | Jumps | Probability |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | r, r, d, d | **1/4** |
   | 2 | r, d, r, d | **1/8** |
   | 3 | r, d, d, r | **1/8** |

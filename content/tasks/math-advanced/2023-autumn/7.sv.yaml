@@ -54,7 +54,7 @@ explanation: |
   Vi sammanställer svaret i en tabell, där h är ett hopp åt höger och n ett hopp nedåt.
 
   | Rutt | Hopp | Sannolikhet |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | h, h, n, n | **1/4** |
   | 2 | h, n, h, n | **1/8** |
   | 3 | h, n, n, h | **1/8** |

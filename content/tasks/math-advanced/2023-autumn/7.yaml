@@ -62,7 +62,7 @@ explanation: |
   Kootaan vastaus taulukkoon, jossa o on hyppy oikealle ja a hyppy alas.
 
   | Reitti | Hypyt | Todennäköisyys |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | o, o, a, a | **1/4** |
   | 2 | o, a, o, a | **1/8** |
   | 3 | o, a, a, o | **1/8** |

@@ -51,7 +51,7 @@ explanation: |
   Nu är $h = 0{,}4$, och inne i intervallet finns nio delningspunkter.
 
   | $x$ | $10x + x^2$ | $f(x)$ |
-  | --- | --- | --- |
+  |---|---|---|
   | 0,4 | 4,16 | 0,73764 |
   | 0,8 | 8,64 | 0,64623 |
   | 1,2 | 13,44 | 1,32102 |

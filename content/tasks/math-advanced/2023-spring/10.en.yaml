@@ -12,7 +12,7 @@ material: |
   Measurements from a PET scan (illustrative material):
 
   | Time $t$ | Activity |
-  | --- | --- |
+  |---|---|
   | 0 | 0.0 |
   | 0.5 | 0.8 |
   | 1 | 3.0 |
@@ -65,7 +65,7 @@ explanation: |
   With the given parameters, $p(t) = 0.2e^{3 - (t - 2)^2}$, and the expression for the function on the different intervals is as follows.
 
   | Interval | $f(t)$ |
-  | --- | --- |
+  |---|---|
   | $t < 0$ | $p(t)$ |
   | $0 \le t < 2$ | $1.25t + p(t)$ |
   | $t \ge 2$ | $-0.25t + 3 + p(t)$ |
@@ -73,7 +73,7 @@ explanation: |
   All three pieces belong to the graph, even though the measurements only begin at time $t = 0$. In software, $g$ is defined with a conditional statement, for example GeoGebra's If command, and the measurements are made into a list of points. To draw on paper, calculate values, most closely spaced near the peak.
 
   | $t$ | $g(t)$ | $p(t)$ | $f(t)$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | −1 | 0 | 0.000 | 0.00 |
   | 0 | 0 | 0.074 | 0.07 |
   | 0.5 | 0.625 | 0.423 | 1.05 |

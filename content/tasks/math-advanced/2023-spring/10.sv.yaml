@@ -12,7 +12,7 @@ material: |
   Mätvärden från en PET-avbildning (illustrativt material):
 
   | Tid $t$ | Aktivitet |
-  | --- | --- |
+  |---|---|
   | 0 | 0,0 |
   | 0,5 | 0,8 |
   | 1 | 3,0 |
@@ -65,7 +65,7 @@ explanation: |
   Med de givna parametrarna är $p(t) = 0{,}2e^{3 - (t - 2)^2}$, och funktionen har följande uttryck i de olika intervallen.
 
   | Intervall | $f(t)$ |
-  | --- | --- |
+  |---|---|
   | $t < 0$ | $p(t)$ |
   | $0 \le t < 2$ | $1{,}25t + p(t)$ |
   | $t \ge 2$ | $-0{,}25t + 3 + p(t)$ |
@@ -73,7 +73,7 @@ explanation: |
   Alla tre delarna hör till grafen, fastän mätvärdena börjar först vid tidpunkten $t = 0$. I programvaran definieras $g$ med en villkorssats, till exempel med kommandot Om i GeoGebra, och av mätvärdena gör man en lista med punkter. För att rita på papper beräknar vi värden, tätast nära toppen.
 
   | $t$ | $g(t)$ | $p(t)$ | $f(t)$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | −1 | 0 | 0,000 | 0,00 |
   | 0 | 0 | 0,074 | 0,07 |
   | 0,5 | 0,625 | 0,423 | 1,05 |

@@ -15,7 +15,7 @@ material: |
   PET-kuvauksen mittausarvot (havainnollistava aineisto):
 
   | Aika $t$ | Aktiivisuus |
-  | --- | --- |
+  |---|---|
   | 0 | 0,0 |
   | 0,5 | 0,8 |
   | 1 | 3,0 |
@@ -82,7 +82,7 @@ explanation: |
   Annetuilla parametreilla $p(t) = 0{,}2e^{3 - (t - 2)^2}$, ja funktion lauseke on eri väleillä seuraava.
 
   | Väli | $f(t)$ |
-  | --- | --- |
+  |---|---|
   | $t < 0$ | $p(t)$ |
   | $0 \le t < 2$ | $1{,}25t + p(t)$ |
   | $t \ge 2$ | $-0{,}25t + 3 + p(t)$ |
@@ -90,7 +90,7 @@ explanation: |
   Kuvaajaan kuuluvat kaikki kolme osaa, vaikka mittausarvot alkavat vasta hetkestä $t = 0$. Ohjelmistossa $g$ määritellään ehtolauseella, esimerkiksi GeoGebran Jos-komennolla, ja mittausarvoista tehdään pistelista. Paperille piirtämistä varten lasketaan arvoja, tiheimmin huipun läheltä.
 
   | $t$ | $g(t)$ | $p(t)$ | $f(t)$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | −1 | 0 | 0,000 | 0,00 |
   | 0 | 0 | 0,074 | 0,07 |
   | 0,5 | 0,625 | 0,423 | 1,05 |

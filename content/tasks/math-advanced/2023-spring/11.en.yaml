@@ -43,7 +43,7 @@ explanation: |
   **The second roll.** A die does not remember its previous result. There are $k - 1$ numbers on the die lower than $k$, so the probability of rolling lower is $(k - 1)/6$.
 
   | $k$ | Result is $k$ | New roll is lower |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | 1/36 | 0 |
   | 2 | 3/36 | 1/6 |
   | 3 | 5/36 | 2/6 |

@@ -43,7 +43,7 @@ explanation: |
   **Andra kastet.** Tärningen minns inte sitt föregående resultat. Det finns $k - 1$ ögontal som är mindre än $k$, så sannolikheten att få mindre är $(k - 1)/6$.
 
   | $k$ | Resultatet är $k$ | Nya kastet ger mindre |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | 1/36 | 0 |
   | 2 | 3/36 | 1/6 |
   | 3 | 5/36 | 2/6 |

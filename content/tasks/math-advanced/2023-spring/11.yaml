@@ -56,7 +56,7 @@ explanation: |
   **Toinen heitto.** Noppa ei muista edellistä tulostaan. Lukua $k$ pienempiä silmälukuja on $k - 1$, joten alittamisen todennäköisyys on $(k - 1)/6$.
 
   | $k$ | Tulos on $k$ | Uusi heitto alittaa |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | 1/36 | 0 |
   | 2 | 3/36 | 1/6 |
   | 3 | 5/36 | 2/6 |

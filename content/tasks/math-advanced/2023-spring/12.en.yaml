@@ -64,7 +64,7 @@ explanation: |
   For example, let $P(x) = 2x^4 - 4x^2$. The zeros $-1$, $0$ and $1$ of the derivative $P'(x) = 8x(x^2 - 1)$ divide the number line into four intervals on which the polynomial is strictly monotonic. Calculate the values at these points and outside them.
 
   | $x$ | $P(x)$ |
-  | --- | --- |
+  |---|---|
   | −2 | 16 |
   | −1 | −2 |
   | 0 | 0 |

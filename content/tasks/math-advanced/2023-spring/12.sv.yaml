@@ -64,7 +64,7 @@ explanation: |
   Låt till exempel $P(x) = 2x^4 - 4x^2$. Nollställena $-1$, $0$ och $1$ till derivatan $P'(x) = 8x(x^2 - 1)$ delar tallinjen i fyra intervall där polynomet är strängt monotont. Vi beräknar värdena i de här punkterna och utanför dem.
 
   | $x$ | $P(x)$ |
-  | --- | --- |
+  |---|---|
   | −2 | 16 |
   | −1 | −2 |
   | 0 | 0 |

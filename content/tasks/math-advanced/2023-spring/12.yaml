@@ -72,7 +72,7 @@ explanation: |
   Olkoon esimerkiksi $P(x) = 2x^4 - 4x^2$. Derivaatan $P'(x) = 8x(x^2 - 1)$ nollakohdat $-1$, $0$ ja $1$ jakavat lukusuoran neljään väliin, joilla polynomi on aidosti monotoninen. Lasketaan arvot näissä kohdissa ja niiden ulkopuolella.
 
   | $x$ | $P(x)$ |
-  | --- | --- |
+  |---|---|
   | −2 | 16 |
   | −1 | −2 |
   | 0 | 0 |

@@ -54,7 +54,7 @@ explanation: |
   All three curves are symmetric about the $y$-axis, and their lowest point is the origin. So the possibilities are graphs 2, 5 and 9. They can be told apart by calculating the values at two points.
 
   | Expression | $x = 1$ | $x = 2$ |
-  | --- | --- | --- |
+  |---|---|---|
   | $x^2$ | 1 | 4 |
   | $x^4$ | 1 | 16 |
   | $2x^2$ | 2 | 8 |
@@ -83,7 +83,7 @@ explanation: |
   For example, in part 2.9 the coefficient $-2$ stretches the values of the cosine to the interval $[-2, 2]$, and the added two lifts them to the interval $[0, 4]$. The period stays the same because $B = 1$. At $x = 0$ the value is $-2 \cdot 1 + 2 = 0$. The other rows of the table are found in the same way.
 
   | Part | Values | Period | $y(0)$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 2.9 | $[0, 4]$ | $2\pi$ | 0 |
   | 2.10 | $[-1, 1]$ | $\pi$ | −1 |
   | 2.11 | $[-2, 2]$ | $\pi$ | 0 |

@@ -54,7 +54,7 @@ explanation: |
   Alla tre kurvorna är symmetriska med avseende på $y$-axeln, och deras lägsta punkt är origo. Kandidaterna är alltså graferna 2, 5 och 9. De kan skiljas åt när vi beräknar värdena i två punkter.
 
   | Uttryck | $x = 1$ | $x = 2$ |
-  | --- | --- | --- |
+  |---|---|---|
   | $x^2$ | 1 | 4 |
   | $x^4$ | 1 | 16 |
   | $2x^2$ | 2 | 8 |
@@ -83,7 +83,7 @@ explanation: |
   Till exempel i deluppgift 2.9 töjer koefficienten $-2$ ut cosinusvärdena till intervallet $[-2, 2]$, och tvåan som adderas lyfter dem till intervallet $[0, 4]$. Perioden är oförändrad, eftersom $B = 1$. För $x = 0$ är värdet $-2 \cdot 1 + 2 = 0$. De övriga raderna i tabellen fås på samma sätt.
 
   | Deluppgift | Värden | Period | $y(0)$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 2.9 | $[0, 4]$ | $2\pi$ | 0 |
   | 2.10 | $[-1, 1]$ | $\pi$ | −1 |
   | 2.11 | $[-2, 2]$ | $\pi$ | 0 |

@@ -93,7 +93,7 @@ explanation: |
   Kaikki kolme käyrää ovat symmetrisiä $y$-akselin suhteen, ja niiden alin piste on origo. Ehdokkaita ovat siis kuvaajat 2, 5 ja 9. Ne erottuvat, kun lasketaan arvot kahdessa kohdassa.
 
   | Lauseke | $x = 1$ | $x = 2$ |
-  | --- | --- | --- |
+  |---|---|---|
   | $x^2$ | 1 | 4 |
   | $x^4$ | 1 | 16 |
   | $2x^2$ | 2 | 8 |
@@ -122,7 +122,7 @@ explanation: |
   Esimerkiksi kohdassa 2.9 kerroin $-2$ venyttää kosinin arvot välille $[-2, 2]$, ja lisätty kakkonen nostaa ne välille $[0, 4]$. Jakso pysyy ennallaan, koska $B = 1$. Kohdassa $x = 0$ arvo on $-2 \cdot 1 + 2 = 0$. Taulukon muut rivit saadaan samalla tavalla.
 
   | Kohta | Arvot | Jakso | $y(0)$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 2.9 | $[0, 4]$ | $2\pi$ | 0 |
   | 2.10 | $[-1, 1]$ | $\pi$ | −1 |
   | 2.11 | $[-2, 2]$ | $\pi$ | 0 |

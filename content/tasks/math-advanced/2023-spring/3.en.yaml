@@ -47,7 +47,7 @@ explanation: |
   Substitute the zeros and the endpoints into the original function $f$, not into the derivative.
 
   | $x$ (m) | $f(x)$ (m) |
-  | --- | --- |
+  |---|---|
   | 0 | 0 |
   | 2.1132 | 0.04811 |
   | 7.8868 | −0.04811 |

@@ -47,7 +47,7 @@ explanation: |
   Vi sätter in nollställena och ändpunkterna i den ursprungliga funktionen $f$, inte i derivatan.
 
   | $x$ (m) | $f(x)$ (m) |
-  | --- | --- |
+  |---|---|
   | 0 | 0 |
   | 2,1132 | 0,04811 |
   | 7,8868 | −0,04811 |

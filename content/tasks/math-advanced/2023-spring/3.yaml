@@ -57,7 +57,7 @@ explanation: |
   Sijoitetaan nollakohdat ja päätepisteet alkuperäiseen funktioon $f$, ei derivaattaan.
 
   | $x$ (m) | $f(x)$ (m) |
-  | --- | --- |
+  |---|---|
   | 0 | 0 |
   | 2,1132 | 0,04811 |
   | 7,8868 | −0,04811 |

@@ -47,7 +47,7 @@ explanation: |
   På de följande varven beräknas $f$ på nytt, men $r$ fortsätter från sitt föregående värde.
 
   | $k$ | $a + kh$ | $f$ | $r$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 | 0,2 | 1,04 | 0,208 |
   | 2 | 0,4 | 1,16 | 0,440 |
   | 3 | 0,6 | 1,36 | 0,712 |

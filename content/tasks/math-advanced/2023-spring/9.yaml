@@ -66,7 +66,7 @@ explanation: |
   Seuraavilla kierroksilla $f$ lasketaan uudestaan, mutta $r$ jatkaa edellisestä arvostaan.
 
   | $k$ | $a + kh$ | $f$ | $r$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 | 0,2 | 1,04 | 0,208 |
   | 2 | 0,4 | 1,16 | 0,440 |
   | 3 | 0,6 | 1,36 | 0,712 |

@@ -47,7 +47,7 @@ explanation: |
   Choose a number in which no prime factor is repeated, for example $35 = 5 \cdot 7$.
 
   | $n$ | $a$ | Divisible? | Output |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 35 | 2, 3, 4 | no | – |
   | 35 | 5 | yes | 5 |
   | 7 | 6 | no | – |
@@ -59,7 +59,7 @@ explanation: |
   Try a number in which the same prime factor occurs several times, for example $16 = 2^4$.
 
   | $n$ | $a$ | Divisible? | Output |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 16 | 2 | yes | 2 |
   | 8 | 3 | no | – |
   | 8 | 4 | yes | 4 |
@@ -71,7 +71,7 @@ explanation: |
   If you chose other numbers, you can check them here. Of the initial values 2–100, only the following give an incorrect output, and for all the others the prime factors are printed.
 
   | Initial value | Output |
-  | --- | --- |
+  |---|---|
   | 8 | 2, 4 |
   | 16 | 2, 4, 2 |
   | 24 | 2, 3, 4 |

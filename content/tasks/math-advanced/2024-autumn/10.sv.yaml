@@ -47,7 +47,7 @@ explanation: |
   Välj ett tal där ingen primfaktor upprepas, till exempel $35 = 5 \cdot 7$.
 
   | $n$ | $a$ | Delbart? | Utskrift |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 35 | 2, 3, 4 | nej | – |
   | 35 | 5 | ja | 5 |
   | 7 | 6 | nej | – |
@@ -59,7 +59,7 @@ explanation: |
   Pröva ett tal där samma primfaktor förekommer flera gånger, till exempel $16 = 2^4$.
 
   | $n$ | $a$ | Delbart? | Utskrift |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 16 | 2 | ja | 2 |
   | 8 | 3 | nej | – |
   | 8 | 4 | ja | 4 |
@@ -71,7 +71,7 @@ explanation: |
   Om du valde andra tal kan du kontrollera dem här. Av startvärdena 2–100 ger bara följande en felaktig utskrift, och för alla andra skrivs primfaktorerna ut.
 
   | Startvärde | Utskrift |
-  | --- | --- |
+  |---|---|
   | 8 | 2, 4 |
   | 16 | 2, 4, 2 |
   | 24 | 2, 3, 4 |

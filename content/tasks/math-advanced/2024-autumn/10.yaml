@@ -57,7 +57,7 @@ explanation: |
   Valitse luku, jossa mikään alkutekijä ei toistu, esimerkiksi $35 = 5 \cdot 7$.
 
   | $n$ | $a$ | Tasan? | Tuloste |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 35 | 2, 3, 4 | ei | – |
   | 35 | 5 | kyllä | 5 |
   | 7 | 6 | ei | – |
@@ -69,7 +69,7 @@ explanation: |
   Kokeile lukua, jossa sama alkutekijä on monta kertaa, esimerkiksi $16 = 2^4$.
 
   | $n$ | $a$ | Tasan? | Tuloste |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 16 | 2 | kyllä | 2 |
   | 8 | 3 | ei | – |
   | 8 | 4 | kyllä | 4 |
@@ -81,7 +81,7 @@ explanation: |
   Jos valitsit muut luvut, voit tarkistaa ne tästä. Alkuarvoista 2–100 väärän tulosteen antavat vain seuraavat, ja kaikilla muilla tulostuvat alkutekijät.
 
   | Alkuarvo | Tuloste |
-  | --- | --- |
+  |---|---|
   | 8 | 2, 4 |
   | 16 | 2, 4, 2 |
   | 24 | 2, 3, 4 |

@@ -77,7 +77,7 @@ explanation: |
   Without a solver, the root can be found by narrowing down the interval. The polynomial $p(a) = a^3 - 12a + 8$ is strictly decreasing on this interval, because $p'(a) = 3a^2 - 12 < 0$. Find where its sign changes:
 
   | $a$ | $p(a)$ |
-  | --- | --- |
+  |---|---|
   | 0.69 | 0.049 |
   | 0.70 | −0.057 |
   | 0.6945 | 0.001 |

@@ -77,7 +77,7 @@ explanation: |
   Utan ekvationslösare hittar man roten genom gaffling. Polynomet $p(a) = a^3 - 12a + 8$ är strängt avtagande i det här intervallet, eftersom $p'(a) = 3a^2 - 12 < 0$. Sök det ställe där det byter tecken:
 
   | $a$ | $p(a)$ |
-  | --- | --- |
+  |---|---|
   | 0,69 | 0,049 |
   | 0,70 | −0,057 |
   | 0,6945 | 0,001 |

@@ -90,7 +90,7 @@ explanation: |
   Ilman ratkaisutoimintoa juuren löytää haarukoimalla. Polynomi $p(a) = a^3 - 12a + 8$ on tällä välillä aidosti vähenevä, koska $p'(a) = 3a^2 - 12 < 0$. Etsi kohta, jossa sen merkki vaihtuu:
 
   | $a$ | $p(a)$ |
-  | --- | --- |
+  |---|---|
   | 0,69 | 0,049 |
   | 0,70 | −0,057 |
   | 0,6945 | 0,001 |

@@ -66,7 +66,7 @@ explanation: |
   **The solutions in the interval.** The comparison is easy in ninths: the step $\pi/3$ is $3\pi/9$, and the upper end of the interval, $\pi/2$, is $4.5\pi/9$.
 
   | $k$ | First | Second |
-  | --- | --- | --- |
+  |---|---|---|
   | −1 | $-2\pi/9$, not valid | $-\pi/9$, not valid |
   | 0 | $\pi/9$, **valid** | $2\pi/9$, **valid** |
   | 1 | $4\pi/9$, **valid** | $5\pi/9$, not valid |

@@ -66,7 +66,7 @@ explanation: |
   **Lösningarna i intervallet.** Jämförelsen är lätt att göra i niondelar: steget $\pi/3$ är $3\pi/9$, och intervallets övre gräns $\pi/2$ är $4{,}5\pi/9$.
 
   | $k$ | Första | Andra |
-  | --- | --- | --- |
+  |---|---|---|
   | −1 | $-2\pi/9$, duger inte | $-\pi/9$, duger inte |
   | 0 | $\pi/9$, **duger** | $2\pi/9$, **duger** |
   | 1 | $4\pi/9$, **duger** | $5\pi/9$, duger inte |

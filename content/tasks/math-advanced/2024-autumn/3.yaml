@@ -80,7 +80,7 @@ explanation: |
   **Välille osuvat ratkaisut.** Vertailu on helppoa yhdeksäsosina: askel $\pi/3$ on $3\pi/9$, ja välin yläraja $\pi/2$ on $4{,}5\pi/9$.
 
   | $k$ | Ensimmäinen | Toinen |
-  | --- | --- | --- |
+  |---|---|---|
   | −1 | $-2\pi/9$, ei käy | $-\pi/9$, ei käy |
   | 0 | $\pi/9$, **käy** | $2\pi/9$, **käy** |
   | 1 | $4\pi/9$, **käy** | $5\pi/9$, ei käy |

@@ -36,7 +36,7 @@ explanation: |
   The radius increases by 2 cm with each ring. The ten extends to 2 cm from the centre, the nine to 4 cm and the eight to 6 cm. So the eight has an inner radius of 4 cm and an outer radius of 6 cm. The next even ring is always 4 cm further out.
 
   | Score | Area (cm²) |
-  | --- | --- |
+  |---|---|
   | 10 | $\pi \cdot 2^2 = 4\pi$ |
   | 8 | $\pi(6^2 - 4^2) = 20\pi$ |
   | 6 | $\pi(10^2 - 8^2) = 36\pi$ |

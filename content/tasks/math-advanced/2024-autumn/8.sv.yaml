@@ -36,7 +36,7 @@ explanation: |
   Radien ökar med 2 cm för varje ring. Tian når 2 cm från medelpunkten, nian 4 cm och åttan 6 cm. Åttans inre radie är alltså 4 cm och dess yttre radie 6 cm. Nästa jämna ring ligger alltid 4 cm längre ut.
 
   | Poäng | Area (cm²) |
-  | --- | --- |
+  |---|---|
   | 10 | $\pi \cdot 2^2 = 4\pi$ |
   | 8 | $\pi(6^2 - 4^2) = 20\pi$ |
   | 6 | $\pi(10^2 - 8^2) = 36\pi$ |

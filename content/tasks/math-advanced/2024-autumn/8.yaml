@@ -50,7 +50,7 @@ explanation: |
   Säde kasvaa jokaisella renkaalla 2 cm. Kymppi ulottuu 2 cm:n päähän keskipisteestä, yhdeksikkö 4 cm:n ja kahdeksikko 6 cm:n päähän. Kahdeksikon sisäsäde on siis 4 cm ja ulkosäde 6 cm. Seuraava parillinen rengas on aina 4 cm ulompana.
 
   | Pisteet | Ala (cm²) |
-  | --- | --- |
+  |---|---|
   | 10 | $\pi \cdot 2^2 = 4\pi$ |
   | 8 | $\pi(6^2 - 4^2) = 20\pi$ |
   | 6 | $\pi(10^2 - 8^2) = 36\pi$ |

@@ -65,7 +65,7 @@ explanation: |
   The first factor is zero at 0, 1 and 2. The second is zero when $\cos(\pi x) = -1/2$, that is, at 2/3 and 4/3. You can get an idea of the height of the humps by calculating values between the zeros:
 
   | $x$ | $g(x)$ | $x$ | $g(x)$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0 | 0 | 1 | 0 |
   | 1/6 | 1.37 | 7/6 | 0.37 |
   | 1/3 | 1.73 | 4/3 | 0 |

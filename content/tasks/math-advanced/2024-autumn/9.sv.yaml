@@ -65,7 +65,7 @@ explanation: |
   Den första faktorn är noll vid 0, 1 och 2. Den andra är noll när $\cos(\pi x) = -1/2$, det vill säga vid 2/3 och 4/3. Man får en uppfattning om kullarnas höjd genom att beräkna värden mellan nollställena:
 
   | $x$ | $g(x)$ | $x$ | $g(x)$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0 | 0 | 1 | 0 |
   | 1/6 | 1,37 | 7/6 | 0,37 |
   | 1/3 | 1,73 | 4/3 | 0 |

@@ -80,7 +80,7 @@ explanation: |
   Ensimmäinen tekijä on nolla kohdissa 0, 1 ja 2. Toinen on nolla, kun $\cos(\pi x) = -1/2$, eli kohdissa 2/3 ja 4/3. Kumpujen korkeudesta saa käsityksen laskemalla arvoja nollakohtien väleistä:
 
   | $x$ | $g(x)$ | $x$ | $g(x)$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0 | 0 | 1 | 0 |
   | 1/6 | 1,37 | 7/6 | 0,37 |
   | 1/3 | 1,73 | 4/3 | 0 |

@@ -42,7 +42,7 @@ explanation: |
   - If there is a pair and two different letters, as in the combination RRLV, the single letters can be placed in $4 \cdot 3 = 12$ ways.
 
   | $x$ | Steps | Paths |
-  | --- | --- | --- |
+  |---|---|---|
   | 4 | RRRR | $1$ |
   | 3 | RRRV | $4 \cdot 2 = 8$ |
   | 2 | RRVV | $6 \cdot 2^2 = 24$ |
@@ -59,7 +59,7 @@ explanation: |
   The probability in the table applies to each value in the row separately.
 
   | $x$ | Probability | Approx. value |
-  | --- | --- | --- |
+  |---|---|---|
   | 0 | **70/256** | 0.273 |
   | −1 and 1 | **56/256** | 0.219 |
   | −2 and 2 | **28/256** | 0.109 |

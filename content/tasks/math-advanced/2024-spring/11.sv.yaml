@@ -42,7 +42,7 @@ explanation: |
   - Om det finns ett par och två olika bokstäver, som i kombinationen HHVL, kan de enskilda bokstäverna placeras på $4 \cdot 3 = 12$ sätt.
 
   | $x$ | Steg | Rutter |
-  | --- | --- | --- |
+  |---|---|---|
   | 4 | HHHH | $1$ |
   | 3 | HHHL | $4 \cdot 2 = 8$ |
   | 2 | HHLL | $6 \cdot 2^2 = 24$ |
@@ -59,7 +59,7 @@ explanation: |
   Sannolikheten i tabellen gäller vartdera värdet på raden för sig.
 
   | $x$ | Sannolikhet | Närmevärde |
-  | --- | --- | --- |
+  |---|---|---|
   | 0 | **70/256** | 0,273 |
   | −1 och 1 | **56/256** | 0,219 |
   | −2 och 2 | **28/256** | 0,109 |

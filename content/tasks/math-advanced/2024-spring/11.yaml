@@ -54,7 +54,7 @@ explanation: |
   - Jos mukana on pari ja kaksi eri kirjainta, kuten yhdistelmässä OOVP, yksittäiset kirjaimet voi sijoittaa $4 \cdot 3 = 12$ tavalla.
 
   | $x$ | Askeleet | Reittejä |
-  | --- | --- | --- |
+  |---|---|---|
   | 4 | OOOO | $1$ |
   | 3 | OOOP | $4 \cdot 2 = 8$ |
   | 2 | OOPP | $6 \cdot 2^2 = 24$ |
@@ -71,7 +71,7 @@ explanation: |
   Taulukon todennäköisyys koskee rivin kumpaakin arvoa erikseen.
 
   | $x$ | Todennäköisyys | Likiarvo |
-  | --- | --- | --- |
+  |---|---|---|
   | 0 | **70/256** | 0,273 |
   | −1 ja 1 | **56/256** | 0,219 |
   | −2 ja 2 | **28/256** | 0,109 |

@@ -47,7 +47,7 @@ explanation: |
   Now the absolute values are added together, so the rule from the previous part does not apply. The expression $x$ changes sign at 0 and the expression $x - 5$ at 5. These points divide the number line into three parts, and in each part the expressions can be written without absolute value signs.
 
   | Interval | $\lvert x \rvert$ | $\lvert x - 5 \rvert$ |
-  | --- | --- | --- |
+  |---|---|---|
   | $x < 0$ | $-x$ | $-x + 5$ |
   | $0 \le x \le 5$ | $x$ | $-x + 5$ |
   | $x > 5$ | $x$ | $x - 5$ |

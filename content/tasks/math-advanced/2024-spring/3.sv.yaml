@@ -47,7 +47,7 @@ explanation: |
   Nu adderas absolutbeloppen, så regeln från föregående deluppgift passar inte. Uttrycket $x$ byter tecken i punkten 0 och uttrycket $x - 5$ i punkten 5. De här punkterna delar tallinjen i tre delar, och i varje del kan uttrycken skrivas utan absolutbeloppstecken.
 
   | Intervall | $\lvert x \rvert$ | $\lvert x - 5 \rvert$ |
-  | --- | --- | --- |
+  |---|---|---|
   | $x < 0$ | $-x$ | $-x + 5$ |
   | $0 \le x \le 5$ | $x$ | $-x + 5$ |
   | $x > 5$ | $x$ | $x - 5$ |

@@ -58,7 +58,7 @@ explanation: |
   Nyt itseisarvot lasketaan yhteen, joten edellisen kohdan sääntö ei sovi. Lauseke $x$ vaihtaa merkkinsä kohdassa 0 ja lauseke $x - 5$ kohdassa 5. Nämä kohdat jakavat lukusuoran kolmeen osaan, ja jokaisessa osassa itseisarvot voi kirjoittaa auki.
 
   | Väli | $\lvert x \rvert$ | $\lvert x - 5 \rvert$ |
-  | --- | --- | --- |
+  |---|---|---|
   | $x < 0$ | $-x$ | $-x + 5$ |
   | $0 \le x \le 5$ | $x$ | $-x + 5$ |
   | $x > 5$ | $x$ | $x - 5$ |

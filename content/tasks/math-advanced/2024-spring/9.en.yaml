@@ -55,7 +55,7 @@ explanation: |
   A function need not have a formula, and three numbers are enough for a domain. Let $A = B = \{1, 2, 3\}$, and give the values in a table.
 
   | $x$ | 1 | 2 | 3 |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | $g(x)$ | 2 | 1 | 3 |
 
   Each number in the set $B$ appears exactly once in the bottom row, so the inverse function is obtained by reading the table from bottom to top. The function is not increasing, because $g(1) > g(2)$, nor is it decreasing, because $g(2) < g(3)$.

@@ -55,7 +55,7 @@ explanation: |
   En funktion behöver inte ha något uttryck, och tre tal räcker som definitionsmängd. Låt $A = B = \{1, 2, 3\}$, och låt värdena ges av en tabell.
 
   | $x$ | 1 | 2 | 3 |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | $g(x)$ | 2 | 1 | 3 |
 
   Varje tal i mängden $B$ står exakt en gång på den nedre raden, så den inversa funktionen får man genom att läsa tabellen nerifrån och upp. Funktionen är inte växande, eftersom $g(1) > g(2)$, och inte avtagande, eftersom $g(2) < g(3)$.

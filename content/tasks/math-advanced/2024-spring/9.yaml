@@ -65,7 +65,7 @@ explanation: |
   Funktiolla ei tarvitse olla lauseketta, ja kolme lukua riittää määrittelyjoukoksi. Olkoon $A = B = \{1, 2, 3\}$, ja annetaan arvot taulukkona.
 
   | $x$ | 1 | 2 | 3 |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | $g(x)$ | 2 | 1 | 3 |
 
   Jokainen joukon $B$ luku on alarivillä täsmälleen kerran, joten käänteisfunktio saadaan lukemalla taulukkoa alhaalta ylös. Funktio ei ole kasvava, koska $g(1) > g(2)$, eikä vähenevä, koska $g(2) < g(3)$.

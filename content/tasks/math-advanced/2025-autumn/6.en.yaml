@@ -44,7 +44,7 @@ explanation: |
   On the second line, the first term has been multiplied and divided by the square root. A quotient is zero when its numerator is zero: $4 - 2x^2 = 0$, that is, $x = \pm\sqrt{2}$. Both points lie in the interval, and at each of them $\sqrt{4 - x^2} = \sqrt{2}$.
 
   | $x$ | $h(x)$ |
-  | --- | --- |
+  |---|---|
   | $-2$ | $0$ |
   | $-\sqrt{2}$ | $-2$ (least) |
   | $\sqrt{2}$ | $2$ (greatest) |

@@ -44,7 +44,7 @@ explanation: |
   På den andra raden har den första termen förlängts med kvadratroten. En kvot är noll när täljaren är noll: $4 - 2x^2 = 0$, det vill säga $x = \pm\sqrt{2}$. Båda ställena ligger i intervallet, och i vartdera är $\sqrt{4 - x^2} = \sqrt{2}$.
 
   | $x$ | $h(x)$ |
-  | --- | --- |
+  |---|---|
   | $-2$ | $0$ |
   | $-\sqrt{2}$ | $-2$ (minst) |
   | $\sqrt{2}$ | $2$ (störst) |

@@ -57,7 +57,7 @@ explanation: |
   Toisella rivillä ensimmäinen termi on lavennettu neliöjuurella. Osamäärä on nolla, kun osoittaja on nolla: $4 - 2x^2 = 0$ eli $x = \pm\sqrt{2}$. Molemmat kohdat ovat välillä, ja kummassakin $\sqrt{4 - x^2} = \sqrt{2}$.
 
   | $x$ | $h(x)$ |
-  | --- | --- |
+  |---|---|
   | $-2$ | $0$ |
   | $-\sqrt{2}$ | $-2$ (pienin) |
   | $\sqrt{2}$ | $2$ (suurin) |

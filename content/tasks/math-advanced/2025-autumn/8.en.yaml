@@ -49,7 +49,7 @@ explanation: |
   Deposits are made in the same way in the second and third years. The new deposits of each year therefore amount to $12.1625x$ by the end of that year. After that, the amount, interest included, grows by a factor of 1.025 in each remaining year.
 
   | Year of deposit | Value at the end of the saving period |
-  | --- | --- |
+  |---|---|
   | 1 | $12.1625x \cdot 1.025^2$ |
   | 2 | $12.1625x \cdot 1.025$ |
   | 3 | $12.1625x$ |
@@ -69,7 +69,7 @@ explanation: |
   With this amount, the deposits come to 2 406 euros a year, and the account grows as follows:
 
   | Year | Interest (€) | Closing balance (€) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | 32.58 | 2 438.58 |
   | 2 | 93.55 | 4 938.13 |
   | 3 | 156.03 | 7 500.16 |

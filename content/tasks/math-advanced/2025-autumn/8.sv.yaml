@@ -49,7 +49,7 @@ explanation: |
   Under det andra och det tredje året görs insättningarna på samma sätt. Varje års nya insättningar har alltså vuxit till $12{,}1625x$ vid slutet av det året. Därefter växer summan, räntorna medräknade, med faktorn 1,025 under varje återstående år.
 
   | Insättningsår | Värde i slutet av spartiden |
-  | --- | --- |
+  |---|---|
   | 1 | $12{,}1625x \cdot 1{,}025^2$ |
   | 2 | $12{,}1625x \cdot 1{,}025$ |
   | 3 | $12{,}1625x$ |
@@ -69,7 +69,7 @@ explanation: |
   Med det här beloppet blir insättningarna 2 406 euro per år, och kontot utvecklas så här:
 
   | År | Ränta (€) | Slutsaldo (€) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | 32,58 | 2 438,58 |
   | 2 | 93,55 | 4 938,13 |
   | 3 | 156,03 | 7 500,16 |

@@ -61,7 +61,7 @@ explanation: |
   Toisena ja kolmantena vuonna talletetaan samalla tavalla. Kunkin vuoden uusista talletuksista kertyy siis sen vuoden loppuun mennessä $12{,}1625x$. Tämän jälkeen summa korkoineen kasvaa 1,025-kertaiseksi jokaisena jäljellä olevana vuonna.
 
   | Talletusvuosi | Arvo säästöajan lopussa |
-  | --- | --- |
+  |---|---|
   | 1 | $12{,}1625x \cdot 1{,}025^2$ |
   | 2 | $12{,}1625x \cdot 1{,}025$ |
   | 3 | $12{,}1625x$ |
@@ -81,7 +81,7 @@ explanation: |
   Tällä summalla talletuksia kertyy vuodessa 2 406 euroa, ja tili kehittyy näin:
 
   | Vuosi | Korko (€) | Saldo lopussa (€) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | 32,58 | 2 438,58 |
   | 2 | 93,55 | 4 938,13 |
   | 3 | 156,03 | 7 500,16 |

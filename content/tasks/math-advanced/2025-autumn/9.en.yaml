@@ -89,7 +89,7 @@ explanation: |
   Then compare all four candidates.
 
   | $x$ | $g(x)$ |
-  | --- | --- |
+  |---|---|
   | $-1$ | $2$ |
   | $-\sqrt{2/3}$ | $\approx 2.09$ (greatest) |
   | $\sqrt{2/3}$ | $\approx -0.09$ |

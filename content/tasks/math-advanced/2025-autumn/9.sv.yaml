@@ -89,7 +89,7 @@ explanation: |
   Jämför sedan alla fyra kandidaterna.
 
   | $x$ | $g(x)$ |
-  | --- | --- |
+  |---|---|
   | $-1$ | $2$ |
   | $-\sqrt{2/3}$ | $\approx 2{,}09$ (störst) |
   | $\sqrt{2/3}$ | $\approx -0{,}09$ |

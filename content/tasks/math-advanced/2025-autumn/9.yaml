@@ -102,7 +102,7 @@ explanation: |
   Vertaa sitten kaikkia neljää ehdokasta.
 
   | $x$ | $g(x)$ |
-  | --- | --- |
+  |---|---|
   | $-1$ | $2$ |
   | $-\sqrt{2/3}$ | $\approx 2{,}09$ (suurin) |
   | $\sqrt{2/3}$ | $\approx -0{,}09$ |

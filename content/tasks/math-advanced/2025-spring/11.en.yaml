@@ -76,7 +76,7 @@ explanation: |
   Let us count how many factors 5 the factorial contains. Every number divisible by five gives one. Those divisible by 25 also give a second, those divisible by 125 a third and those divisible by 625 (625, 1250 and 1875) a fourth. The next power, 3125, is already too large.
 
   | Divisor | Divisible numbers in the range 1–2000 |
-  | --- | --- |
+  |---|---|
   | 5 | 400 |
   | 25 | 80 |
   | 125 | 16 |

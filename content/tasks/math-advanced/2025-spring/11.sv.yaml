@@ -76,7 +76,7 @@ explanation: |
   Vi räknar hur många faktorer 5 fakulteten innehåller. Varje tal som är delbart med fem ger en. De tal som är delbara med 25 ger dessutom en andra, de som är delbara med 125 en tredje och de som är delbara med 625 (625, 1250 och 1875) en fjärde. Nästa potens, 3125, är redan för stor.
 
   | Delare | Delbara tal i intervallet 1–2000 |
-  | --- | --- |
+  |---|---|
   | 5 | 400 |
   | 25 | 80 |
   | 125 | 16 |

@@ -89,7 +89,7 @@ explanation: |
   Lasketaan, montako tekijää 5 kertomassa on. Jokainen viidellä jaollinen luku antaa yhden. Luvulla 25 jaolliset antavat lisäksi toisen, luvulla 125 jaolliset kolmannen ja luvulla 625 jaolliset (625, 1250 ja 1875) neljännen. Seuraava potenssi 3125 on jo liian suuri.
 
   | Jakaja | Jaollisia lukuja välillä 1–2000 |
-  | --- | --- |
+  |---|---|
   | 5 | 400 |
   | 25 | 80 |
   | 125 | 16 |

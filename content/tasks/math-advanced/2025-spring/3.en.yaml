@@ -37,7 +37,7 @@ explanation: |
   The small and the large triangle now both have a right angle and the angle $\beta$. Triangles $EAD$ and $ABC$ are therefore similar by the AA criterion. You can recognise corresponding sides by the fact that they lie opposite equal angles:
 
   | Opposite angle | Large triangle | Small triangle |
-  | --- | --- | --- |
+  |---|---|---|
   | $90^\circ$ | $BC = 5$ | $AD$ |
   | $\alpha$ | $AB = 3$ | $AE$ |
   | $\beta$ | $AC = 4$ | $DE$ |

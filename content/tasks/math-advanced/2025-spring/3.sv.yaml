@@ -37,7 +37,7 @@ explanation: |
   Både den lilla och den stora triangeln har nu en rät vinkel och vinkeln $\beta$. Trianglarna $EAD$ och $ABC$ är alltså likformiga enligt likformighetssatsen vv. Motsvarande sidor känner man igen på att de står mot lika stora vinklar:
 
   | Motstående vinkel | Stora triangeln | Lilla triangeln |
-  | --- | --- | --- |
+  |---|---|---|
   | $90^\circ$ | $BC = 5$ | $AD$ |
   | $\alpha$ | $AB = 3$ | $AE$ |
   | $\beta$ | $AC = 4$ | $DE$ |

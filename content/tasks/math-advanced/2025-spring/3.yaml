@@ -48,7 +48,7 @@ explanation: |
   Sekä pienessä että isossa kolmiossa on nyt suora kulma ja kulma $\beta$. Kolmiot $EAD$ ja $ABC$ ovat siis yhdenmuotoiset kk-lauseen nojalla. Vastinsivut tunnistaa siitä, että ne ovat yhtä suuria kulmia vastapäätä:
 
   | Vastainen kulma | Iso kolmio | Pieni kolmio |
-  | --- | --- | --- |
+  |---|---|---|
   | $90^\circ$ | $BC = 5$ | $AD$ |
   | $\alpha$ | $AB = 3$ | $AE$ |
   | $\beta$ | $AC = 4$ | $DE$ |

@@ -29,7 +29,7 @@ explanation: |
   Percentage points are added to a percentage just as they are. The raised rate, as a percentage, is therefore $4.25 + 0.25 = 4.50$. The table shows the probabilities of each rate.
 
   | Rate | Old estimate | New estimate |
-  | --- | --- | --- |
+  |---|---|---|
   | 4.25% | 0.50 | 0.35 |
   | 4.50% | 0.50 | 0.65 |
 

@@ -29,7 +29,7 @@ explanation: |
   Procentenheter adderas direkt till procenttalet. Uttryckt i procent är den höjda räntan därför $4{,}25 + 0{,}25 = 4{,}50$. Tabellen visar sannolikheterna för vardera räntan.
 
   | Ränta | Gammal uppskattning | Ny uppskattning |
-  | --- | --- | --- |
+  |---|---|---|
   | 4,25 % | 0,50 | 0,35 |
   | 4,50 % | 0,50 | 0,65 |
 

@@ -39,7 +39,7 @@ explanation: |
   Prosenttiyksiköt lisätään prosenttilukuun sellaisinaan. Korotettu korko on siksi prosentteina $4{,}25 + 0{,}25 = 4{,}50$. Taulukossa ovat kummankin koron todennäköisyydet.
 
   | Korko | Vanha arvio | Uusi arvio |
-  | --- | --- | --- |
+  |---|---|---|
   | 4,25 % | 0,50 | 0,35 |
   | 4,50 % | 0,50 | 0,65 |
 

@@ -3,7 +3,7 @@ prompt: |
   In the board game The Star of Africa, players move their pieces according to rolls of a die and turn over the cardboard tokens that they reach. There are 30 tokens in all:
 
   | Token | Number |
-  | --- | --- |
+  |---|---|
   | blank | 12 |
   | horseshoe | 5 |
   | robber | 3 |
@@ -57,7 +57,7 @@ explanation: |
   Events are independent if knowing that one has occurred does not change the probability of the other. So compare two numbers: what is the probability of the second event without any prior knowledge, and what is it when the first is known to have occurred?
 
   | Part | Event | Not knowing | Knowing |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 9.1.1 | ruby | 2/30 | 2/29 |
   | 9.1.2 | a four | 1/6 | 1/6 |
   | 9.1.3 | a four | 1/6 | 1/6 |

@@ -3,7 +3,7 @@ prompt: |
   I brädspelet Afrikas stjärna flyttar spelarna sina pjäser enligt tärningskast och vänder de pappbrickor som de kommer fram till. Det finns sammanlagt 30 brickor:
 
   | Bricka | Antal |
-  | --- | --- |
+  |---|---|
   | tom | 12 |
   | hästsko | 5 |
   | rövare | 3 |
@@ -57,7 +57,7 @@ explanation: |
   Två händelser är oberoende om vetskapen om att den ena har inträffat inte ändrar sannolikheten för den andra. Jämför alltså två tal: vilken är sannolikheten för den senare händelsen utan någon förhandsinformation, och vilken är den när man vet att den första har inträffat?
 
   | Deluppgift | Händelse | Utan vetskap | Med vetskap |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 9.1.1 | rubin | 2/30 | 2/29 |
   | 9.1.2 | fyra | 1/6 | 1/6 |
   | 9.1.3 | fyra | 1/6 | 1/6 |

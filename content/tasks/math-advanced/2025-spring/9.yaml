@@ -6,7 +6,7 @@ prompt: |
   Lautapelissä Afrikan tähti pelaajat siirtävät nappuloitaan nopanheittojen mukaan ja kääntävät pahvikiekkoja, joiden luo he pääsevät. Kiekkoja on kaikkiaan 30:
 
   | Kiekko | Määrä |
-  | --- | --- |
+  |---|---|
   | tyhjä | 12 |
   | hevosenkenkä | 5 |
   | rosvo | 3 |
@@ -77,7 +77,7 @@ explanation: |
   Tapahtumat ovat riippumattomia, jos tieto toisen toteutumisesta ei muuta toisen todennäköisyyttä. Vertaa siis kahta lukua: mikä jälkimmäisen tapahtuman todennäköisyys on ilman mitään ennakkotietoa, ja mikä se on, kun ensimmäisen tiedetään toteutuneen?
 
   | Kohta | Tapahtuma | Ilman tietoa | Tiedon kanssa |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 9.1.1 | rubiini | 2/30 | 2/29 |
   | 9.1.2 | nelonen | 1/6 | 1/6 |
   | 9.1.3 | nelonen | 1/6 | 1/6 |

@@ -3,7 +3,7 @@ prompt: |
   The bears went on an outing together. The table shows all the participants.
 
   | Participants | Number |
-  | --- | --- |
+  |---|---|
   | Teddy bears | 30 |
   | Polar bears | 16 |
   | Raccoons | 21 |

@@ -3,7 +3,7 @@ prompt: |
   Björnarna gav sig ut på en gemensam utflykt. Tabellen visar alla deltagare.
 
   | Deltagare | Antal |
-  | --- | --- |
+  |---|---|
   | Teddybjörnar | 30 |
   | Isbjörnar | 16 |
   | Tvättbjörnar | 21 |

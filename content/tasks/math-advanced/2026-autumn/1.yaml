@@ -7,7 +7,7 @@ prompt: |
   Karhut lähtivät yhteiselle retkelle. Taulukossa ovat kaikki osallistujat.
 
   | Osallistujat | Määrä |
-  | --- | --- |
+  |---|---|
   | Teddykarhut | 30 |
   | Jääkarhut | 16 |
   | Pesukarhut | 21 |

@@ -62,7 +62,7 @@ explanation: |
   **Numerical solution.** In the exam you can get the zeros from the software's numerical solver by giving it the interval to search. With an ordinary calculator they can be found by narrowing down the interval, since a continuous function has a zero between values of opposite sign.
 
   | $t$ | $x(t)$ |
-  | --- | --- |
+  |---|---|
   | 375 | 0.478 |
   | 380 | 0.171 |
   | 381.5 | 0.031 |

@@ -62,7 +62,7 @@ explanation: |
   **Numerisk lösning.** I provet får man nollställena med programvarans numeriska lösare när man anger det intervall som ska undersökas. Med en vanlig räknare hittar man dem genom gaffling, eftersom en kontinuerlig funktion har ett nollställe mellan värden med olika tecken.
 
   | $t$ | $x(t)$ |
-  | --- | --- |
+  |---|---|
   | 375 | 0,478 |
   | 380 | 0,171 |
   | 381,5 | 0,031 |

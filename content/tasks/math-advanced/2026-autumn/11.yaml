@@ -77,7 +77,7 @@ explanation: |
   **Numeerinen ratkaisu.** Kokeessa nollakohdat saa ohjelman numeerisella ratkaisijalla, kun sille antaa tutkittavan välin. Tavallisella laskimella ne löytyvät haarukoimalla, sillä jatkuvalla funktiolla on nollakohta erimerkkisten arvojen välissä.
 
   | $t$ | $x(t)$ |
-  | --- | --- |
+  |---|---|
   | 375 | 0,478 |
   | 380 | 0,171 |
   | 381,5 | 0,031 |

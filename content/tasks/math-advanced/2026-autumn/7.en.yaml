@@ -11,7 +11,7 @@ prompt: |
 substitutionNote: The exam's measurement data has been replaced by a short illustrative table whose numbers are not real measurements. It gives almost the same regression line as in the exam and, to the nearest degree, the same predictions.
 material: |
   | Roasting time $t$ (min) | Internal temperature $T$ (°C) |
-  | --- | --- |
+  |---|---|
   | 100 | 36 |
   | 125 | 45 |
   | 150 | 53 |

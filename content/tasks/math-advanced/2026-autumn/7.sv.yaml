@@ -11,7 +11,7 @@ prompt: |
 substitutionNote: Provets mätdata har ersatts med en kort illustrativ tabell, vars tal inte är verkliga mätresultat. Den ger nästan samma regressionslinje och med en grads noggrannhet samma prognoser som i provet.
 material: |
   | Stektid $t$ (min) | Innertemperatur $T$ (°C) |
-  | --- | --- |
+  |---|---|
   | 100 | 36 |
   | 125 | 45 |
   | 150 | 53 |

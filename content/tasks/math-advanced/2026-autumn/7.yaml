@@ -15,7 +15,7 @@ prompt: |
 substitutionNote: Kokeen mittausaineiston tilalla on lyhyt havainnollistava taulukko, jonka luvut eivät ole oikeita mittaustuloksia. Siitä saadaan lähes sama regressiosuora ja asteen tarkkuudella samat ennusteet kuin kokeessa.
 material: |
   | Paistoaika $t$ (min) | Sisälämpötila $T$ (°C) |
-  | --- | --- |
+  |---|---|
   | 100 | 36 |
   | 125 | 45 |
   | 150 | 53 |

@@ -12,7 +12,7 @@ parts:
       A buyer orders an electric car costing 26 000 euros and agrees to pay for it in three instalments.
 
       | Time of payment | Instalment |
-      | --- | --- |
+      |---|---|
       | Now (down payment) | €2 000 |
       | In 6 months | €2 000 |
       | In 12 months | €22 000 |
@@ -52,7 +52,7 @@ explanation: |
   Check the result by tracking the account balance:
 
   | Transaction | Balance (€) |
-  | --- | --- |
+  |---|---|
   | Deposit | 23 457.64 |
   | Interest 1.2% | 23 739.13 |
   | Instalment €2 000 | 21 739.13 |

@@ -12,7 +12,7 @@ parts:
       En köpare beställer en elbil för 26 000 euro och avtalar om att betala den i tre rater.
 
       | Betalningstidpunkt | Rat |
-      | --- | --- |
+      |---|---|
       | Genast (handpenning) | 2 000 € |
       | Om 6 mån. | 2 000 € |
       | Om 12 mån. | 22 000 € |
@@ -52,7 +52,7 @@ explanation: |
   Kontrollera resultatet genom att följa kontots saldo:
 
   | Händelse | Saldo (€) |
-  | --- | --- |
+  |---|---|
   | Insättning | 23 457,64 |
   | Ränta 1,2 % | 23 739,13 |
   | Rat 2 000 € | 21 739,13 |

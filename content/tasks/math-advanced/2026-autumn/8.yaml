@@ -20,7 +20,7 @@ parts:
       Ostaja tilaa 26 000 euron sähköauton ja sopii maksavansa sen kolmessa erässä.
 
       | Maksuhetki | Erä |
-      | --- | --- |
+      |---|---|
       | Heti (käsiraha) | 2 000 € |
       | 6 kk:n kuluttua | 2 000 € |
       | 12 kk:n kuluttua | 22 000 € |
@@ -65,7 +65,7 @@ explanation: |
   Tarkista tulos seuraamalla tilin saldoa:
 
   | Tapahtuma | Saldo (€) |
-  | --- | --- |
+  |---|---|
   | Talletus | 23 457,64 |
   | Korko 1,2 % | 23 739,13 |
   | Erä 2 000 € | 21 739,13 |

@@ -78,7 +78,7 @@ explanation: |
   You can test the function with the sequence from part 10.1: the call `count_terms(23)` should return 16. The program's output gives us the table.
 
   | Starting value | Sequence length |
-  | --- | --- |
+  |---|---|
   | 97 | 119 |
   | 73 | 116 |
   | 55 | 113 |

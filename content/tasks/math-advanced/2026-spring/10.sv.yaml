@@ -78,7 +78,7 @@ explanation: |
   Funktionen kan testas med talföljden i deluppgift 10.1: anropet `count_terms(23)` ska returnera 16. Programmets utskrift ger en tabell.
 
   | Startvärde | Talföljdens längd |
-  | --- | --- |
+  |---|---|
   | 97 | 119 |
   | 73 | 116 |
   | 55 | 113 |

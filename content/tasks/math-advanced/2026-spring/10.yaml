@@ -93,7 +93,7 @@ explanation: |
   Funktion voi testata kohdan 10.1 jonolla: kutsun `count_terms(23)` pitää palauttaa 16. Ohjelman tulosteesta saadaan taulukko.
 
   | Alkuarvo | Jonon pituus |
-  | --- | --- |
+  |---|---|
   | 97 | 119 |
   | 73 | 116 |
   | 55 | 113 |

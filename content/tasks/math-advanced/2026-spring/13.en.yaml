@@ -55,7 +55,7 @@ explanation: |
   We place the edges of the rectangles at points where the exact value of the sine is known. For example, the equation $2\pi z^2 = \pi/6$ gives $z^2 = 1/12$.
 
   | Sine | Angles | $z^2$ |
-  | --- | --- | --- |
+  |---|---|---|
   | $1/2$ | $\frac{\pi}{6}$ and $\frac{5\pi}{6}$ | $\frac{1}{12}$ and $\frac{5}{12}$ |
   | $1/\sqrt{2}$ | $\frac{\pi}{4}$ and $\frac{3\pi}{4}$ | $\frac{1}{8}$ and $\frac{3}{8}$ |
   | $-1/2$ | $\frac{7\pi}{6}$ and $\frac{11\pi}{6}$ | $\frac{7}{12}$ and $\frac{11}{12}$ |

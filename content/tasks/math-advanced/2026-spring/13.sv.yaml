@@ -55,7 +55,7 @@ explanation: |
   Vi placerar rektanglarnas kanter i punkter där det exakta värdet av sinus är känt. Till exempel ger ekvationen $2\pi z^2 = \pi/6$ att $z^2 = 1/12$.
 
   | Sinus | Vinklar | $z^2$ |
-  | --- | --- | --- |
+  |---|---|---|
   | $1/2$ | $\frac{\pi}{6}$ och $\frac{5\pi}{6}$ | $\frac{1}{12}$ och $\frac{5}{12}$ |
   | $1/\sqrt{2}$ | $\frac{\pi}{4}$ och $\frac{3\pi}{4}$ | $\frac{1}{8}$ och $\frac{3}{8}$ |
   | $-1/2$ | $\frac{7\pi}{6}$ och $\frac{11\pi}{6}$ | $\frac{7}{12}$ och $\frac{11}{12}$ |

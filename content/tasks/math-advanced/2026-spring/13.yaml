@@ -68,7 +68,7 @@ explanation: |
   Suorakulmioiden reunat valitaan kohtiin, joissa sinin tarkka arvo tunnetaan. Esimerkiksi yhtälöstä $2\pi z^2 = \pi/6$ saadaan $z^2 = 1/12$.
 
   | Sini | Kulmat | $z^2$ |
-  | --- | --- | --- |
+  |---|---|---|
   | $1/2$ | $\frac{\pi}{6}$ ja $\frac{5\pi}{6}$ | $\frac{1}{12}$ ja $\frac{5}{12}$ |
   | $1/\sqrt{2}$ | $\frac{\pi}{4}$ ja $\frac{3\pi}{4}$ | $\frac{1}{8}$ ja $\frac{3}{8}$ |
   | $-1/2$ | $\frac{7\pi}{6}$ ja $\frac{11\pi}{6}$ | $\frac{7}{12}$ ja $\frac{11}{12}$ |

@@ -60,7 +60,7 @@ explanation: |
   The terms are already in order of degree. There are no terms of the third or first degree, so they are skipped.
 
   | Term | Coefficient | Sign |
-  | --- | --- | --- |
+  |---|---|---|
   | $x^4$ | $1$ | $+$ |
   | $-5x^2$ | $-5$ | $-$ |
   | $4$ | $4$ | $+$ |

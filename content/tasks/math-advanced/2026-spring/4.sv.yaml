@@ -60,7 +60,7 @@ explanation: |
   Termerna står redan i ordning efter gradtal. Det finns inga termer av tredje och första graden, så de hoppas över.
 
   | Term | Koefficient | Tecken |
-  | --- | --- | --- |
+  |---|---|---|
   | $x^4$ | $1$ | $+$ |
   | $-5x^2$ | $-5$ | $-$ |
   | $4$ | $4$ | $+$ |

@@ -71,7 +71,7 @@ explanation: |
   Termit ovat valmiiksi asteen mukaan järjestyksessä. Kolmannen ja ensimmäisen asteen termejä ei ole, joten ne ohitetaan.
 
   | Termi | Kerroin | Merkki |
-  | --- | --- | --- |
+  |---|---|---|
   | $x^4$ | $1$ | $+$ |
   | $-5x^2$ | $-5$ | $-$ |
   | $4$ | $4$ | $+$ |

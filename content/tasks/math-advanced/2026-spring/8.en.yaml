@@ -33,7 +33,7 @@ explanation: |
   The table gives the interest in shekels and the debt at the end of the month as minas + shekels.
 
   | Month | Interest | Debt |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | 30 | 30 + 30 |
   | 2 | 30 | 31 + 0 |
   | 3 | 31 | 31 + 31 |

@@ -33,7 +33,7 @@ explanation: |
   I tabellen anges räntan i shekler och skulden i slutet av månaden i formen minor + shekler.
 
   | Månad | Ränta | Skuld |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | 30 | 30 + 30 |
   | 2 | 30 | 31 + 0 |
   | 3 | 31 | 31 + 31 |

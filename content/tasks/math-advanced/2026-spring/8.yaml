@@ -46,7 +46,7 @@ explanation: |
   Taulukossa korko on sekeleinä ja kuun lopun velka muodossa minat + sekelit.
 
   | Kuukausi | Korko | Velka |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | 30 | 30 + 30 |
   | 2 | 30 | 31 + 0 |
   | 3 | 31 | 31 + 31 |

@@ -44,7 +44,7 @@ explanation: |
   So rather than making up the points one by one, we calculate them from a rule. We take the values of the variable $x$ to be the integers $-5, \ldots, 5$. Together with these, each $y$-column of the table forms a data set of 11 different points.
 
   | $x$ | $y = 2x$ | $y = -2x$ | $y = x^2$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | −5 | −10 | 10 | 25 |
   | −4 | −8 | 8 | 16 |
   | −3 | −6 | 6 | 9 |

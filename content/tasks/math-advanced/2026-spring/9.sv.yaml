@@ -44,7 +44,7 @@ explanation: |
   Det lönar sig alltså inte att hitta på punkterna en i taget, utan vi beräknar dem enligt en regel. Som värden på variabeln $x$ tar vi heltalen $-5, \ldots, 5$. Varje $y$-kolumn i tabellen bildar tillsammans med dem en datamängd med 11 olika punkter.
 
   | $x$ | $y = 2x$ | $y = -2x$ | $y = x^2$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | −5 | −10 | 10 | 25 |
   | −4 | −8 | 8 | 16 |
   | −3 | −6 | 6 | 9 |

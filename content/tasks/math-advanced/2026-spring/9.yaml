@@ -51,7 +51,7 @@ explanation: |
   Pisteitä ei siis kannata keksiä yksitellen, vaan ne lasketaan säännöstä. Otetaan muuttujan $x$ arvoiksi kokonaisluvut $-5, \ldots, 5$. Taulukon kukin $y$-sarake muodostaa niiden kanssa 11 eri pisteen aineiston.
 
   | $x$ | $y = 2x$ | $y = -2x$ | $y = x^2$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | −5 | −10 | 10 | 25 |
   | −4 | −8 | 8 | 16 |
   | −3 | −6 | 6 | 9 |

@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: The exam's table has been reconstructed. The figures for 2010 and 2020 are from the board's solution and the others are rounded UN population estimates, and they give the same regression line as in the exam. The graph is the app's own. In the exam the line was fitted with software, but here a line fitted by hand is also accepted.
 material: |
   | Year $x$ | Population $y$ (millions) |
-  | --- | --- |
+  |---|---|
   | 1950 | 2 536 |
   | 1960 | 3 035 |
   | 1970 | 3 700 |

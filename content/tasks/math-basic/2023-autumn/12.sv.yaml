@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: Provets tabell har sammanställts på nytt. Talen för åren 2010 och 2020 kommer från nämndens lösning och de övriga är FN:s avrundade befolkningsuppskattningar, och de ger samma regressionslinje som i provet. Diagrammet är appens eget. I provet anpassades linjen med programvara, men här godkänns också en linje som har anpassats för hand.
 material: |
   | År $x$ | Folkmängd $y$ (miljoner) |
-  | --- | --- |
+  |---|---|
   | 1950 | 2 536 |
   | 1960 | 3 035 |
   | 1970 | 3 700 |

@@ -7,7 +7,7 @@ prompt: |
 substitutionNote: Kokeen taulukko on koottu uudelleen. Vuosien 2010 ja 2020 luvut ovat YTL:n ratkaisusta ja muut YK:n pyöristettyjä väestöarvioita, ja niistä saadaan sama regressiosuora kuin kokeessa. Kuvaaja on sovelluksen oma. Kokeessa suora sovitettiin ohjelmistolla, mutta tässä myös käsin sovitettu suora kelpaa.
 material: |
   | Vuosi $x$ | Väkiluku $y$ (miljoonaa) |
-  | --- | --- |
+  |---|---|
   | 1950 | 2 536 |
   | 1960 | 3 035 |
   | 1970 | 3 700 |

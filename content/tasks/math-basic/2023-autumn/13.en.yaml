@@ -31,7 +31,7 @@ explanation: |
   Write the digit 1 for heads and the digit 0 for tails. A sequence qualifies if it has two ones next to each other.
 
   | Tosses | Qualifying | Others |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | none | 0, 1 |
   | 2 | 11 | 00, 01, 10 |
   | 3 | 011, 110, 111 | 000, 001, 010, 100, 101 |

@@ -31,7 +31,7 @@ explanation: |
   Vi betecknar krona med siffran 1 och klave med siffran 0. En serie duger om den har två ettor bredvid varandra.
 
   | Kast | Duger | Övriga |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | ingen | 0, 1 |
   | 2 | 11 | 00, 01, 10 |
   | 3 | 011, 110, 111 | 000, 001, 010, 100, 101 |

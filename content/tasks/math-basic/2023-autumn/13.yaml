@@ -37,7 +37,7 @@ explanation: |
   Merkitään kruunaa numerolla 1 ja klaavaa numerolla 0. Sarja kelpaa, jos siinä on kaksi ykköstä vierekkäin.
 
   | Heittoja | Kelpaavat | Muut |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | ei yhtään | 0, 1 |
   | 2 | 11 | 00, 01, 10 |
   | 3 | 011, 110, 111 | 000, 001, 010, 100, 101 |

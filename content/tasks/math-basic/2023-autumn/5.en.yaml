@@ -21,7 +21,7 @@ explanation: |
   Let $x$ be the original payment for one student, in euros. After the cancellations there are $32 - 4 = 28$ travellers, and each pays $x + 15$ euros.
 
   | | At first | In the end |
-  | --- | --- | --- |
+  |---|---|---|
   | People paying | 32 | 28 |
   | Payment (€) | $x$ | $x + 15$ |
   | Total (€) | $32x$ | $28(x + 15)$ |

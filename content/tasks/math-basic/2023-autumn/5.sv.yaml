@@ -21,7 +21,7 @@ explanation: |
   Låt $x$ vara den ursprungliga avgiften i euro för en studerande. Efter avbokningarna är antalet resenärer $32 - 4 = 28$, och var och en betalar $x + 15$ euro.
 
   | | Först | Till slut |
-  | --- | --- | --- |
+  |---|---|---|
   | Betalare | 32 | 28 |
   | Avgift (€) | $x$ | $x + 15$ |
   | Totalt (€) | $32x$ | $28(x + 15)$ |

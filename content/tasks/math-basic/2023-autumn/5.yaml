@@ -25,7 +25,7 @@ explanation: |
   Olkoon $x$ yhden opiskelijan alkuperäinen maksu euroina. Peruutusten jälkeen lähtijöitä on $32 - 4 = 28$, ja kukin maksaa $x + 15$ euroa.
 
   | | Aluksi | Lopuksi |
-  | --- | --- | --- |
+  |---|---|---|
   | Maksajia | 32 | 28 |
   | Maksu (€) | $x$ | $x + 15$ |
   | Yhteensä (€) | $32x$ | $28(x + 15)$ |

@@ -3,7 +3,7 @@ prompt: |
   When the Caroline Islands were a colony of the German Empire, the islands' first postage stamps were made by adding the slanting text “Karolinen” to German stamps. This text is called an overprint. Two types of it are known, with the text at different angles to the horizontal.
 
   | Type | Angle | Catalogue price |
-  | --- | --- | --- |
+  |---|---|---|
   | Shallow | about 48° | €1 800 |
   | Steep | about 56° | €180 |
 

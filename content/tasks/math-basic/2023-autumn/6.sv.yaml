@@ -3,7 +3,7 @@ prompt: |
   När Karolinerna var en koloni i Tyska kejsardömet tillverkades öarnas första frimärken genom att tyska märken försågs med den sneda texten ”Karolinen”. Den här texten kallas påtryck. Man känner till två typer av det, där texten står i olika vinkel mot vågrät riktning.
 
   | Typ | Vinkel | Katalogpris |
-  | --- | --- | --- |
+  |---|---|---|
   | Flack | cirka 48° | 1 800 € |
   | Brant | cirka 56° | 180 € |
 

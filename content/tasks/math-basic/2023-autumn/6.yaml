@@ -6,7 +6,7 @@ prompt: |
   Kun Karoliinit olivat Saksan keisarikunnan siirtomaa, saarten ensimmäiset postimerkit tehtiin lisäämällä saksalaisten merkkien päälle vino teksti ”Karolinen”. Tätä tekstiä sanotaan lisäpainamaksi. Siitä tunnetaan kaksi tyyppiä, joissa teksti on eri kulmassa vaakasuuntaan nähden.
 
   | Tyyppi | Kulma | Luettelohinta |
-  | --- | --- | --- |
+  |---|---|---|
   | Loiva | noin 48° | 1 800 € |
   | Jyrkkä | noin 56° | 180 € |
 

@@ -36,7 +36,7 @@ explanation: |
   In the exam, candidates were allowed to solve the equation $p'(x) = 0$ with the software's solve command, which gives all three roots. With an ordinary calculator, you find them by calculating values of the derivative at integers close to zero.
 
   | $x$ | $p'(x)$ |
-  | --- | --- |
+  |---|---|
   | −3 | −120 |
   | **−2** | **0** |
   | −1 | 48 |
@@ -59,7 +59,7 @@ explanation: |
   The zeros divide the number line into four parts, within each of which the sign of the derivative stays the same. So calculate the value of the derivative at one test point in each part.
 
   | Interval | Test point | $p'(x)$ |
-  | --- | --- | --- |
+  |---|---|---|
   | $x < -2$ | −3 | −120 |
   | $-2 < x < 2$ | 0 | 48 |
   | $2 < x < 3$ | 2.5 | −4.5 |

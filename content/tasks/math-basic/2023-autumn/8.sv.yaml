@@ -36,7 +36,7 @@ explanation: |
   I provet fick man lösa ekvationen $p'(x) = 0$ med programvarans lösningskommando, som ger alla tre rötterna. Med en vanlig räknare hittar du dem genom att beräkna derivatans värden för heltal nära noll.
 
   | $x$ | $p'(x)$ |
-  | --- | --- |
+  |---|---|
   | −3 | −120 |
   | **−2** | **0** |
   | −1 | 48 |
@@ -59,7 +59,7 @@ explanation: |
   Nollställena delar tallinjen i fyra delar, och inom var och en av dem har derivatan hela tiden samma tecken. Beräkna alltså derivatans värde i en testpunkt i varje del.
 
   | Intervall | Testpunkt | $p'(x)$ |
-  | --- | --- | --- |
+  |---|---|---|
   | $x < -2$ | −3 | −120 |
   | $-2 < x < 2$ | 0 | 48 |
   | $2 < x < 3$ | 2,5 | −4,5 |

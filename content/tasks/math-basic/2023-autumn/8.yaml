@@ -41,7 +41,7 @@ explanation: |
   Kokeessa yhtälön $p'(x) = 0$ sai ratkaista ohjelmiston ratkaisukomennolla, joka antaa kaikki kolme juurta. Tavallisella laskimella ne löytyvät, kun lasket derivaatan arvoja nollan lähellä olevilla kokonaisluvuilla.
 
   | $x$ | $p'(x)$ |
-  | --- | --- |
+  |---|---|
   | −3 | −120 |
   | **−2** | **0** |
   | −1 | 48 |
@@ -64,7 +64,7 @@ explanation: |
   Nollakohdat jakavat lukusuoran neljään osaan, joista kussakin derivaatan merkki pysyy samana. Laske siis derivaatan arvo yhdessä testikohdassa joka osasta.
 
   | Väli | Testikohta | $p'(x)$ |
-  | --- | --- | --- |
+  |---|---|---|
   | $x < -2$ | −3 | −120 |
   | $-2 < x < 2$ | 0 | 48 |
   | $2 < x < 3$ | 2,5 | −4,5 |

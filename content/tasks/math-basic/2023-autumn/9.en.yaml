@@ -6,7 +6,7 @@ material: |
   In the table, $\Phi(z)$ is the probability that a variable with the standard normal distribution is at most $z$.
 
   | $z$ | $\Phi(z)$ |
-  | --- | --- |
+  |---|---|
   | 0.50 | 0.6915 |
   | 1.00 | 0.8413 |
   | 1.25 | 0.8944 |

@@ -6,7 +6,7 @@ material: |
   I tabellen är $\Phi(z)$ sannolikheten för att en variabel som följer den normerade normalfördelningen är högst $z$.
 
   | $z$ | $\Phi(z)$ |
-  | --- | --- |
+  |---|---|
   | 0,50 | 0,6915 |
   | 1,00 | 0,8413 |
   | 1,25 | 0,8944 |

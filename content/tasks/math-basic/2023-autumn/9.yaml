@@ -9,7 +9,7 @@ material: |
   Taulukon $\Phi(z)$ on todennäköisyys, että normitettua normaalijakaumaa noudattava muuttuja on enintään $z$.
 
   | $z$ | $\Phi(z)$ |
-  | --- | --- |
+  |---|---|
   | 0,50 | 0,6915 |
   | 1,00 | 0,8413 |
   | 1,25 | 0,8944 |

@@ -52,7 +52,7 @@ explanation: |
   Calculate the terms by multiplying the previous, unrounded value by 0.55 each time.
 
   | Year $n$ | Settlement $a_n$ (cm) |
-  | --- | --- |
+  |---|---|
   | 1 | 2.50 |
   | 2 | 1.38 |
   | 3 | 0.76 |
@@ -73,7 +73,7 @@ goodAnswerFeatures: |
   All sequences that satisfy the conditions are equally good, and you do not need to show your trials. You can check your own choice in the table. Its limits have been rounded so that they too are acceptable as the common ratio.
 
   | $a_1$ (cm) | Suitable $q$ |
-  | --- | --- |
+  |---|---|
   | 2.0 | 0.608–0.682 |
   | 2.1 | 0.586–0.663 |
   | 2.2 | 0.565–0.644 |

@@ -52,7 +52,7 @@ explanation: |
   Beräkna elementen genom att varje gång multiplicera det föregående, oavrundade värdet med 0,55.
 
   | År $n$ | Sättning $a_n$ (cm) |
-  | --- | --- |
+  |---|---|
   | 1 | 2,50 |
   | 2 | 1,38 |
   | 3 | 0,76 |
@@ -73,7 +73,7 @@ goodAnswerFeatures: |
   Alla talföljder som uppfyller villkoren är lika bra, och du behöver inte visa dina försök. Du kan kontrollera ditt eget val i tabellen. Gränserna i den är avrundade så att också de duger som kvot.
 
   | $a_1$ (cm) | Lämpligt $q$ |
-  | --- | --- |
+  |---|---|
   | 2,0 | 0,608–0,682 |
   | 2,1 | 0,586–0,663 |
   | 2,2 | 0,565–0,644 |

@@ -57,7 +57,7 @@ explanation: |
   Laske jäsenet kertomalla edellinen, pyöristämätön arvo aina luvulla 0,55.
 
   | Vuosi $n$ | Painuma $a_n$ (cm) |
-  | --- | --- |
+  |---|---|
   | 1 | 2,50 |
   | 2 | 1,38 |
   | 3 | 0,76 |
@@ -78,7 +78,7 @@ goodAnswerFeatures: |
   Kaikki ehdot täyttävät jonot ovat yhtä hyviä, eikä kokeiluja tarvitse esittää. Voit tarkistaa oman valintasi taulukosta. Sen rajat on pyöristetty niin, että myös ne kelpaavat suhdeluvuksi.
 
   | $a_1$ (cm) | Sopiva $q$ |
-  | --- | --- |
+  |---|---|
   | 2,0 | 0,608–0,682 |
   | 2,1 | 0,586–0,663 |
   | 2,2 | 0,565–0,644 |

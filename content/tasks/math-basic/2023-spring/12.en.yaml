@@ -6,7 +6,7 @@ material: |
   ### 12.A Number of comprehensive schools
 
   | Year | Schools | Year | Schools |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 2005 | 3 347 | 2013 | 2 576 |
   | 2006 | 3 180 | 2014 | 2 498 |
   | 2007 | 3 067 | 2015 | 2 397 |
@@ -70,7 +70,7 @@ explanation: |
   Carry out the same fit for the first four points. With such a small data set, you can also see what the calculator does. The mean of the years is 2006.5 and the mean of the numbers of schools is 3 145.5. Calculate each point's deviations from these means and multiply them together:
 
   | $x - \overline{x}$ | $y - \overline{y}$ | Product |
-  | --- | --- | --- |
+  |---|---|---|
   | −1.5 | 201.5 | −302.25 |
   | −0.5 | 34.5 | −17.25 |
   | 0.5 | −78.5 | −39.25 |

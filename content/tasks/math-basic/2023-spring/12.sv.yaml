@@ -6,7 +6,7 @@ material: |
   ### 12.A Antalet grundskolor
 
   | År | Skolor | År | Skolor |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 2005 | 3 347 | 2013 | 2 576 |
   | 2006 | 3 180 | 2014 | 2 498 |
   | 2007 | 3 067 | 2015 | 2 397 |
@@ -70,7 +70,7 @@ explanation: |
   Gör samma anpassning för de fyra första punkterna. Med ett så här litet material ser du också vad räknaren gör. Medelvärdet av åren är 2006,5 och medelvärdet av antalen 3 145,5. Beräkna varje punkts avvikelser från dessa medelvärden och multiplicera dem med varandra:
 
   | $x - \overline{x}$ | $y - \overline{y}$ | Produkt |
-  | --- | --- | --- |
+  |---|---|---|
   | −1,5 | 201,5 | −302,25 |
   | −0,5 | 34,5 | −17,25 |
   | 0,5 | −78,5 | −39,25 |

@@ -9,7 +9,7 @@ material: |
   ### 12.A Peruskoulujen määrä
 
   | Vuosi | Kouluja | Vuosi | Kouluja |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 2005 | 3 347 | 2013 | 2 576 |
   | 2006 | 3 180 | 2014 | 2 498 |
   | 2007 | 3 067 | 2015 | 2 397 |
@@ -77,7 +77,7 @@ explanation: |
   Tee sama sovitus neljälle ensimmäiselle pisteelle. Näin pienestä aineistosta näet myös, mitä laskin tekee. Vuosien keskiarvo on 2006,5 ja määrien 3 145,5. Laske kunkin pisteen poikkeamat näistä keskiarvoista ja kerro ne keskenään:
 
   | $x - \overline{x}$ | $y - \overline{y}$ | Tulo |
-  | --- | --- | --- |
+  |---|---|---|
   | −1,5 | 201,5 | −302,25 |
   | −0,5 | 34,5 | −17,25 |
   | 0,5 | −78,5 | −39,25 |

@@ -6,7 +6,7 @@ material: |
   ### 6.A Gåvoskatteskala
 
   | Gåvans värde (€) | Skatt vid nedre gränsen (€) | Skatt på delen över nedre gränsen |
-  | --- | --- | --- |
+  |---|---|---|
   | 5 000–25 000 | 100 | 8 % |
   | 25 000–55 000 | 1 700 | 10 % |
   | 55 000–200 000 | 4 700 | 12 % |

@@ -9,7 +9,7 @@ material: |
   ### 6.A Lahjaveroasteikko
 
   | Lahjan arvo (€) | Vero alarajalla (€) | Vero alarajan ylittävästä osasta |
-  | --- | --- | --- |
+  |---|---|---|
   | 5 000–25 000 | 100 | 8 % |
   | 25 000–55 000 | 1 700 | 10 % |
   | 55 000–200 000 | 4 700 | 12 % |

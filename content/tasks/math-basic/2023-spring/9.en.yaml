@@ -6,7 +6,7 @@ material: |
   ### 9.A Average lifespan in months
 
   | Country | Age (months) | Country | Age (months) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | A | 22 | F | 17 |
   | B | 18 | G | 21 |
   | C | 24 | H | 23 |
@@ -16,7 +16,7 @@ material: |
   ### 9.B Cumulative distribution function of the standard normal distribution
 
   | $z$ | $\Phi(z)$ |
-  | --- | --- |
+  |---|---|
   | 1.0 | 0.841 344 75 |
   | 2.0 | 0.977 249 87 |
   | 3.0 | 0.998 650 10 |

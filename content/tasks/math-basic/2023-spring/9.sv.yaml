@@ -6,7 +6,7 @@ material: |
   ### 9.A Genomsnittlig användningstid i månader
 
   | Land | Tid (mån.) | Land | Tid (mån.) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | A | 22 | F | 17 |
   | B | 18 | G | 21 |
   | C | 24 | H | 23 |
@@ -16,7 +16,7 @@ material: |
   ### 9.B Den normerade normalfördelningens fördelningsfunktion
 
   | $z$ | $\Phi(z)$ |
-  | --- | --- |
+  |---|---|
   | 1,0 | 0,841 344 75 |
   | 2,0 | 0,977 249 87 |
   | 3,0 | 0,998 650 10 |

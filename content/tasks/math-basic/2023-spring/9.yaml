@@ -9,7 +9,7 @@ material: |
   ### 9.A Keskimääräinen käyttöikä kuukausina
 
   | Maa | Ikä (kk) | Maa | Ikä (kk) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | A | 22 | F | 17 |
   | B | 18 | G | 21 |
   | C | 24 | H | 23 |
@@ -19,7 +19,7 @@ material: |
   ### 9.B Normitetun normaalijakauman kertymäfunktio
 
   | $z$ | $\Phi(z)$ |
-  | --- | --- |
+  |---|---|
   | 1,0 | 0,841 344 75 |
   | 2,0 | 0,977 249 87 |
   | 3,0 | 0,998 650 10 |

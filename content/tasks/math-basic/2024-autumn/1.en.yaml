@@ -39,7 +39,7 @@ explanation: |
   Times of day cannot be subtracted like decimal numbers, because an hour has 60 minutes, not 100. Go by way of the whole hours:
 
   | Interval | Duration |
-  | --- | --- |
+  |---|---|
   | 8.46–9.00 | 14 min |
   | 9.00–14.00 | 5 h |
   | 14.00–14.23 | 23 min |

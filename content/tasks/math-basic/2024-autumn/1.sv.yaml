@@ -39,7 +39,7 @@ explanation: |
   Klockslag kan inte subtraheras som decimaltal, eftersom en timme har 60 och inte 100 minuter. Räkna via de hela klockslagen:
 
   | Tidsintervall | Längd |
-  | --- | --- |
+  |---|---|
   | 8.46–9.00 | 14 min |
   | 9.00–14.00 | 5 h |
   | 14.00–14.23 | 23 min |

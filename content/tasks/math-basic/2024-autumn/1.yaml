@@ -54,7 +54,7 @@ explanation: |
   Kellonaikoja ei voi vähentää kuin desimaalilukuja, koska tunnissa on 60 eikä 100 minuuttia. Etene tasatuntien kautta:
 
   | Aikaväli | Kesto |
-  | --- | --- |
+  |---|---|
   | 8.46–9.00 | 14 min |
   | 9.00–14.00 | 5 h |
   | 14.00–14.23 | 23 min |

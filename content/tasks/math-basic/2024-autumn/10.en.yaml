@@ -16,7 +16,7 @@ material: |
   The data from 12 September onwards are illustrative.
 
   | Date | °C | Date | °C |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 Sep | 0.5 | 22 Sep | 0.7 |
   | 2 Sep | 0.2 | 23 Sep | −0.5 |
   | 3 Sep | −1.1 | 24 Sep | −0.2 |
@@ -101,7 +101,7 @@ explanation: |
   On a calculator, simply add the next temperature to the result on the display. If the temperatures are in a spreadsheet from cell B2 downwards, enter the formula `=B2` in cell C2 and the formula `=C2+B3` in cell C3, and copy the latter down.
 
   | Date | $S$ | Date | $S$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 Sep | 0.5 | 22 Sep | 12.5 |
   | 2 Sep | 0.7 | 23 Sep | 12.0 |
   | 3 Sep | −0.4 | 24 Sep | 11.8 |

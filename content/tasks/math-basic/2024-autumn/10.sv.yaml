@@ -16,7 +16,7 @@ material: |
   Uppgifterna är illustrativa från och med den 12 september.
 
   | Datum | °C | Datum | °C |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1.9 | 0,5 | 22.9 | 0,7 |
   | 2.9 | 0,2 | 23.9 | −0,5 |
   | 3.9 | −1,1 | 24.9 | −0,2 |
@@ -101,7 +101,7 @@ explanation: |
   På räknaren räcker det att addera nästa temperatur till resultatet på skärmen. Om temperaturerna i ett kalkylprogram står från cell B2 nedåt skriver du formeln `=B2` i cell C2 och formeln `=C2+B3` i cell C3 och kopierar den senare nedåt.
 
   | Datum | $S$ | Datum | $S$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1.9 | 0,5 | 22.9 | 12,5 |
   | 2.9 | 0,7 | 23.9 | 12,0 |
   | 3.9 | −0,4 | 24.9 | 11,8 |

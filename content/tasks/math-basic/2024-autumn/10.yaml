@@ -19,7 +19,7 @@ material: |
   Tiedot ovat 12.9. alkaen havainnollistavia.
 
   | Päivä | °C | Päivä | °C |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1.9. | 0,5 | 22.9. | 0,7 |
   | 2.9. | 0,2 | 23.9. | −0,5 |
   | 3.9. | −1,1 | 24.9. | −0,2 |
@@ -123,7 +123,7 @@ explanation: |
   Laskimella riittää lisätä seuraava lämpötila näytössä olevaan tulokseen. Jos lämpötilat ovat taulukkolaskennassa solusta B2 alaspäin, kirjoita soluun C2 kaava `=B2` ja soluun C3 kaava `=C2+B3` ja kopioi jälkimmäistä alaspäin.
 
   | Päivä | $S$ | Päivä | $S$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1.9. | 0,5 | 22.9. | 12,5 |
   | 2.9. | 0,7 | 23.9. | 12,0 |
   | 3.9. | −0,4 | 24.9. | 11,8 |

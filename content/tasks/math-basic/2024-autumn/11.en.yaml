@@ -12,7 +12,7 @@ material: |
   No votes were rejected.
 
   | Candidate | Party | Votes |
-  | --- | --- | --- |
+  |---|---|---|
   | Frodo | Hobbit Party | 36 518 |
   | Merry | Hobbit Party | 7 624 |
   | Pippin | Hobbit Party | 8 867 |
@@ -66,7 +66,7 @@ explanation: |
   First add up the votes by party, since the same totals are needed in every part.
 
   | Party | Votes |
-  | --- | --- |
+  |---|---|
   | Human Party | 65 870 |
   | Hobbit Party | 64 038 |
   | Elf Party | 21 874 |
@@ -83,7 +83,7 @@ explanation: |
   Rank each party's candidates by their own votes. The comparative index is the **party's** number of votes divided by the candidate's rank. For example, Pippin is third in his party after Frodo and Sam, so his comparative index is $64\,038 : 3 = 21\,346$.
 
   | Candidate | Calculation | Comparative index |
-  | --- | --- | --- |
+  |---|---|---|
   | **Aragorn** | 65 870 : 1 | **65 870** |
   | **Éowyn** | 65 870 : 2 | **32 935** |
   | **Faramir** | 65 870 : 3 | **21 956.7** |
@@ -120,7 +120,7 @@ explanation: |
   The discussion must be supported by figures. Divide each party's votes by the number of votes cast, 173 465, and its seats by five.
 
   | Party | Vote share | Seat share |
-  | --- | --- | --- |
+  |---|---|---|
   | Human Party (A) | 38.0% | 60% |
   | Hobbit Party (B) | 36.9% | 40% |
   | Elf Party (C) | 12.6% | 0% |

@@ -12,7 +12,7 @@ material: |
   Inga röster förkastades.
 
   | Kandidat | Parti | Röster |
-  | --- | --- | --- |
+  |---|---|---|
   | Frodo | Hobbitpartiet | 36 518 |
   | Merry | Hobbitpartiet | 7 624 |
   | Pippin | Hobbitpartiet | 8 867 |
@@ -66,7 +66,7 @@ explanation: |
   Räkna först ihop rösterna partivis, eftersom samma summor behövs i alla deluppgifter.
 
   | Parti | Röster |
-  | --- | --- |
+  |---|---|
   | Människopartiet | 65 870 |
   | Hobbitpartiet | 64 038 |
   | Alvpartiet | 21 874 |
@@ -83,7 +83,7 @@ explanation: |
   Rangordna varje partis kandidater efter deras egna röster. Jämförelsetalet är **partiets** röstetal dividerat med kandidatens placering. Till exempel är Pippin trea i sitt parti efter Frodo och Sam, så hans jämförelsetal är $64\,038 : 3 = 21\,346$.
 
   | Kandidat | Beräkning | Jämförelsetal |
-  | --- | --- | --- |
+  |---|---|---|
   | **Aragorn** | 65 870 : 1 | **65 870** |
   | **Éowyn** | 65 870 : 2 | **32 935** |
   | **Faramir** | 65 870 : 3 | **21 956,7** |
@@ -120,7 +120,7 @@ explanation: |
   Resonemanget motiveras med siffror. Dividera varje partis röster med antalet avgivna röster, 173 465, och dess mandat med fem.
 
   | Parti | Av rösterna | Av mandaten |
-  | --- | --- | --- |
+  |---|---|---|
   | Människopartiet (A) | 38,0 % | 60 % |
   | Hobbitpartiet (B) | 36,9 % | 40 % |
   | Alvpartiet (C) | 12,6 % | 0 % |

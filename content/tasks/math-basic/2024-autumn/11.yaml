@@ -15,7 +15,7 @@ material: |
   Hylättyjä ääniä ei ollut.
 
   | Ehdokas | Puolue | Äänet |
-  | --- | --- | --- |
+  |---|---|---|
   | Frodo | Hobittipuolue | 36 518 |
   | Merri | Hobittipuolue | 7 624 |
   | Pippin | Hobittipuolue | 8 867 |
@@ -89,7 +89,7 @@ explanation: |
   Laske äänet ensin puolueittain, sillä samoja summia tarvitaan kaikissa kohdissa.
 
   | Puolue | Äänet |
-  | --- | --- |
+  |---|---|
   | Ihmispuolue | 65 870 |
   | Hobittipuolue | 64 038 |
   | Haltiapuolue | 21 874 |
@@ -106,7 +106,7 @@ explanation: |
   Järjestä kunkin puolueen ehdokkaat omien ääntensä mukaan. Vertausluku on **puolueen** äänimäärä jaettuna ehdokkaan sijaluvulla. Esimerkiksi Pippin on puolueessaan Frodon ja Samin jälkeen kolmas, joten hänen vertauslukunsa on $64\,038 : 3 = 21\,346$.
 
   | Ehdokas | Lasku | Vertausluku |
-  | --- | --- | --- |
+  |---|---|---|
   | **Aragorn** | 65 870 : 1 | **65 870** |
   | **Éowyn** | 65 870 : 2 | **32 935** |
   | **Faramir** | 65 870 : 3 | **21 956,7** |
@@ -143,7 +143,7 @@ explanation: |
   Pohdinta perustellaan luvuilla. Jaa kunkin puolueen äänet annettujen äänten määrällä 173 465 ja sen paikat viidellä.
 
   | Puolue | Äänistä | Paikoista |
-  | --- | --- | --- |
+  |---|---|---|
   | Ihmispuolue (A) | 38,0 % | 60 % |
   | Hobittipuolue (B) | 36,9 % | 40 % |
   | Haltiapuolue (C) | 12,6 % | 0 % |

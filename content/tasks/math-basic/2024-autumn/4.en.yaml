@@ -53,7 +53,7 @@ explanation: |
   Calculate the values at the endpoints of the interval in the same way:
 
   | Point | Angle (°) | Length (m) |
-  | --- | --- | --- |
+  |---|---|---|
   | Start of interval | 0 | 0.63 |
   | Zero of derivative | 42.46 | 23.35 |
   | End of interval | 60 | 19.47 |

@@ -53,7 +53,7 @@ explanation: |
   Beräkna på samma sätt värdena i intervallets ändpunkter:
 
   | Ställe | Vinkel (°) | Längd (m) |
-  | --- | --- | --- |
+  |---|---|---|
   | Intervallets början | 0 | 0,63 |
   | Nollstället | 42,46 | 23,35 |
   | Intervallets slut | 60 | 19,47 |

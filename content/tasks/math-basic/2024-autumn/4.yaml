@@ -65,7 +65,7 @@ explanation: |
   Laske samalla tavalla arvot välin päätepisteissä:
 
   | Kohta | Kulma (°) | Pituus (m) |
-  | --- | --- | --- |
+  |---|---|---|
   | Välin alku | 0 | 0,63 |
   | Nollakohta | 42,46 | 23,35 |
   | Välin loppu | 60 | 19,47 |

@@ -33,7 +33,7 @@ explanation: |
   The table shows the debt before each instalment.
 
   | Year | Debt (€) | Interest (€) | Instalment (€) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 | 9 000 | 450 | 3 450 |
   | 2 | 6 000 | 300 | 3 300 |
   | 3 | 3 000 | 150 | 3 150 |
@@ -46,7 +46,7 @@ explanation: |
   You can check the result year by year. The interest is paid out of the instalment first, and the rest reduces the loan. The third capital repayment exactly clears the outstanding debt, as it should. The amounts in the table are in euros.
 
   | Year | Debt | Interest | Capital repaid |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 | 9 000.00 | 450.00 | 2 854.88 |
   | 2 | 6 145.12 | 307.26 | 2 997.62 |
   | 3 | 3 147.50 | 157.38 | 3 147.50 |

@@ -33,7 +33,7 @@ explanation: |
   Tabellen visar skulden före varje rat.
 
   | År | Skuld (€) | Ränta (€) | Rat (€) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 | 9 000 | 450 | 3 450 |
   | 2 | 6 000 | 300 | 3 300 |
   | 3 | 3 000 | 150 | 3 150 |
@@ -46,7 +46,7 @@ explanation: |
   Du kan kontrollera resultatet år för år. Av raten betalas först räntan, och resten amorterar lånet. Den tredje amorteringen täcker precis den återstående skulden, som den ska. Beloppen i tabellen är i euro.
 
   | År | Skuld | Ränta | Amortering |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 | 9 000,00 | 450,00 | 2 854,88 |
   | 2 | 6 145,12 | 307,26 | 2 997,62 |
   | 3 | 3 147,50 | 157,38 | 3 147,50 |

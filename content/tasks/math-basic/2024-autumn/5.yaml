@@ -45,7 +45,7 @@ explanation: |
   Taulukossa näkyy velka ennen kutakin erää.
 
   | Vuosi | Velka (€) | Korko (€) | Erä (€) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 | 9 000 | 450 | 3 450 |
   | 2 | 6 000 | 300 | 3 300 |
   | 3 | 3 000 | 150 | 3 150 |
@@ -58,7 +58,7 @@ explanation: |
   Voit tarkistaa tuloksen vuosi kerrallaan. Erästä maksetaan ensin korko, ja loppuosa lyhentää lainaa. Kolmas lyhennys kuittaa juuri jäljellä olevan velan, kuten pitääkin. Taulukon summat ovat euroja.
 
   | Vuosi | Velka | Korko | Lyhennys |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 | 9 000,00 | 450,00 | 2 854,88 |
   | 2 | 6 145,12 | 307,26 | 2 997,62 |
   | 3 | 3 147,50 | 157,38 | 3 147,50 |

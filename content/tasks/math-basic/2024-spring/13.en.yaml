@@ -3,7 +3,7 @@ prompt: |
   A probe exploring a planet was supposed to transmit the temperature $T(t)$ that it measured during the period $0 \le t \le 9$. However, there was an error in the software, and the researchers learnt only the sign of the derivative $T'(t)$:
 
   | Time | Derivative |
-  | --- | --- |
+  |---|---|
   | $t < 2$ | negative |
   | $2 < t < 4$ | positive |
   | $t > 4$ | negative |

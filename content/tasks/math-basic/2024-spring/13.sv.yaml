@@ -3,7 +3,7 @@ prompt: |
   En sond som undersöker en planet skulle sända den uppmätta temperaturen $T(t)$ för tiden $0 \le t \le 9$. Det fanns dock ett fel i programvaran, och forskarna fick veta bara tecknet för derivatan $T'(t)$:
 
   | Tid | Derivata |
-  | --- | --- |
+  |---|---|
   | $t < 2$ | negativ |
   | $2 < t < 4$ | positiv |
   | $t > 4$ | negativ |

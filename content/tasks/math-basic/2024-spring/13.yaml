@@ -6,7 +6,7 @@ prompt: |
   Planeettaa tutkivan luotaimen oli määrä lähettää mittaamansa lämpötila $T(t)$ ajalta $0 \le t \le 9$. Ohjelmistossa oli kuitenkin virhe, ja tutkijat saivat tietää vain derivaatan $T'(t)$ merkin:
 
   | Aika | Derivaatta |
-  | --- | --- |
+  |---|---|
   | $t < 2$ | negatiivinen |
   | $2 < t < 4$ | positiivinen |
   | $t > 4$ | negatiivinen |

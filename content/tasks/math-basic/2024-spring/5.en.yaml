@@ -45,7 +45,7 @@ explanation: |
   The number of participants is a whole number, and the smallest whole number that satisfies the inequality is 42. Check both sides of the threshold:
 
   | Participants | 41 | 42 |
-  | --- | --- | --- |
+  |---|---|---|
   | Income (€) | 1 230.00 | 1 260.00 |
   | Costs (€) | 1 235.75 | 1 241.50 |
   | Result (€) | −5.75 | 18.50 |

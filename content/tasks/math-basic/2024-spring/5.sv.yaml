@@ -45,7 +45,7 @@ explanation: |
   Antalet deltagare är ett heltal, och det minsta heltal som uppfyller olikheten är 42. Kontrollera på båda sidor om gränsen:
 
   | Deltagare | 41 | 42 |
-  | --- | --- | --- |
+  |---|---|---|
   | Inkomster (€) | 1 230,00 | 1 260,00 |
   | Kostnader (€) | 1 235,75 | 1 241,50 |
   | Resultat (€) | −5,75 | 18,50 |

@@ -58,7 +58,7 @@ explanation: |
   Osallistujien määrä on kokonaisluku, ja pienin epäyhtälön toteuttava kokonaisluku on 42. Tarkista rajan molemmat puolet:
 
   | Osallistujia | 41 | 42 |
-  | --- | --- | --- |
+  |---|---|---|
   | Tulot (€) | 1 230,00 | 1 260,00 |
   | Kulut (€) | 1 235,75 | 1 241,50 |
   | Tulos (€) | −5,75 | 18,50 |

@@ -11,7 +11,7 @@ material: |
   **Average price before tax paid for timber from thinning (€/m³)**
 
   | Timber | Southern Finland | Kainuu | Lapland |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | Pine, sawlogs | 64.16 | 55.72 | 51.35 |
   | Spruce, sawlogs | 66.90 | 54.48 | 49.87 |
   | Birch, sawlogs | 45.28 | 39.14 | – |
@@ -43,7 +43,7 @@ explanation: |
   Convert the percentages to decimals and calculate the shares of 110 cubic metres. The prices are in the Southern Finland column, in the rows for pine.
 
   | Timber | Volume (m³) | Price (€/m³) |
-  | --- | --- | --- |
+  |---|---|---|
   | Sawlogs | 0.40 · 110 = 44 | 64.16 |
   | Pulpwood | 0.60 · 110 = 66 | 20.63 |
 
@@ -59,7 +59,7 @@ explanation: |
   Now the shares are calculated from 120 cubic metres, and the prices are read from the Kainuu column, in the rows for spruce.
 
   | Timber | Volume (m³) | Price (€/m³) |
-  | --- | --- | --- |
+  |---|---|---|
   | Sawlogs | 0.70 · 120 = 84 | 54.48 |
   | Pulpwood | 0.30 · 120 = 36 | 17.61 |
 

@@ -11,7 +11,7 @@ material: |
   **Skattefritt medelpris som betalas för virke från gallring (€/m³)**
 
   | Virkesslag | Södra Finland | Kajanaland | Lappland |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | Tall, stock | 64,16 | 55,72 | 51,35 |
   | Gran, stock | 66,90 | 54,48 | 49,87 |
   | Björk, stock | 45,28 | 39,14 | – |
@@ -43,7 +43,7 @@ explanation: |
   Omvandla procenttalen till decimaltal och beräkna andelarna av 110 kubikmeter. Priserna finns i kolumnen för Södra Finland på raderna för tall.
 
   | Virke | Mängd (m³) | Pris (€/m³) |
-  | --- | --- | --- |
+  |---|---|---|
   | Stock | 0,40 · 110 = 44 | 64,16 |
   | Massaved | 0,60 · 110 = 66 | 20,63 |
 
@@ -59,7 +59,7 @@ explanation: |
   Nu beräknas andelarna av 120 kubikmeter, och priserna avläses i kolumnen för Kajanaland på raderna för gran.
 
   | Virke | Mängd (m³) | Pris (€/m³) |
-  | --- | --- | --- |
+  |---|---|---|
   | Stock | 0,70 · 120 = 84 | 54,48 |
   | Massaved | 0,30 · 120 = 36 | 17,61 |
 

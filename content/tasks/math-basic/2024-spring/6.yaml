@@ -14,7 +14,7 @@ material: |
   **Harvennushakkuun puusta maksettava veroton keskihinta (€/m³)**
 
   | Puutavara | Etelä-Suomi | Kainuu | Lappi |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | Mänty, tukki | 64,16 | 55,72 | 51,35 |
   | Kuusi, tukki | 66,90 | 54,48 | 49,87 |
   | Koivu, tukki | 45,28 | 39,14 | – |
@@ -57,7 +57,7 @@ explanation: |
   Muuta prosentit desimaaliluvuiksi ja laske osuudet 110 kuutiometristä. Hinnat ovat Etelä-Suomen sarakkeessa männyn riveillä.
 
   | Puu | Määrä (m³) | Hinta (€/m³) |
-  | --- | --- | --- |
+  |---|---|---|
   | Tukki | 0,40 · 110 = 44 | 64,16 |
   | Kuitu | 0,60 · 110 = 66 | 20,63 |
 
@@ -73,7 +73,7 @@ explanation: |
   Nyt osuudet lasketaan 120 kuutiometristä, ja hinnat luetaan Kainuun sarakkeesta kuusen riveiltä.
 
   | Puu | Määrä (m³) | Hinta (€/m³) |
-  | --- | --- | --- |
+  |---|---|---|
   | Tukki | 0,70 · 120 = 84 | 54,48 |
   | Kuitu | 0,30 · 120 = 36 | 17,61 |
 

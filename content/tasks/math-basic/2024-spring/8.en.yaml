@@ -6,7 +6,7 @@ material: |
   Values of the cumulative distribution function $\Phi(z) = P(Z \le z)$ of the standard normal distribution:
 
   | $z$ | $\Phi(z)$ | $z$ | $\Phi(z)$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0.05 | 0.5199 | 1.28 | 0.8997 |
   | 0.46 | 0.6772 | 1.50 | 0.9332 |
   | 0.47 | 0.6808 | 1.63 | 0.9484 |

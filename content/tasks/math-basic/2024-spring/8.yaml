@@ -9,7 +9,7 @@ material: |
   Normitetun normaalijakauman kertymäfunktion $\Phi(z) = P(Z \le z)$ arvoja:
 
   | $z$ | $\Phi(z)$ | $z$ | $\Phi(z)$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0,05 | 0,5199 | 1,28 | 0,8997 |
   | 0,46 | 0,6772 | 1,50 | 0,9332 |
   | 0,47 | 0,6808 | 1,63 | 0,9484 |

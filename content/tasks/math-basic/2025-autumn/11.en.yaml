@@ -139,7 +139,7 @@ explanation: |
   For the graph, calculate values of the function at integer points and at the zeros of the derivative.
 
   | $x$ | $f(x)$ |
-  | --- | --- |
+  |---|---|
   | −3 | 0 |
   | −2.22 | −16.9 |
   | −1 | 0 |
@@ -158,7 +158,7 @@ explanation: |
   The function increases where the derivative is positive. The derivative can change sign only at its zeros, and they divide the number line into four intervals. It is therefore enough to calculate the value of the derivative at one test point in each interval.
 
   | Interval | Test | Sign |
-  | --- | --- | --- |
+  |---|---|---|
   | $x < x_1$ | $f'(-3) = -50$ | $-$ |
   | $x_1 < x < x_2$ | $f'(0) = 4$ | $+$ |
   | $x_2 < x < 2$ | $f'(1) = -10$ | $-$ |

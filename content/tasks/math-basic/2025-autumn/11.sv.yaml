@@ -139,7 +139,7 @@ explanation: |
   För grafen beräknar du funktionens värden i heltalspunkter och i derivatans nollställen.
 
   | $x$ | $f(x)$ |
-  | --- | --- |
+  |---|---|
   | −3 | 0 |
   | −2,22 | −16,9 |
   | −1 | 0 |
@@ -158,7 +158,7 @@ explanation: |
   Funktionen växer där derivatan är positiv. Derivatan kan byta tecken bara i sina nollställen, och de delar tallinjen i fyra intervall. Det räcker alltså att beräkna derivatans värde i en testpunkt i varje intervall.
 
   | Intervall | Test | Tecken |
-  | --- | --- | --- |
+  |---|---|---|
   | $x < x_1$ | $f'(-3) = -50$ | $-$ |
   | $x_1 < x < x_2$ | $f'(0) = 4$ | $+$ |
   | $x_2 < x < 2$ | $f'(1) = -10$ | $-$ |

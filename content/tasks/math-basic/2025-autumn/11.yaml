@@ -169,7 +169,7 @@ explanation: |
   Kuvaajaa varten laske funktion arvoja kokonaislukukohdissa ja derivaatan nollakohdissa.
 
   | $x$ | $f(x)$ |
-  | --- | --- |
+  |---|---|
   | −3 | 0 |
   | −2,22 | −16,9 |
   | −1 | 0 |
@@ -188,7 +188,7 @@ explanation: |
   Funktio kasvaa siellä, missä derivaatta on positiivinen. Derivaatan merkki voi vaihtua vain sen nollakohdissa, ja ne jakavat lukusuoran neljään väliin. Riittää siis laskea derivaatan arvo yhdessä testikohdassa kultakin väliltä.
 
   | Väli | Testi | Merkki |
-  | --- | --- | --- |
+  |---|---|---|
   | $x < x_1$ | $f'(-3) = -50$ | $-$ |
   | $x_1 < x < x_2$ | $f'(0) = 4$ | $+$ |
   | $x_2 < x < 2$ | $f'(1) = -10$ | $-$ |

@@ -31,7 +31,7 @@ explanation: |
   Call the power of the lorry's panel $x$ and collect the information in a table.
 
   | Area (m²) | Power (kW) |
-  | --- | --- |
+  |---|---|
   | 20 | 2.7 |
   | 32 | $x$ |
 
@@ -45,7 +45,7 @@ explanation: |
   First convert the distances into the same unit: 1.0 m = 100 cm. The proportionality concerns the square of the distance $r$, so give the square its own column in the table. The unit of illuminance $E$ is the lux (lx), and the required value is now $x$.
 
   | $r$ (cm) | $r^2$ (cm²) | $E$ (lx) |
-  | --- | --- | --- |
+  |---|---|---|
   | 45 | 2 025 | 2 500 |
   | 100 | 10 000 | $x$ |
 

@@ -31,7 +31,7 @@ explanation: |
   Beteckna effekten hos långtradarens panel med bokstaven $x$ och samla uppgifterna i en tabell.
 
   | Area (m²) | Effekt (kW) |
-  | --- | --- |
+  |---|---|
   | 20 | 2,7 |
   | 32 | $x$ |
 
@@ -45,7 +45,7 @@ explanation: |
   Omvandla först avstånden till samma enhet: 1,0 m = 100 cm. Proportionaliteten gäller kvadraten på avståndet $r$, så ge den en egen kolumn i tabellen. Enheten för belysningsstyrkan $E$ är lux (lx), och det efterfrågade värdet är nu $x$.
 
   | $r$ (cm) | $r^2$ (cm²) | $E$ (lx) |
-  | --- | --- | --- |
+  |---|---|---|
   | 45 | 2 025 | 2 500 |
   | 100 | 10 000 | $x$ |
 

@@ -43,7 +43,7 @@ explanation: |
   Merkitse rekan paneelin tehoa kirjaimella $x$ ja kokoa tiedot taulukkoon.
 
   | Pinta-ala (m²) | Teho (kW) |
-  | --- | --- |
+  |---|---|
   | 20 | 2,7 |
   | 32 | $x$ |
 
@@ -57,7 +57,7 @@ explanation: |
   Muuta ensin etäisyydet samaan yksikköön: 1,0 m = 100 cm. Verrannollisuus koskee etäisyyden $r$ toista potenssia, joten tee sille taulukkoon oma sarake. Valaistusvoimakkuuden $E$ yksikkö on luksi (lx), ja kysytty arvo on nyt $x$.
 
   | $r$ (cm) | $r^2$ (cm²) | $E$ (lx) |
-  | --- | --- | --- |
+  |---|---|---|
   | 45 | 2 025 | 2 500 |
   | 100 | 10 000 | $x$ |
 

@@ -3,7 +3,7 @@ prompt: |
   An examiner who grades matriculation exams in mathematics goes for jogs, running for part of the time and walking for the rest. The examiner has noted down these details of two jogs:
 
   | Date | 23 Nov 2023 | 25 Nov 2023 |
-  | --- | --- | --- |
+  |---|---|---|
   | Total time | 31.7 min | 39.5 min |
   | Running time | 25.0 min | 28.0 min |
   | Total distance | 4.05 km | 4.30 km |
@@ -77,7 +77,7 @@ explanation: |
   The speeds correspond to gentle running and brisk walking. The partial distances calculated from them also give the correct total distances:
 
   | Distance (km) | Jog 1 | Jog 2 |
-  | --- | --- | --- |
+  |---|---|---|
   | Running | 3.42 | 3.35 |
   | Walking | 0.63 | 0.95 |
   | Total | 4.05 | 4.30 |

@@ -3,7 +3,7 @@ prompt: |
   En censor som bedömer studentexamensprov i matematik brukar ge sig ut på motionsrundor och springer då en del av tiden och går resten. Om två av rundorna har censorn antecknat följande uppgifter:
 
   | Datum | 23 nov. 2023 | 25 nov. 2023 |
-  | --- | --- | --- |
+  |---|---|---|
   | Total tid | 31,7 min | 39,5 min |
   | Löptid | 25,0 min | 28,0 min |
   | Total sträcka | 4,05 km | 4,30 km |
@@ -77,7 +77,7 @@ explanation: |
   Farterna motsvarar lugn joggning och rask gång. De delsträckor som beräknas med dem ger också de rätta totala sträckorna:
 
   | Sträcka (km) | Runda 1 | Runda 2 |
-  | --- | --- | --- |
+  |---|---|---|
   | Löpning | 3,42 | 3,35 |
   | Gång | 0,63 | 0,95 |
   | Totalt | 4,05 | 4,30 |

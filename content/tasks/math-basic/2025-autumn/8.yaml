@@ -6,7 +6,7 @@ prompt: |
   Matematiikan ylioppilaskokeita arvosteleva sensori käy lenkeillä, joilla hän juoksee osan ajasta ja kävelee loput. Kahdesta lenkistä hän on kirjannut muistiin nämä tiedot:
 
   | Päivä | 23.11.2023 | 25.11.2023 |
-  | --- | --- | --- |
+  |---|---|---|
   | Koko aika | 31,7 min | 39,5 min |
   | Juoksuaika | 25,0 min | 28,0 min |
   | Koko matka | 4,05 km | 4,30 km |
@@ -87,7 +87,7 @@ explanation: |
   Vauhdit vastaavat rauhallista hölkkää ja reipasta kävelyä. Niillä lasketut osamatkat antavat myös oikeat kokonaismatkat:
 
   | Matka (km) | Lenkki 1 | Lenkki 2 |
-  | --- | --- | --- |
+  |---|---|---|
   | Juosten | 3,42 | 3,35 |
   | Kävellen | 0,63 | 0,95 |
   | Yhteensä | 4,05 | 4,30 |

@@ -38,7 +38,7 @@ explanation: |
   The deposit is made at the beginning of the month, so the month in which it is made also counts towards the interest period.
 
   | Deposit | Interest period | Interest |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | 12 months | $12r = 0.025x$ |
   | 2 | 11 months | $11r$ |
   | 3 | 10 months | $10r$ |

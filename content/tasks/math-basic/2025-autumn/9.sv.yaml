@@ -38,7 +38,7 @@ explanation: |
   Depositionen görs i början av månaden, så också den månad då den görs hör till räntetiden.
 
   | Deposition | Räntetid | Ränta |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | 12 mån. | $12r = 0{,}025x$ |
   | 2 | 11 mån. | $11r$ |
   | 3 | 10 mån. | $10r$ |

@@ -50,7 +50,7 @@ explanation: |
   Talletus tehdään kuun alussa, joten myös talletuskuukausi on korkoaikaa.
 
   | Talletus | Korkoaika | Korko |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | 12 kk | $12r = 0{,}025x$ |
   | 2 | 11 kk | $11r$ |
   | 3 | 10 kk | $10r$ |

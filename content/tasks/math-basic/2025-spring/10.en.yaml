@@ -88,7 +88,7 @@ explanation: |
   Next, 52.0096 is substituted into the same expression, and so on. This is quick on a calculator: first enter 51, then type `Ans + 0.000404 × Ans × (100 − Ans)` and press the equals key once for each year. In a spreadsheet, enter 51 in cell B2 and below it the formula `=B2 + 0.000404*B2*(100-B2)`, which is copied downwards. Neither method requires the intermediate results to be rounded.
 
   | Year | $p$ (%) | Year | $p$ (%) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 2018 | 51.00 | 2032 | 64.73 |
   | 2019 | 52.01 | 2033 | 65.66 |
   | 2020 | 53.02 | 2034 | 66.57 |

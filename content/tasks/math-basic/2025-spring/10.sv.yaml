@@ -88,7 +88,7 @@ explanation: |
   Därefter sätter man in 52,0096 i samma uttryck och så vidare. På räknaren går det snabbt: mata först in 51, skriv sedan `Ans + 0,000404 × Ans × (100 − Ans)` och tryck på likhetstecknet en gång för varje år. I ett kalkylprogram skriver man 51 i cell B2 och under den formeln `=B2 + 0,000404*B2*(100-B2)`, som kopieras nedåt. Mellanresultaten behöver inte avrundas med någondera metoden.
 
   | År | $p$ (%) | År | $p$ (%) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 2018 | 51,00 | 2032 | 64,73 |
   | 2019 | 52,01 | 2033 | 65,66 |
   | 2020 | 53,02 | 2034 | 66,57 |

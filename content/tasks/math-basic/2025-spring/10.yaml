@@ -99,7 +99,7 @@ explanation: |
   Seuraavaksi samaan lausekkeeseen sijoitetaan 52,0096 ja niin edelleen. Laskimessa tämä käy nopeasti: syötä ensin 51, kirjoita sitten `Ans + 0,000404 × Ans × (100 − Ans)` ja paina yhtäsuuruusnäppäintä kerran jokaista vuotta kohti. Taulukkolaskennassa soluun B2 kirjoitetaan 51 ja sen alle kaava `=B2 + 0,000404*B2*(100-B2)`, jota kopioidaan alaspäin. Kummallakaan tavalla välituloksia ei tarvitse pyöristää.
 
   | Vuosi | $p$ (%) | Vuosi | $p$ (%) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 2018 | 51,00 | 2032 | 64,73 |
   | 2019 | 52,01 | 2033 | 65,66 |
   | 2020 | 53,02 | 2034 | 66,57 |

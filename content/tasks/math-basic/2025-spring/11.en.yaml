@@ -53,7 +53,7 @@ explanation: |
   Read the heights on curve P and subtract the previous year's height from each.
 
   | Year | Height | Change |
-  | --- | --- | --- |
+  |---|---|---|
   | 2005 | 1.0 | – |
   | 2006 | 5.0 | 4.0 |
   | 2007 | 10.0 | **5.0** |
@@ -68,7 +68,7 @@ explanation: |
   The mean requires all 13 points on curve A.
 
   | Year | Height | Year | Height |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1997 | 19.0 | 2004 | 4.0 |
   | 1998 | 11.5 | 2005 | 2.0 |
   | 1999 | 7.0 | 2006 | 10.5 |

@@ -53,7 +53,7 @@ explanation: |
   Avläs höjderna på kurva P och subtrahera föregående års höjd från var och en.
 
   | År | Höjd | Förändring |
-  | --- | --- | --- |
+  |---|---|---|
   | 2005 | 1,0 | – |
   | 2006 | 5,0 | 4,0 |
   | 2007 | 10,0 | **5,0** |
@@ -68,7 +68,7 @@ explanation: |
   För medelvärdet behövs alla 13 punkter på kurva A.
 
   | År | Höjd | År | Höjd |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1997 | 19,0 | 2004 | 4,0 |
   | 1998 | 11,5 | 2005 | 2,0 |
   | 1999 | 7,0 | 2006 | 10,5 |

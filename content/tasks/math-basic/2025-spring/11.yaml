@@ -62,7 +62,7 @@ explanation: |
   Lue käyrän P korkeudet ja vähennä kustakin edellisen vuoden korkeus.
 
   | Vuosi | Korkeus | Muutos |
-  | --- | --- | --- |
+  |---|---|---|
   | 2005 | 1,0 | – |
   | 2006 | 5,0 | 4,0 |
   | 2007 | 10,0 | **5,0** |
@@ -77,7 +77,7 @@ explanation: |
   Keskiarvoon tarvitaan käyrän A kaikki 13 pistettä.
 
   | Vuosi | Korkeus | Vuosi | Korkeus |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1997 | 19,0 | 2004 | 4,0 |
   | 1998 | 11,5 | 2005 | 2,0 |
   | 1999 | 7,0 | 2006 | 10,5 |

@@ -3,7 +3,7 @@ prompt: |
   An organisation has paid its elected officials a meeting fee of 30 euros since an increase in 2009. The next increase is made in 2023, when the fee is set at 40 euros. The table gives the value of the index of wage and salary earnings in these years.
 
   | Year | Earnings index |
-  | --- | --- |
+  |---|---|
   | 2009 | 2 717 |
   | 2023 | 3 667 |
 

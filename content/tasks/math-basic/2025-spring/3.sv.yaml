@@ -3,7 +3,7 @@ prompt: |
   En organisation har betalat sina förtroendevalda ett mötesarvode på 30 euro sedan en höjning år 2009. Nästa höjning görs år 2023, då arvodet fastställs till 40 euro. Tabellen visar poängtalet för förtjänstnivåindexet under dessa år.
 
   | År | Förtjänstnivåindex |
-  | --- | --- |
+  |---|---|
   | 2009 | 2 717 |
   | 2023 | 3 667 |
 

@@ -6,7 +6,7 @@ prompt: |
   Eräs järjestö on maksanut luottamushenkilöilleen 30 euron kokouspalkkiota vuoden 2009 korotuksesta lähtien. Seuraava korotus tehdään vuonna 2023, jolloin palkkioksi päätetään 40 euroa. Taulukossa on ansiotasoindeksin pisteluku näinä vuosina.
 
   | Vuosi | Ansiotasoindeksi |
-  | --- | --- |
+  |---|---|
   | 2009 | 2 717 |
   | 2023 | 3 667 |
 

@@ -31,7 +31,7 @@ explanation: |
   The number of solutions depends on whether the exponent is even or odd. An even power removes the minus sign, so a number and its opposite give the same result, and the result is never negative. An odd power keeps the sign and is always increasing, so it takes every value exactly once.
 
   | Exponent $n$ | Number $t$ | Solutions |
-  | --- | --- | --- |
+  |---|---|---|
   | even | $t > 0$ | 2 |
   | even | $t < 0$ | 0 |
   | odd | any | 1 |

@@ -31,7 +31,7 @@ explanation: |
   Antalet lösningar beror på om exponenten är jämn eller udda. En jämn potens tar bort minustecknet, så ett tal och dess motsatta tal ger samma resultat, och resultatet är aldrig negativt. En udda potens bevarar förtecknet och växer hela tiden, så den antar varje värde exakt en gång.
 
   | Exponenten $n$ | Talet $t$ | Lösningar |
-  | --- | --- | --- |
+  |---|---|---|
   | jämn | $t > 0$ | 2 |
   | jämn | $t < 0$ | 0 |
   | udda | vilket som helst | 1 |

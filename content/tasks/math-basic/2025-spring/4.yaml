@@ -37,7 +37,7 @@ explanation: |
   Ratkaisujen määrä riippuu siitä, onko eksponentti parillinen vai pariton. Parillinen potenssi hävittää miinusmerkin, joten luku ja sen vastaluku antavat saman tuloksen, eikä tulos ole koskaan negatiivinen. Pariton potenssi säilyttää etumerkin ja kasvaa koko ajan, joten se saa jokaisen arvon täsmälleen kerran.
 
   | Eksponentti $n$ | Luku $t$ | Ratkaisuja |
-  | --- | --- | --- |
+  |---|---|---|
   | parillinen | $t > 0$ | 2 |
   | parillinen | $t < 0$ | 0 |
   | pariton | mikä tahansa | 1 |

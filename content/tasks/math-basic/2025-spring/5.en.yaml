@@ -50,7 +50,7 @@ explanation: |
   **The true area.** Piece I is a rectangle, whose area is base times height. Pieces II and III are triangles, so for them the product is divided by two. The base of triangle III is its vertical side.
 
   | Piece | Base | Height | Area |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | I | 4 | 2 | $4 \cdot 2 = 8$ |
   | II | 4 | 2 | $4 \cdot 2 / 2 = 4$ |
   | III | 2 | 1 | $2 \cdot 1 / 2 = 1$ |
@@ -70,7 +70,7 @@ explanation: |
   **The true area.** This time the pieces are rectangle I and four triangles. The bases of triangles III and V are vertical, so their heights are measured horizontally.
 
   | Piece | Base | Height | Area |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | I | 4 | 2 | $4 \cdot 2 = 8$ |
   | II | 4 | 1 | $4 \cdot 1 / 2 = 2$ |
   | III | 2 | 1 | $2 \cdot 1 / 2 = 1$ |

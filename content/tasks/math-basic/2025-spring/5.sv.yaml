@@ -50,7 +50,7 @@ explanation: |
   **Den verkliga arean.** Del I är en rektangel, vars area är basen gånger höjden. Delarna II och III är trianglar, så för dem divideras produkten med två. Basen i triangel III är dess lodräta sida.
 
   | Del | Bas | Höjd | Area |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | I | 4 | 2 | $4 \cdot 2 = 8$ |
   | II | 4 | 2 | $4 \cdot 2 / 2 = 4$ |
   | III | 2 | 1 | $2 \cdot 1 / 2 = 1$ |
@@ -70,7 +70,7 @@ explanation: |
   **Den verkliga arean.** Nu är delarna rektangeln I och fyra trianglar. Baserna i trianglarna III och V är lodräta, så deras höjder mäts vågrätt.
 
   | Del | Bas | Höjd | Area |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | I | 4 | 2 | $4 \cdot 2 = 8$ |
   | II | 4 | 1 | $4 \cdot 1 / 2 = 2$ |
   | III | 2 | 1 | $2 \cdot 1 / 2 = 1$ |

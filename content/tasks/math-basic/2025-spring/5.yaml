@@ -57,7 +57,7 @@ explanation: |
   **Todellinen ala.** Osa I on suorakulmio, jonka ala on kanta kertaa korkeus. Osat II ja III ovat kolmioita, joten niissä tulo jaetaan kahdella. Kolmion III kanta on sen pystysuora sivu.
 
   | Osa | Kanta | Korkeus | Ala |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | I | 4 | 2 | $4 \cdot 2 = 8$ |
   | II | 4 | 2 | $4 \cdot 2 / 2 = 4$ |
   | III | 2 | 1 | $2 \cdot 1 / 2 = 1$ |
@@ -77,7 +77,7 @@ explanation: |
   **Todellinen ala.** Nyt osia ovat suorakulmio I ja neljä kolmiota. Kolmioiden III ja V kannat ovat pystysuorassa, joten niiden korkeudet mitataan vaakasuunnassa.
 
   | Osa | Kanta | Korkeus | Ala |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | I | 4 | 2 | $4 \cdot 2 = 8$ |
   | II | 4 | 1 | $4 \cdot 1 / 2 = 2$ |
   | III | 2 | 1 | $2 \cdot 1 / 2 = 1$ |

@@ -22,7 +22,7 @@ material: |
   The 720 hours of September have been divided into six groups. Every hour in the same group has the same consumption $s_k$ and the same price $h_k$.
 
   | Number of hours | Consumption per hour (kWh) | Price (cents/kWh) |
-  | --- | --- | --- |
+  |---|---|---|
   | 174 | 0.46 | 0.51 |
   | 182 | 0.65 | 1.96 |
   | 136 | 0.83 | 3.57 |
@@ -61,7 +61,7 @@ explanation: |
   Do the same for the other groups and add up the columns. The sums are in the bottom row.
 
   | $n$ | $ns$ | $nh$ | $nsh$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 174 | 80.04 | 88.74 | 40.82 |
   | 182 | 118.30 | 356.72 | 231.87 |
   | 136 | 112.88 | 485.52 | 402.98 |

@@ -22,7 +22,7 @@ material: |
   De 720 timmarna i september har delats in i sex grupper. Alla timmar i samma grupp har samma förbrukning $s_k$ och samma pris $h_k$.
 
   | Antal timmar | Förbrukning per timme (kWh) | Pris (cent/kWh) |
-  | --- | --- | --- |
+  |---|---|---|
   | 174 | 0,46 | 0,51 |
   | 182 | 0,65 | 1,96 |
   | 136 | 0,83 | 3,57 |
@@ -61,7 +61,7 @@ explanation: |
   Gör på samma sätt med de övriga grupperna och summera kolumnerna. Summorna står på den nedersta raden.
 
   | $n$ | $ns$ | $nh$ | $nsh$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 174 | 80,04 | 88,74 | 40,82 |
   | 182 | 118,30 | 356,72 | 231,87 |
   | 136 | 112,88 | 485,52 | 402,98 |

@@ -25,7 +25,7 @@ material: |
   Syyskuun 720 tuntia on jaettu kuuteen ryhmään. Saman ryhmän jokaisella tunnilla on sama kulutus $s_k$ ja sama hinta $h_k$.
 
   | Tuntien määrä | Kulutus tunnissa (kWh) | Hinta (snt/kWh) |
-  | --- | --- | --- |
+  |---|---|---|
   | 174 | 0,46 | 0,51 |
   | 182 | 0,65 | 1,96 |
   | 136 | 0,83 | 3,57 |
@@ -68,7 +68,7 @@ explanation: |
   Tee samoin muille ryhmille ja laske sarakkeet yhteen. Summat ovat alimmalla rivillä.
 
   | $n$ | $ns$ | $nh$ | $nsh$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 174 | 80,04 | 88,74 | 40,82 |
   | 182 | 118,30 | 356,72 | 231,87 |
   | 136 | 112,88 | 485,52 | 402,98 |

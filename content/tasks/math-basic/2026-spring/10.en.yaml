@@ -20,7 +20,7 @@ parts:
       **The example from the video, in the app's own words.** The deck contains the card *Korg*, which the player wants to play on the very first turn. The probability that the card has been drawn by then is as follows:
 
       | Deck | Probability |
-      | --- | --- |
+      |---|---|
       | A | 33.3% |
       | B | 36.4% |
     text: Explain how the two probabilities given for the card *Korg* are calculated.

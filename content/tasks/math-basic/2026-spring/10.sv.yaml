@@ -20,7 +20,7 @@ parts:
       **Videons exempel med appens egna ord.** I kortleken finns kortet *Korg*, som spelaren vill spela genast i den första omgången. Sannolikheten för att kortet då har dragits är följande:
 
       | Kortlek | Sannolikhet |
-      | --- | --- |
+      |---|---|
       | A | 33,3 % |
       | B | 36,4 % |
     text: Förklara hur de två sannolikheter som anges för kortet *Korg* beräknas.

@@ -25,7 +25,7 @@ parts:
       **Videon esimerkki sovelluksen omin sanoin.** Pakassa on *Korg*-kortti, jonka pelaaja haluaa pelata heti ensimmäisellä vuorolla. Todennäköisyys, että kortti on silloin nostettuna, on seuraava:
 
       | Pakka | Todennäköisyys |
-      | --- | --- |
+      |---|---|
       | A | 33,3 % |
       | B | 36,4 % |
     text: Selitä, miten *Korg*-kortille ilmoitetut kaksi todennäköisyyttä lasketaan.

@@ -11,7 +11,7 @@ material: |
   Finland's state income tax scale in 2025 was as follows:
 
   | Taxable income (€) | Tax at lower limit (€) | Tax on the excess (%) |
-  | --- | --- | --- |
+  |---|---|---|
   | 0–21 200 | 0.00 | 12.64 |
   | 21 200–31 500 | 2 679.68 | 19.00 |
   | 31 500–52 100 | 4 636.68 | 30.25 |
@@ -87,7 +87,7 @@ explanation: |
   The finished table looks like this:
 
   | Taxable income (£) | Tax at lower limit (£) | Tax on the excess (%) |
-  | --- | --- | --- |
+  |---|---|---|
   | 0–5 000 | 0 | 0 |
   | 5 000–37 500 | 0 | 28 |
   | 37 500–47 500 | 9 100 | 42 |
@@ -104,7 +104,7 @@ explanation: |
   You can find points on the correct curve by dividing the taxes in part 11.2 by the total income. In the last row, a further 42% of the last 20 000 pounds has been added to the tax.
 
   | Total income (£) | Tax (£) | $k$ (%) |
-  | --- | --- | --- |
+  |---|---|---|
   | 17 500 | 0 | 0 |
   | 50 000 | 9 100 | 18.2 |
   | 60 000 | 13 300 | 22.2 |

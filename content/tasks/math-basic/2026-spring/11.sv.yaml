@@ -11,7 +11,7 @@ material: |
   Statens inkomstskatteskala i Finland var år 2025 följande:
 
   | Beskattningsbar inkomst (€) | Skatt vid nedre gränsen (€) | Skatt på överskjutande del (%) |
-  | --- | --- | --- |
+  |---|---|---|
   | 0–21 200 | 0,00 | 12,64 |
   | 21 200–31 500 | 2 679,68 | 19,00 |
   | 31 500–52 100 | 4 636,68 | 30,25 |
@@ -87,7 +87,7 @@ explanation: |
   Den färdiga tabellen ser ut så här:
 
   | Beskattningsbar inkomst (£) | Skatt vid nedre gränsen (£) | Skatt på överskjutande del (%) |
-  | --- | --- | --- |
+  |---|---|---|
   | 0–5 000 | 0 | 0 |
   | 5 000–37 500 | 0 | 28 |
   | 37 500–47 500 | 9 100 | 42 |
@@ -104,7 +104,7 @@ explanation: |
   Punkter på den rätta kurvan får man genom att dividera skatterna i deluppgift 11.2 med totalinkomsten. På den sista raden har dessutom 42 % av de sista 20 000 punden lagts till skatten.
 
   | Totalinkomst (£) | Skatt (£) | $k$ (%) |
-  | --- | --- | --- |
+  |---|---|---|
   | 17 500 | 0 | 0 |
   | 50 000 | 9 100 | 18,2 |
   | 60 000 | 13 300 | 22,2 |

@@ -14,7 +14,7 @@ material: |
   Suomen valtion tuloveroasteikko oli vuonna 2025 seuraava:
 
   | Verotettava tulo (€) | Vero alarajalla (€) | Vero ylittävästä osasta (%) |
-  | --- | --- | --- |
+  |---|---|---|
   | 0–21 200 | 0,00 | 12,64 |
   | 21 200–31 500 | 2 679,68 | 19,00 |
   | 31 500–52 100 | 4 636,68 | 30,25 |
@@ -93,7 +93,7 @@ explanation: |
   Valmis taulukko on tällainen:
 
   | Verotettava tulo (£) | Vero alarajalla (£) | Vero ylittävästä osasta (%) |
-  | --- | --- | --- |
+  |---|---|---|
   | 0–5 000 | 0 | 0 |
   | 5 000–37 500 | 0 | 28 |
   | 37 500–47 500 | 9 100 | 42 |
@@ -110,7 +110,7 @@ explanation: |
   Oikean käyrän pisteitä saa jakamalla kohdan 11.2 verot kokonaistulolla. Viimeisellä rivillä veroon on lisätty vielä 42 % viimeisestä 20 000 punnasta.
 
   | Kokonaistulo (£) | Vero (£) | $k$ (%) |
-  | --- | --- | --- |
+  |---|---|---|
   | 17 500 | 0 | 0 |
   | 50 000 | 9 100 | 18,2 |
   | 60 000 | 13 300 | 22,2 |

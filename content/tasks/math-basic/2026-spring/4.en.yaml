@@ -29,7 +29,7 @@ explanation: |
   The lengths are given in three different units. If you convert them to metres and the mass to kilograms straight away, the results come out directly in the units asked for. A millimetre is a thousandth of a metre and a centimetre is a hundredth.
 
   | Sheet | Given | Converted |
-  | --- | --- | --- |
+  |---|---|---|
   | Thickness | 0.10 mm | 0.0001 m |
   | Short side | 21.0 cm | 0.21 m |
   | Long side | 29.7 cm | 0.297 m |

@@ -29,7 +29,7 @@ explanation: |
   Längderna är givna i tre olika enheter. När du genast omvandlar dem till meter och massan till kilogram får du resultaten direkt i de enheter som efterfrågas. En millimeter är en tusendel av en meter och en centimeter en hundradel.
 
   | Arkets mått | Givet | Omvandlat |
-  | --- | --- | --- |
+  |---|---|---|
   | Tjocklek | 0,10 mm | 0,0001 m |
   | Kortsida | 21,0 cm | 0,21 m |
   | Långsida | 29,7 cm | 0,297 m |

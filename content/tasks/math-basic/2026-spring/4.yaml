@@ -34,7 +34,7 @@ explanation: |
   Pituuksia on annettu kolmessa eri yksikössä. Kun muunnat ne heti metreiksi ja massan kilogrammoiksi, tulokset tulevat suoraan pyydetyissä yksiköissä. Millimetri on metrin tuhannesosa ja senttimetri sadasosa.
 
   | Arkin mitta | Annettu | Muunnettu |
-  | --- | --- | --- |
+  |---|---|---|
   | Paksuus | 0,10 mm | 0,0001 m |
   | Lyhyt sivu | 21,0 cm | 0,21 m |
   | Pitkä sivu | 29,7 cm | 0,297 m |

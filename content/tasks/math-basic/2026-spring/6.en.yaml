@@ -3,7 +3,7 @@ prompt: |
   A factory packs cocoa into half-kilo packets. The weight of the packets follows a normal distribution, and it is monitored by weighing samples. One sample gave the following statistics.
 
   | Statistic | Value |
-  | --- | --- |
+  |---|---|
   | Mean | 503.2 g |
   | Standard deviation | 4.1 g |
   | Standard error of the mean | 0.10 g |
@@ -14,7 +14,7 @@ material: |
   Values of the cumulative distribution function of the standard normal distribution:
 
   | $z$ | $\Phi(z)$ |
-  | --- | --- |
+  |---|---|
   | 1.28 | 0.900 |
   | 1.645 | 0.950 |
   | 1.96 | 0.975 |

@@ -3,7 +3,7 @@ prompt: |
   I en fabrik packas kakao i förpackningar på ett halvt kilo. Förpackningarnas vikt är normalfördelad, och den följs upp genom att man väger stickprov. Ett stickprov gav följande statistiska mått.
 
   | Mått | Värde |
-  | --- | --- |
+  |---|---|
   | Medelvärde | 503,2 g |
   | Standardavvikelse | 4,1 g |
   | Medelvärdets medelfel | 0,10 g |
@@ -14,7 +14,7 @@ material: |
   Värden på den normerade normalfördelningens fördelningsfunktion:
 
   | $z$ | $\Phi(z)$ |
-  | --- | --- |
+  |---|---|
   | 1,28 | 0,900 |
   | 1,645 | 0,950 |
   | 1,96 | 0,975 |

@@ -6,7 +6,7 @@ prompt: |
   Kaakaota pakataan tehtaassa puolen kilon pakkauksiin. Pakkausten paino noudattaa normaalijakaumaa, ja sitä seurataan punnitsemalla otoksia. Yhdestä otoksesta saatiin seuraavat tunnusluvut.
 
   | Tunnusluku | Arvo |
-  | --- | --- |
+  |---|---|
   | Keskiarvo | 503,2 g |
   | Keskihajonta | 4,1 g |
   | Keskiarvon keskivirhe | 0,10 g |
@@ -17,7 +17,7 @@ material: |
   Normitetun normaalijakauman kertymäfunktion arvoja:
 
   | $z$ | $\Phi(z)$ |
-  | --- | --- |
+  |---|---|
   | 1,28 | 0,900 |
   | 1,645 | 0,950 |
   | 1,96 | 0,975 |

@@ -34,7 +34,7 @@ explanation: |
   The ratio of directly proportional quantities stays the same. So both mittens have the same number of cast-on stitches per centimetre of length. Let $x$ be the number of stitches in the red mitten, and put the information in a table so that the numbers end up in the right places in the proportion.
 
   | Mitten | Stitches | Length (cm) |
-  | --- | --- | --- |
+  |---|---|---|
   | Red | $x$ | 17.6 |
   | Blue | 36 | 19.8 |
 

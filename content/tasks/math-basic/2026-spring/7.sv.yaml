@@ -34,7 +34,7 @@ explanation: |
   Förhållandet mellan direkt proportionella storheter är konstant. Båda vantarna har alltså lika många upplagda maskor per centimeter av längden. Beteckna den röda vantens maskantal med $x$ och samla uppgifterna i en tabell, så att talen hamnar på rätt plats i analogin.
 
   | Vante | Maskor | Längd (cm) |
-  | --- | --- | --- |
+  |---|---|---|
   | Röd | $x$ | 17,6 |
   | Blå | 36 | 19,8 |
 

@@ -38,7 +38,7 @@ explanation: |
   Suoraan verrannollisten suureiden suhde pysyy samana. Kummassakin lapasessa on siis yhtä monta aloitussilmukkaa pituuden senttimetriä kohti. Merkitse punaisen lapasen silmukkamäärää kirjaimella $x$ ja kokoa tiedot taulukkoon, jotta luvut osuvat verrannossa oikeille paikoille.
 
   | Lapanen | Silmukoita | Pituus (cm) |
-  | --- | --- | --- |
+  |---|---|---|
   | Punainen | $x$ | 17,6 |
   | Sininen | 36 | 19,8 |
 

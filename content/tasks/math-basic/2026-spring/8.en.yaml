@@ -29,7 +29,7 @@ explanation: |
   The first month's interest is 30 shekels, and the debt becomes 30 minas 30 shekels. There are still 30 whole minas, so the second month's interest is also 30 shekels. Now 60 shekels have built up, which is a whole mina. The debt is 31 minas, and the third month's interest is 31 shekels. We continue in the same way to the end of the year:
 
   | Month | Interest (shekels) | Debt at the end (minas + shekels) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | 30 | 30 + 30 |
   | 2 | 30 | 31 + 0 |
   | 3 | 31 | 31 + 31 |

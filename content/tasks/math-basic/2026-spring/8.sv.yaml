@@ -29,7 +29,7 @@ explanation: |
   Den första månadens ränta är 30 siklar, och skulden blir 30 minor 30 siklar. De hela minorna är fortfarande 30, så också den andra månadens ränta är 30 siklar. Nu har det samlats 60 siklar, alltså en hel mina. Skulden är 31 minor, och den tredje månadens ränta är 31 siklar. På samma sätt fortsätter vi till årets slut:
 
   | Månad | Ränta (siklar) | Skuld i slutet (minor + siklar) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | 30 | 30 + 30 |
   | 2 | 30 | 31 + 0 |
   | 3 | 31 | 31 + 31 |

@@ -33,7 +33,7 @@ explanation: |
   Ensimmäisen kuukauden korko on 30 sekeliä, ja velaksi tulee 30 minaa 30 sekeliä. Täysiä minoja on yhä 30, joten toisenkin kuukauden korko on 30 sekeliä. Nyt sekeleitä on koossa 60 eli kokonainen mina. Velka on 31 minaa, ja kolmannen kuukauden korko on 31 sekeliä. Samoin jatketaan vuoden loppuun:
 
   | Kuukausi | Korko (sekeliä) | Velka lopussa (minaa + sekeliä) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | 30 | 30 + 30 |
   | 2 | 30 | 31 + 0 |
   | 3 | 31 | 31 + 31 |

@@ -18,7 +18,7 @@ material: |
   **Table A. First dive of the day**
 
   | Depth (m) | Maximum time (min) |
-  | --- | --- |
+  |---|---|
   | 12 | 130 |
   | 15 | 80 |
   | 18 | 55 |
@@ -33,7 +33,7 @@ material: |
   **Table B. Repeat dive to 24 metres**
 
   | Break (min) | Maximum time (min) |
-  | --- | --- |
+  |---|---|
   | 30 | 5 |
   | 60 | 10 |
   | 90 | 14 |
@@ -124,7 +124,7 @@ explanation: |
   Table B does not give the amount of nitrogen directly, as its times increase as the nitrogen decreases. What is proportional to the nitrogen is how much the time has been *reduced*. According to table A, a diver with no excess nitrogen could stay at 24 metres for 35 min. Subtract the times in table B from this, and you get the reduction $\Delta t$.
 
   | Break $t$ (min) | $\Delta t$ (min) |
-  | --- | --- |
+  |---|---|
   | 30 | 30 |
   | 60 | 25 |
   | 90 | 21 |

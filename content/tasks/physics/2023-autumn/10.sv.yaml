@@ -18,7 +18,7 @@ material: |
   **Tabell A. Dagens första dyk**
 
   | Djup (m) | Maximitid (min) |
-  | --- | --- |
+  |---|---|
   | 12 | 130 |
   | 15 | 80 |
   | 18 | 55 |
@@ -33,7 +33,7 @@ material: |
   **Tabell B. Upprepat dyk till 24 meter**
 
   | Paus (min) | Maximitid (min) |
-  | --- | --- |
+  |---|---|
   | 30 | 5 |
   | 60 | 10 |
   | 90 | 14 |
@@ -124,7 +124,7 @@ explanation: |
   Tabell B anger inte kvävemängden direkt, för dess tider växer när kvävet minskar. Det som är proportionellt mot kvävet är hur mycket tiden har *förkortats*. Enligt tabell A skulle man utan överskottskväve få stanna 35 min på 24 meter. Subtrahera tiderna i tabell B från detta, så får du förkortningen $\Delta t$.
 
   | Paus $t$ (min) | $\Delta t$ (min) |
-  | --- | --- |
+  |---|---|
   | 30 | 30 |
   | 60 | 25 |
   | 90 | 21 |

@@ -21,7 +21,7 @@ material: |
   **Taulukko A. Päivän ensimmäinen sukellus**
 
   | Syvyys (m) | Enimmäisaika (min) |
-  | --- | --- |
+  |---|---|
   | 12 | 130 |
   | 15 | 80 |
   | 18 | 55 |
@@ -36,7 +36,7 @@ material: |
   **Taulukko B. Uusintasukellus 24 metriin**
 
   | Tauko (min) | Enimmäisaika (min) |
-  | --- | --- |
+  |---|---|
   | 30 | 5 |
   | 60 | 10 |
   | 90 | 14 |
@@ -142,7 +142,7 @@ explanation: |
   Taulukko B ei kerro typen määrää suoraan, sillä sen ajat kasvavat typen vähetessä. Typpeen on verrannollinen se, paljonko aika on *lyhentynyt*. Taulukon A mukaan 24 metrissä saisi ilman ylimääräistä typpeä olla 35 min. Vähennä tästä taulukon B ajat, niin saat lyhenemän $\Delta t$.
 
   | Tauko $t$ (min) | $\Delta t$ (min) |
-  | --- | --- |
+  |---|---|
   | 30 | 30 |
   | 60 | 25 |
   | 90 | 21 |

@@ -14,7 +14,7 @@ parts:
       ![The voltage as a function of time over the interval 0–28 ms. The graph has three rectangular pulses with heights of 332 V, −332 V and 332 V. Between the pulses the voltage is zero.](11-voltage.svg)
 
       | $t$ (ms) | $u$ (V) | $i$ (A) |
-      | --- | --- | --- |
+      |---|---|---|
       | 0.0–1.0 | 0 | 0 |
       | 1.0–7.7 | 332 | 0.337 |
       | 7.7–11.0 | 0 | 0 |
@@ -87,7 +87,7 @@ explanation: |
   **The waste heat grows faster than the benefit.** The rate of heat transfer has the form $kI$. Twice the current therefore transfers heat at twice the rate, but the wasted power is quadrupled. Choose, for example, $k = 8\ \text{W/A}$ and $R = 2\ \Omega$:
 
   | $I$ (A) | $kI$ (W) | $RI^2$ (W) |
-  | --- | --- | --- |
+  |---|---|---|
   | 2 | 16 | 8 |
   | 4 | 32 | 32 |
   | 8 | 64 | 128 |

@@ -14,7 +14,7 @@ parts:
       ![Spänningen som funktion av tiden i intervallet 0–28 ms. Grafen har tre rektangulära pulser med höjderna 332 V, −332 V och 332 V. Mellan pulserna är spänningen noll.](11-voltage.svg)
 
       | $t$ (ms) | $u$ (V) | $i$ (A) |
-      | --- | --- | --- |
+      |---|---|---|
       | 0,0–1,0 | 0 | 0 |
       | 1,0–7,7 | 332 | 0,337 |
       | 7,7–11,0 | 0 | 0 |
@@ -87,7 +87,7 @@ explanation: |
   **Spillvärmen växer snabbare än nyttan.** Den överförda värmeeffekten har formen $kI$. En dubbelt så stor ström överför alltså värme med dubbel effekt, men förlusteffekten fyrdubblas. Välj till exempel $k = 8\ \text{W/A}$ och $R = 2\ \Omega$:
 
   | $I$ (A) | $kI$ (W) | $RI^2$ (W) |
-  | --- | --- | --- |
+  |---|---|---|
   | 2 | 16 | 8 |
   | 4 | 32 | 32 |
   | 8 | 64 | 128 |

@@ -20,7 +20,7 @@ parts:
       ![Jännite ajan funktiona välillä 0–28 ms. Kuvaajassa on kolme suorakulmaista pulssia, joiden korkeudet ovat 332 V, −332 V ja 332 V. Pulssien välissä jännite on nolla.](11-voltage.svg)
 
       | $t$ (ms) | $u$ (V) | $i$ (A) |
-      | --- | --- | --- |
+      |---|---|---|
       | 0,0–1,0 | 0 | 0 |
       | 1,0–7,7 | 332 | 0,337 |
       | 7,7–11,0 | 0 | 0 |
@@ -101,7 +101,7 @@ explanation: |
   **Hukkalämpö kasvaa nopeammin kuin hyöty.** Siirretty lämpöteho on muotoa $kI$. Kaksinkertainen virta siirtää siis lämpöä kaksinkertaisella teholla, mutta hukkateho nelinkertaistuu. Valitse esimerkiksi $k = 8\ \text{W/A}$ ja $R = 2\ \Omega$:
 
   | $I$ (A) | $kI$ (W) | $RI^2$ (W) |
-  | --- | --- | --- |
+  |---|---|---|
   | 2 | 16 | 8 |
   | 4 | 32 | 32 |
   | 8 | 64 | 128 |

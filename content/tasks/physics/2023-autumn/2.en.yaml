@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: The exam's file contained the flow rate for every day. Here the readings are at intervals of ten days. The value for 13 March follows the exam, and the others are illustrative numbers that give approximately the same monthly totals. The constants have been added to the task, and the graph is drawn on paper.
 material: |
   | Date | $n$ | $q$ (m³/s) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 Feb | 32 | 326 |
   | 11 Feb | 42 | 338 |
   | 21 Feb | 52 | 309 |
@@ -68,7 +68,7 @@ explanation: |
   Divide the shaded region into trapeziums. The area of each is the mean of the heights at its ends multiplied by the number of days. You can read the value for day 121 from the graph.
 
   | Interval | Heights (10⁶ m³) | Area (10⁶ m³) |
-  | --- | --- | --- |
+  |---|---|---|
   | 121–122 | 39.7 and 40.8 | 40 |
   | 122–132 | 40.8 and 60.0 | 504 |
   | 132–142 | 60.0 and 55.4 | 577 |

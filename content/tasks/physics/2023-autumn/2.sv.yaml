@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: Provets fil innehöll flödet för varje dag. Här ges värdena med tio dagars mellanrum. Värdet för den 13 mars följer provet, och de övriga är illustrativa tal som ger ungefär samma månadssummor. Konstanterna har lagts till i uppgiften, och grafen ritas på papper.
 material: |
   | Datum | $n$ | $q$ (m³/s) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1.2. | 32 | 326 |
   | 11.2. | 42 | 338 |
   | 21.2. | 52 | 309 |
@@ -68,7 +68,7 @@ explanation: |
   Dela in det färgade området i parallelltrapetser. Arean av vart och ett är medelvärdet av höjderna i ändarna multiplicerat med antalet dagar. Värdet för dag 121 kan du avläsa ur grafen.
 
   | Intervall | Höjder (10⁶ m³) | Area (10⁶ m³) |
-  | --- | --- | --- |
+  |---|---|---|
   | 121–122 | 39,7 och 40,8 | 40 |
   | 122–132 | 40,8 och 60,0 | 504 |
   | 132–142 | 60,0 och 55,4 | 577 |

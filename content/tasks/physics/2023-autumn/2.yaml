@@ -7,7 +7,7 @@ prompt: |
 substitutionNote: Kokeen tiedostossa oli jokaisen päivän virtaama. Tässä lukemat ovat kymmenen päivän välein. Maaliskuun 13. päivän arvo on kokeen mukainen, ja muut ovat havainnollistavia lukuja, joista saadaan likimain samat kuukausisummat. Vakiot on lisätty tehtävään, ja kuvaaja piirretään paperille.
 material: |
   | Päivä | $n$ | $q$ (m³/s) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1.2. | 32 | 326 |
   | 11.2. | 42 | 338 |
   | 21.2. | 52 | 309 |
@@ -80,7 +80,7 @@ explanation: |
   Jaa väritetty alue puolisuunnikkaisiin. Kunkin ala on päiden korkeuksien keskiarvo kerrottuna päivien määrällä. Päivän 121 arvon voit lukea kuvaajasta.
 
   | Väli | Korkeudet (10⁶ m³) | Ala (10⁶ m³) |
-  | --- | --- | --- |
+  |---|---|---|
   | 121–122 | 39,7 ja 40,8 | 40 |
   | 122–132 | 40,8 ja 60,0 | 504 |
   | 132–142 | 60,0 ja 55,4 | 577 |

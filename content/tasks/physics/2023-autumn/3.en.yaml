@@ -6,7 +6,7 @@ prompt: |
 substitutionNote: The properties of the substances, which in the exam were looked up in the book of tables, have been added to the task.
 material: |
   | Quantity | Value |
-  | --- | --- |
+  |---|---|
   | Specific heat capacity of water | 4 182 J/(kg · K) |
   | Specific heat capacity of ice | 2 090 J/(kg · K) |
   | Specific latent heat of fusion of ice | 334 kJ/kg |

@@ -6,7 +6,7 @@ prompt: |
 substitutionNote: Ämnenas egenskaper, som i provet skulle slås upp i tabellboken, har lagts till i uppgiften.
 material: |
   | Storhet | Värde |
-  | --- | --- |
+  |---|---|
   | Vattnets specifika värmekapacitet | 4 182 J/(kg · K) |
   | Isens specifika värmekapacitet | 2 090 J/(kg · K) |
   | Isens specifika smältvärme | 334 kJ/kg |

@@ -32,7 +32,7 @@ explanation: |
   Let the resistance of one resistor be $R$ and the current in circuit 1 be $I = U/R$. In series, the resistances are added. In parallel, their reciprocals are added, so the resistance of two identical resistors is half the resistance of one.
 
   | Circuit | Resistance | Source current | Power |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 | $R$ | $I$ | $UI$ |
   | 2 | $2R$ | $I/2$ | $UI/2$ |
   | 3 | $R/2$ | $2I$ | $2UI$ |

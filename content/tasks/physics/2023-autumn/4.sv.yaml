@@ -32,7 +32,7 @@ explanation: |
   Låt resistansen för ett motstånd vara $R$ och strömmen i krets 1 vara $I = U/R$. Vid seriekoppling adderas resistanserna. Vid parallellkoppling adderas deras inverterade värden, så resistansen för två likadana motstånd är hälften av resistansen för ett.
 
   | Krets | Resistans | Källans ström | Effekt |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 | $R$ | $I$ | $UI$ |
   | 2 | $2R$ | $I/2$ | $UI/2$ |
   | 3 | $R/2$ | $2I$ | $2UI$ |

@@ -83,7 +83,7 @@ explanation: |
   Olkoon yhden vastuksen resistanssi $R$ ja piirin 1 virta $I = U/R$. Sarjassa resistanssit lasketaan yhteen. Rinnan kytkettäessä lasketaan yhteen niiden käänteisluvut, joten kahden samanlaisen vastuksen resistanssi on puolet yhden resistanssista.
 
   | Piiri | Resistanssi | Lähteen virta | Teho |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 | $R$ | $I$ | $UI$ |
   | 2 | $2R$ | $I/2$ | $UI/2$ |
   | 3 | $R/2$ | $2I$ | $2UI$ |

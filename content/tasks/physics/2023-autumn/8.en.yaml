@@ -14,7 +14,7 @@ material: |
   A patient who has received the treatment emits radiation into the surroundings, and so spends the first days in an isolation room. The patient can go home when the activity of the iodine in the whole body is at most 1 100 MBq.
 
   | Atomic number | Element |
-  | --- | --- |
+  |---|---|
   | 51 | antimony Sb |
   | 52 | tellurium Te |
   | 53 | iodine I |
@@ -72,7 +72,7 @@ explanation: |
   The limit applies to the sum $A = A_1 + A_2$. A sum of two different exponential functions cannot be solved for the time by taking logarithms. Since whole days are enough for the answer, you can try them in order. The activities in the table are in megabecquerels.
 
   | $t$ (d) | $A_1$ | $A_2$ | $A$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0 | 1 300 | 5 200 | 6 500 |
   | 3 | 1 003 | 502 | 1 505 |
   | 4 | 920 | 230 | 1 150 |

@@ -14,7 +14,7 @@ material: |
   En patient som fått behandlingen sänder ut strålning till sin omgivning och tillbringar därför de första dagarna i ett isoleringsrum. Patienten får åka hem när aktiviteten hos joden i hela kroppen är högst 1 100 MBq.
 
   | Ordningstal | Grundämne |
-  | --- | --- |
+  |---|---|
   | 51 | antimon Sb |
   | 52 | tellur Te |
   | 53 | jod I |
@@ -72,7 +72,7 @@ explanation: |
   Gränsen gäller summan $A = A_1 + A_2$. Ur summan av två olika exponentialfunktioner kan tiden inte lösas ut med logaritmer. Eftersom hela dygn räcker som svar kan du pröva dem i tur och ordning. Aktiviteterna i tabellen anges i megabecquerel.
 
   | $t$ (d) | $A_1$ | $A_2$ | $A$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0 | 1 300 | 5 200 | 6 500 |
   | 3 | 1 003 | 502 | 1 505 |
   | 4 | 920 | 230 | 1 150 |

@@ -17,7 +17,7 @@ material: |
   Hoidon saanut potilas säteilee ympäristöönsä, joten hän viettää ensimmäiset päivät eristyshuoneessa. Kotiin hän pääsee, kun koko kehossa olevan jodin aktiivisuus on enintään 1 100 MBq.
 
   | Järjestysluku | Alkuaine |
-  | --- | --- |
+  |---|---|
   | 51 | antimoni Sb |
   | 52 | telluuri Te |
   | 53 | jodi I |
@@ -85,7 +85,7 @@ explanation: |
   Raja koskee summaa $A = A_1 + A_2$. Kahden erilaisen eksponenttifunktion summasta aikaa ei saa ratkaistua logaritmilla. Koska vastaukseksi riittävät täydet vuorokaudet, voit kokeilla niitä järjestyksessä. Taulukon aktiivisuudet ovat megabecquereleja.
 
   | $t$ (d) | $A_1$ | $A_2$ | $A$ |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0 | 1 300 | 5 200 | 6 500 |
   | 3 | 1 003 | 502 | 1 505 |
   | 4 | 920 | 230 | 1 150 |

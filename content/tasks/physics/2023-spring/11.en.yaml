@@ -18,7 +18,7 @@ material: |
   A = the Sun, M = the Earth. The figure is not to scale.
 
   | Quantity | Value |
-  | --- | --- |
+  |---|---|
   | Gravitational constant | 6.674 · 10⁻¹¹ Nm²/kg² |
   | Mass of the Sun | 1.989 · 10³⁰ kg |
   | Mass of the Earth | 5.974 · 10²⁴ kg |

@@ -18,7 +18,7 @@ material: |
   A = solen, M = jorden. Figuren är inte skalenlig.
 
   | Storhet | Värde |
-  | --- | --- |
+  |---|---|
   | Gravitationskonstanten | 6,674 · 10⁻¹¹ Nm²/kg² |
   | Solens massa | 1,989 · 10³⁰ kg |
   | Jordens massa | 5,974 · 10²⁴ kg |

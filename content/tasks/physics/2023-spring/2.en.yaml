@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: The exam's data file has been replaced by a short table. A few values come from the exam's material, and the rest are illustrative and chosen so that the results are the same as in the exam. The graph is drawn on paper.
 material: |
   | $t$ (s) | $v$ (km/s) |
-  | --- | --- |
+  |---|---|
   | 0 | 0.00 |
   | 50 | 0.33 |
   | 100 | 1.15 |
@@ -70,7 +70,7 @@ explanation: |
   $$\begin{aligned} \Delta s &= \frac{2.32 + 3.13}{2}\ \frac{\text{km}}{\text{s}} \cdot 100\ \text{s} \\ &= 272.5\ \text{km}. \end{aligned}$$
 
   | Interval (s) | Strips (km) | Total (km) |
-  | --- | --- | --- |
+  |---|---|---|
   | 0–140 | 8 + 37 + 63 | 108 |
   | 140–300 | 130 + 273 | 403 |
   | 300–530 | 378 + 351 + 375 | 1 104 |

@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: Provets mätfil har ersatts med en kort tabell. Några av värdena kommer från provets material, och de övriga är illustrativa och valda så att resultaten blir desamma som i provet. Grafen ritas på papper.
 material: |
   | $t$ (s) | $v$ (km/s) |
-  | --- | --- |
+  |---|---|
   | 0 | 0,00 |
   | 50 | 0,33 |
   | 100 | 1,15 |
@@ -70,7 +70,7 @@ explanation: |
   $$\begin{aligned} \Delta s &= \frac{2{,}32 + 3{,}13}{2}\ \frac{\text{km}}{\text{s}} \cdot 100\ \text{s} \\ &= 272{,}5\ \text{km}. \end{aligned}$$
 
   | Intervall (s) | Remsor (km) | Totalt (km) |
-  | --- | --- | --- |
+  |---|---|---|
   | 0–140 | 8 + 37 + 63 | 108 |
   | 140–300 | 130 + 273 | 403 |
   | 300–530 | 378 + 351 + 375 | 1 104 |

@@ -7,7 +7,7 @@ prompt: |
 substitutionNote: Kokeen mittaustiedoston tilalla on lyhyt taulukko. Muutama arvo on kokeen aineistosta, ja muut ovat havainnollistavia ja valittu niin, että tulokset ovat samat kuin kokeessa. Kuvaaja piirretään paperille.
 material: |
   | $t$ (s) | $v$ (km/s) |
-  | --- | --- |
+  |---|---|
   | 0 | 0,00 |
   | 50 | 0,33 |
   | 100 | 1,15 |
@@ -81,7 +81,7 @@ explanation: |
   $$\begin{aligned} \Delta s &= \frac{2{,}32 + 3{,}13}{2}\ \frac{\text{km}}{\text{s}} \cdot 100\ \text{s} \\ &= 272{,}5\ \text{km}. \end{aligned}$$
 
   | Väli (s) | Kaistaleet (km) | Yhteensä (km) |
-  | --- | --- | --- |
+  |---|---|---|
   | 0–140 | 8 + 37 + 63 | 108 |
   | 140–300 | 130 + 273 | 403 |
   | 300–530 | 378 + 351 + 375 | 1 104 |

@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: The exam's data file has been replaced by a short illustrative table that gives the same model as the exam's material. The floating candle and its free-body diagram were drawn for the app, and the shape of the candle and the density of water are given. The graph is drawn on paper.
 material: |
   | $t$ (min) | $L$ (mm) |
-  | --- | --- |
+  |---|---|
   | 0 | 189 |
   | 10 | 178 |
   | 20 | 171 |

@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: Provets mätfil har ersatts med en kort illustrativ tabell som ger samma modell som provets material. Det flytande ljuset och dess kraftfigur har ritats för appen, och ljusets form samt vattnets densitet är färdigt givna. Grafen ritas på papper.
 material: |
   | $t$ (min) | $L$ (mm) |
-  | --- | --- |
+  |---|---|
   | 0 | 189 |
   | 10 | 178 |
   | 20 | 171 |

@@ -7,7 +7,7 @@ prompt: |
 substitutionNote: Kokeen mittaustiedoston tilalla on lyhyt havainnollistava taulukko, josta saa saman mallin kuin kokeen aineistosta. Kelluva kynttilä ja sen voimakuvio on piirretty sovellusta varten, ja kynttilän muoto sekä veden tiheys on annettu valmiiksi. Kuvaaja piirretään paperille.
 material: |
   | $t$ (min) | $L$ (mm) |
-  | --- | --- |
+  |---|---|
   | 0 | 189 |
   | 10 | 178 |
   | 20 | 171 |

@@ -6,7 +6,7 @@ material: |
   The table continues in the right-hand columns.
 
   | $t$ (min) | $T$ (°C) | $t$ (min) | $T$ (°C) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0 | 5.3 | 50 | 11.8 |
   | 5 | 6.1 | 55 | 12.3 |
   | 10 | 6.9 | 60 | 12.8 |
@@ -101,7 +101,7 @@ explanation: |
   The cooling has two stages. At first the volume stays the same and the pressure falls by 2.0 mbar, or 200 Pa. No work is done during this stage. Then the bottle gives way, and the air is compressed at the constant pressure $p_2$.
 
   | Quantity | Initial (1) | Final (2) |
-  | --- | --- | --- |
+  |---|---|---|
   | $p$ (Pa) | 101 325 | 101 125 |
   | $T$ (K) | 295.05 | 278.45 |
   | $V$ (dm³) | 0.50 | $V_2$ |

@@ -6,7 +6,7 @@ material: |
   Tabellen fortsätter i kolumnerna till höger.
 
   | $t$ (min) | $T$ (°C) | $t$ (min) | $T$ (°C) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0 | 5,3 | 50 | 11,8 |
   | 5 | 6,1 | 55 | 12,3 |
   | 10 | 6,9 | 60 | 12,8 |
@@ -101,7 +101,7 @@ explanation: |
   Avkylningen har två skeden. Först är volymen oförändrad och trycket sjunker med 2,0 mbar, alltså 200 Pa. Då utförs inget arbete. Sedan ger flaskan efter, och luften komprimeras vid det konstanta trycket $p_2$.
 
   | Storhet | I början (1) | I slutet (2) |
-  | --- | --- | --- |
+  |---|---|---|
   | $p$ (Pa) | 101 325 | 101 125 |
   | $T$ (K) | 295,05 | 278,45 |
   | $V$ (dm³) | 0,50 | $V_2$ |

@@ -9,7 +9,7 @@ material: |
   Taulukko jatkuu oikeanpuoleisissa sarakkeissa.
 
   | $t$ (min) | $T$ (°C) | $t$ (min) | $T$ (°C) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0 | 5,3 | 50 | 11,8 |
   | 5 | 6,1 | 55 | 12,3 |
   | 10 | 6,9 | 60 | 12,8 |
@@ -117,7 +117,7 @@ explanation: |
   Jäähtymisessä on kaksi vaihetta. Ensin tilavuus pysyy samana ja paine laskee 2,0 mbar eli 200 Pa. Tällöin työtä ei tehdä. Sitten pullo antaa periksi, ja ilma puristuu vakiopaineessa $p_2$.
 
   | Suure | Alussa (1) | Lopussa (2) |
-  | --- | --- | --- |
+  |---|---|---|
   | $p$ (Pa) | 101 325 | 101 125 |
   | $T$ (K) | 295,05 | 278,45 |
   | $V$ (dm³) | 0,50 | $V_2$ |

@@ -19,7 +19,7 @@ material: |
   We calculated the stretching force from the mass of the weights using the formula $F = mg$. In the table, $l$ is the length of the rubber band.
 
   | $m$ (g) | $F$ (N) | $l$ (cm) |
-  | --- | --- | --- |
+  |---|---|---|
   | 50 | 0.4905 | 9 |
   | 100 | 0.981 | 11 |
   | 150 | 1.4715 | 12 |

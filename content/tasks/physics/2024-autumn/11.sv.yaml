@@ -19,7 +19,7 @@ material: |
   Vi beräknade den töjande kraften ur vikternas massa med formeln $F = mg$. I tabellen är $l$ gummibandets längd.
 
   | $m$ (g) | $F$ (N) | $l$ (cm) |
-  | --- | --- | --- |
+  |---|---|---|
   | 50 | 0,4905 | 9 |
   | 100 | 0,981 | 11 |
   | 150 | 1,4715 | 12 |

@@ -22,7 +22,7 @@ material: |
   Laskimme venyttävän voiman punnusten massasta kaavalla $F = mg$. Taulukossa $l$ on kuminauhan pituus.
 
   | $m$ (g) | $F$ (N) | $l$ (cm) |
-  | --- | --- | --- |
+  |---|---|---|
   | 50 | 0,4905 | 9 |
   | 100 | 0,981 | 11 |
   | 150 | 1,4715 | 12 |

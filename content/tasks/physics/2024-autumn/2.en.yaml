@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: The exam's measurement files have been replaced by a short table. Its figures are illustrative, not the runners' measured speeds, and they were designed to give the same results as the exam's material. The graphs are drawn on paper.
 material: |
   | $t$ (s) | McLaughlin (m/s) | Muhammad (m/s) |
-  | --- | --- | --- |
+  |---|---|---|
   | 0 | 0.00 | 0.00 |
   | 2 | 3.14 | 3.22 |
   | 5 | 6.70 | 6.80 |
@@ -65,7 +65,7 @@ explanation: |
   For example, in the interval 2–5 s McLaughlin's average speed is 4.92 m/s, so she covers 14.76 m in three seconds. The integration tool in data-logging software adds up areas of the same kind. Take the heights from the table, because the difference between the runners is too small to read from the drawing.
 
   | Interval (s) | McLaughlin (m) | Muhammad (m) |
-  | --- | --- | --- |
+  |---|---|---|
   | 0–2 | 3.14 | 3.22 |
   | 2–5 | 14.76 | 15.03 |
   | 5–8 | 23.52 | 23.79 |
@@ -80,7 +80,7 @@ explanation: |
   At the moment of overtaking, the runners have covered the same distance, so the areas measured from the start are equal. Keep adding strips until the order changes.
 
   | $t$ (s) | McLaughlin (m) | Muhammad (m) |
-  | --- | --- | --- |
+  |---|---|---|
   | 26 | 197.30 | 198.10 |
   | 31 | 238.40 | 239.10 |
   | 36 | 278.55 | 279.10 |

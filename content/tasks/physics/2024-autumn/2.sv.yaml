@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: Provets mätfiler har ersatts med en kort tabell. Dess värden är illustrativa och inte löparnas uppmätta farter, och de har utarbetats så att de ger samma resultat som provets material. Graferna ritas på papper.
 material: |
   | $t$ (s) | McLaughlin (m/s) | Muhammad (m/s) |
-  | --- | --- | --- |
+  |---|---|---|
   | 0 | 0,00 | 0,00 |
   | 2 | 3,14 | 3,22 |
   | 5 | 6,70 | 6,80 |
@@ -65,7 +65,7 @@ explanation: |
   Till exempel i intervallet 2–5 s är McLaughlins medelfart 4,92 m/s, så hon springer 14,76 m på tre sekunder. Integreringsfunktionen i ett mätprogram adderar likadana areor. Ta höjderna ur tabellen, eftersom skillnaden mellan löparna är för liten för att kunna avläsas ur figuren.
 
   | Intervall (s) | McLaughlin (m) | Muhammad (m) |
-  | --- | --- | --- |
+  |---|---|---|
   | 0–2 | 3,14 | 3,22 |
   | 2–5 | 14,76 | 15,03 |
   | 5–8 | 23,52 | 23,79 |
@@ -80,7 +80,7 @@ explanation: |
   I det ögonblick då den ena passerar den andra har löparna tillryggalagt lika långa sträckor, det vill säga areorna räknade från starten är lika stora. Fortsätt att lägga till remsor tills ordningen blir den omvända.
 
   | $t$ (s) | McLaughlin (m) | Muhammad (m) |
-  | --- | --- | --- |
+  |---|---|---|
   | 26 | 197,30 | 198,10 |
   | 31 | 238,40 | 239,10 |
   | 36 | 278,55 | 279,10 |

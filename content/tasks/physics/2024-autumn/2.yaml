@@ -7,7 +7,7 @@ prompt: |
 substitutionNote: Kokeen mittaustiedostojen tilalla on lyhyt taulukko. Sen luvut ovat havainnollistavia eivätkä juoksijoiden mitattuja vauhteja, ja ne on laadittu antamaan samat tulokset kuin kokeen aineisto. Kuvaajat piirretään paperille.
 material: |
   | $t$ (s) | McLaughlin (m/s) | Muhammad (m/s) |
-  | --- | --- | --- |
+  |---|---|---|
   | 0 | 0,00 | 0,00 |
   | 2 | 3,14 | 3,22 |
   | 5 | 6,70 | 6,80 |
@@ -78,7 +78,7 @@ explanation: |
   Esimerkiksi välillä 2–5 s McLaughlinin keskivauhti on 4,92 m/s, joten hän etenee kolmessa sekunnissa 14,76 m. Mittausohjelman integrointitoiminto laskee samanlaisia aloja yhteen. Ota korkeudet taulukosta, sillä juoksijoiden ero on liian pieni piirroksesta luettavaksi.
 
   | Väli (s) | McLaughlin (m) | Muhammad (m) |
-  | --- | --- | --- |
+  |---|---|---|
   | 0–2 | 3,14 | 3,22 |
   | 2–5 | 14,76 | 15,03 |
   | 5–8 | 23,52 | 23,79 |
@@ -93,7 +93,7 @@ explanation: |
   Ohitushetkellä juoksijat ovat kulkeneet yhtä pitkän matkan, eli lähdöstä lasketut pinta-alat ovat yhtä suuret. Jatka kaistaleiden lisäämistä, kunnes järjestys vaihtuu.
 
   | $t$ (s) | McLaughlin (m) | Muhammad (m) |
-  | --- | --- | --- |
+  |---|---|---|
   | 26 | 197,30 | 198,10 |
   | 31 | 238,40 | 239,10 |
   | 36 | 278,55 | 279,10 |

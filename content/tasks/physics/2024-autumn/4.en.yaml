@@ -58,7 +58,7 @@ explanation: |
   Calculate a few values and draw a smooth curve through them. This is a function, not a measurement, so points alone are not enough.
 
   | $t$ (s) | $E_\text{k}$ (kJ) |
-  | --- | --- |
+  |---|---|
   | 0 | 0 |
   | 2 | 5.7 |
   | 4 | 23 |

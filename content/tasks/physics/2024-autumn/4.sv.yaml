@@ -58,7 +58,7 @@ explanation: |
   Beräkna några värden och rita en jämn kurva genom dem. Det är fråga om en funktion och inte en mätning, så enbart punkter räcker inte.
 
   | $t$ (s) | $E_\text{k}$ (kJ) |
-  | --- | --- |
+  |---|---|
   | 0 | 0 |
   | 2 | 5,7 |
   | 4 | 23 |

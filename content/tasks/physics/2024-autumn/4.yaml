@@ -69,7 +69,7 @@ explanation: |
   Laske muutama arvo ja piirrä niiden kautta sileä käyrä. Kyseessä on funktio eikä mittaus, joten pelkät pisteet eivät riitä.
 
   | $t$ (s) | $E_\text{k}$ (kJ) |
-  | --- | --- |
+  |---|---|
   | 0 | 0 |
   | 2 | 5,7 |
   | 4 | 23 |

@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: The table was compiled from the values given in the exam. The animation that showed the orbits has been replaced by the app's own drawing.
 material: |
   | Quantity | Phobos | Deimos |
-  | --- | --- | --- |
+  |---|---|---|
   | Mass (kg) | $1.08 \cdot 10^{16}$ | $1.80 \cdot 10^{15}$ |
   | Orbital radius (km) | 9 377.2 | 23 463.2 |
   | Orbital period (d) | 0.319 | 1.263 |
@@ -68,7 +68,7 @@ explanation: |
   The same equation holds for both moons. Convert the orbital periods to seconds by multiplying them by 86 400.
 
   | Quantity | Phobos | Deimos |
-  | --- | --- | --- |
+  |---|---|---|
   | $r$ (10⁶ m) | 9.3772 | 23.4632 |
   | $T$ (s) | 27 561.6 | 109 123.2 |
   | $M$ (10²³ kg) | **6.4205** | **6.4163** |

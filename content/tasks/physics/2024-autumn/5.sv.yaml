@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: Tabellen har sammanställts av provets utgångsvärden. Animationen som visade omloppsbanorna har ersatts med appens egen teckning.
 material: |
   | Storhet | Phobos | Deimos |
-  | --- | --- | --- |
+  |---|---|---|
   | Massa (kg) | $1{,}08 \cdot 10^{16}$ | $1{,}80 \cdot 10^{15}$ |
   | Banans radie (km) | 9 377,2 | 23 463,2 |
   | Omloppstid (d) | 0,319 | 1,263 |
@@ -68,7 +68,7 @@ explanation: |
   Samma ekvation gäller för båda månarna. Omvandla omloppstiderna till sekunder genom att multiplicera dem med 86 400.
 
   | Storhet | Phobos | Deimos |
-  | --- | --- | --- |
+  |---|---|---|
   | $r$ (10⁶ m) | 9,3772 | 23,4632 |
   | $T$ (s) | 27 561,6 | 109 123,2 |
   | $M$ (10²³ kg) | **6,4205** | **6,4163** |

@@ -7,7 +7,7 @@ prompt: |
 substitutionNote: Taulukko on koottu kokeen lähtöarvoista. Kiertoratoja esittäneen animaation tilalla on sovelluksen oma piirros.
 material: |
   | Suure | Phobos | Deimos |
-  | --- | --- | --- |
+  |---|---|---|
   | Massa (kg) | $1{,}08 \cdot 10^{16}$ | $1{,}80 \cdot 10^{15}$ |
   | Radan säde (km) | 9 377,2 | 23 463,2 |
   | Kiertoaika (d) | 0,319 | 1,263 |
@@ -82,7 +82,7 @@ explanation: |
   Sama yhtälö pätee kummallekin kuulle. Muunna kiertoajat sekunneiksi kertomalla ne luvulla 86 400.
 
   | Suure | Phobos | Deimos |
-  | --- | --- | --- |
+  |---|---|---|
   | $r$ (10⁶ m) | 9,3772 | 23,4632 |
   | $T$ (s) | 27 561,6 | 109 123,2 |
   | $M$ (10²³ kg) | **6,4205** | **6,4163** |

@@ -12,7 +12,7 @@ material: |
   Here $m_\text{n}$ is the mass of the neutron and $m_\text{p}$ that of the proton, $c$ is the speed of light and $k$ is the Boltzmann constant. The notation $\exp[x]$ means the power $e^x$.
 
   | Constant | Value |
-  | --- | --- |
+  |---|---|
   | $m_\text{n}$ | $1.67492747 \cdot 10^{-27}\ \text{kg}$ |
   | $m_\text{p}$ | $1.67261898 \cdot 10^{-27}\ \text{kg}$ |
   | $c$ | $2.998 \cdot 10^{8}\ \text{m/s}$ |

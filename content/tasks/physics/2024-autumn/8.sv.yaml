@@ -12,7 +12,7 @@ material: |
   Här är $m_\text{n}$ neutronens och $m_\text{p}$ protonens massa, $c$ ljusets hastighet och $k$ Boltzmanns konstant. Beteckningen $\exp[x]$ betyder potensen $e^x$.
 
   | Konstant | Värde |
-  | --- | --- |
+  |---|---|
   | $m_\text{n}$ | $1{,}67492747 \cdot 10^{-27}\ \text{kg}$ |
   | $m_\text{p}$ | $1{,}67261898 \cdot 10^{-27}\ \text{kg}$ |
   | $c$ | $2{,}998 \cdot 10^{8}\ \text{m/s}$ |

@@ -15,7 +15,7 @@ material: |
   Tässä $m_\text{n}$ on neutronin ja $m_\text{p}$ protonin massa, $c$ valonnopeus ja $k$ Boltzmannin vakio. Merkintä $\exp[x]$ tarkoittaa potenssia $e^x$.
 
   | Vakio | Arvo |
-  | --- | --- |
+  |---|---|
   | $m_\text{n}$ | $1{,}67492747 \cdot 10^{-27}\ \text{kg}$ |
   | $m_\text{p}$ | $1{,}67261898 \cdot 10^{-27}\ \text{kg}$ |
   | $c$ | $2{,}998 \cdot 10^{8}\ \text{m/s}$ |

@@ -6,7 +6,7 @@ material: |
   The table continues in the right-hand columns.
 
   | $t$ (s) | $y$ (m) | $t$ (s) | $y$ (m) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0.0 | −0.99 | 1.2 | 2.30 |
   | 0.1 | −0.88 | 1.3 | 2.02 |
   | 0.2 | −0.30 | 1.4 | 1.64 |
@@ -76,7 +76,7 @@ explanation: |
   The average velocity over a short interval is approximately the instantaneous velocity in the middle of the interval, here at 0.35 s. Numerical differentiation in data-logging software is based on the same idea. Keep the signs: for downward motion, the velocity is negative.
 
   | $t$ (s) | $v$ (m/s) | $t$ (s) | $v$ (m/s) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0.05 | 1.1 | 1.25 | −2.8 |
   | 0.15 | 5.8 | 1.35 | −3.8 |
   | 0.25 | 7.0 | 1.45 | −4.8 |

@@ -6,7 +6,7 @@ material: |
   Tabellen fortsätter i kolumnerna till höger.
 
   | $t$ (s) | $y$ (m) | $t$ (s) | $y$ (m) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0,0 | −0,99 | 1,2 | 2,30 |
   | 0,1 | −0,88 | 1,3 | 2,02 |
   | 0,2 | −0,30 | 1,4 | 1,64 |
@@ -75,7 +75,7 @@ explanation: |
   Medelhastigheten i ett kort intervall är ungefär lika med momentanhastigheten i intervallets mitt, här vid tidpunkten 0,35 s. Den numeriska deriveringen i ett mätprogram bygger på samma tanke. Behåll förtecknen: vid rörelse nedåt är hastigheten negativ.
 
   | $t$ (s) | $v$ (m/s) | $t$ (s) | $v$ (m/s) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0,05 | 1,1 | 1,25 | −2,8 |
   | 0,15 | 5,8 | 1,35 | −3,8 |
   | 0,25 | 7,0 | 1,45 | −4,8 |

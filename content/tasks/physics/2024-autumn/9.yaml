@@ -9,7 +9,7 @@ material: |
   Taulukko jatkuu oikeanpuoleisissa sarakkeissa.
 
   | $t$ (s) | $y$ (m) | $t$ (s) | $y$ (m) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0,0 | −0,99 | 1,2 | 2,30 |
   | 0,1 | −0,88 | 1,3 | 2,02 |
   | 0,2 | −0,30 | 1,4 | 1,64 |
@@ -95,7 +95,7 @@ explanation: |
   Lyhyen välin keskinopeus on likimain hetkellinen nopeus välin keskellä, tässä hetkellä 0,35 s. Mittausohjelman numeerinen derivointi perustuu samaan ajatukseen. Säilytä etumerkit: alaspäin liikuttaessa nopeus on negatiivinen.
 
   | $t$ (s) | $v$ (m/s) | $t$ (s) | $v$ (m/s) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0,05 | 1,1 | 1,25 | −2,8 |
   | 0,15 | 5,8 | 1,35 | −3,8 |
   | 0,25 | 7,0 | 1,45 | −4,8 |

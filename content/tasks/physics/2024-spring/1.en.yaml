@@ -73,7 +73,7 @@ explanation: |
   The errors in different quantities cannot be compared as they stand, because they have different units. Divide each error by the measured value:
 
   | Quantity | Division | Result |
-  | --- | --- | --- |
+  |---|---|---|
   | pressure | 0.003 / 1.013 | 0.3% |
   | force | 5 / 472 | 1% |
   | acceleration | 0.3 / 9.8 | 3% |

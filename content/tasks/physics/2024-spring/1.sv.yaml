@@ -71,7 +71,7 @@ explanation: |
   Felen i olika storheter kan inte jämföras som sådana, eftersom de har olika enheter. Dividera varje fel med det uppmätta värdet:
 
   | Storhet | Division | Resultat |
-  | --- | --- | --- |
+  |---|---|---|
   | tryck | 0,003 / 1,013 | 0,3 % |
   | kraft | 5 / 472 | 1 % |
   | acceleration | 0,3 / 9,8 | 3 % |

@@ -96,7 +96,7 @@ explanation: |
   Eri suureiden virheitä ei voi verrata sellaisinaan, koska niillä on eri yksiköt. Jaa kukin virhe mitatulla arvolla:
 
   | Suure | Jakolasku | Tulos |
-  | --- | --- | --- |
+  |---|---|---|
   | paine | 0,003 / 1,013 | 0,3 % |
   | voima | 5 / 472 | 1 % |
   | kiihtyvyys | 0,3 / 9,8 | 3 % |

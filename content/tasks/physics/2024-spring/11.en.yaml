@@ -16,7 +16,7 @@ material: |
   Electrons accelerated by a voltage can be used in place of X-rays, because particles too have a wave nature. Electrons do not get as deep into matter, so they are suited to studying surfaces and thin films.
 
   | Constant | Value |
-  | --- | --- |
+  |---|---|
   | Planck constant | 6.626 · 10⁻³⁴ J·s |
   | Speed of light | 2.998 · 10⁸ m/s |
   | Mass of the electron | 9.109 · 10⁻³¹ kg |

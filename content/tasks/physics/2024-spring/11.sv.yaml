@@ -16,7 +16,7 @@ material: |
   I stället för röntgenstrålning kan man använda elektroner som accelererats med en spänning, för också partiklar har vågnatur. Elektronerna når inte lika djupt in i ämnet, så de lämpar sig för undersökning av ytor och tunna filmer.
 
   | Konstant | Värde |
-  | --- | --- |
+  |---|---|
   | Plancks konstant | 6,626 · 10⁻³⁴ J·s |
   | Ljusets hastighet | 2,998 · 10⁸ m/s |
   | Elektronens massa | 9,109 · 10⁻³¹ kg |

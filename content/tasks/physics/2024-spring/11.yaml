@@ -19,7 +19,7 @@ material: |
   Röntgensäteilyn tilalla voi käyttää jännitteellä kiihdytettyjä elektroneja, sillä hiukkasillakin on aaltoluonne. Elektronit eivät pääse aineessa yhtä syvälle, joten ne sopivat pintojen ja ohuiden kalvojen tutkimiseen.
 
   | Vakio | Arvo |
-  | --- | --- |
+  |---|---|
   | Planckin vakio | 6,626 · 10⁻³⁴ J·s |
   | Valonnopeus | 2,998 · 10⁸ m/s |
   | Elektronin massa | 9,109 · 10⁻³¹ kg |

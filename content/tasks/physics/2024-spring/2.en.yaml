@@ -8,7 +8,7 @@ material: |
   The parts of the press are the crank (1), the piston in its top position (2), the apple pulp (3) and the measuring jug (4).
 
   | Turns | Total juice (ml) |
-  | --- | --- |
+  |---|---|
   | 0 | 400 |
   | 5 | 420 |
   | 10 | 450 |

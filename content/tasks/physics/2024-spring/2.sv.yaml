@@ -8,7 +8,7 @@ material: |
   Pressens delar är veven (1), kolven i sitt övre läge (2), äppelkrosset (3) och mätkärlet (4).
 
   | Antal varv | Saft sammanlagt (ml) |
-  | --- | --- |
+  |---|---|
   | 0 | 400 |
   | 5 | 420 |
   | 10 | 450 |

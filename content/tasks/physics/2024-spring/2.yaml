@@ -11,7 +11,7 @@ material: |
   Puristimen osat ovat kampi (1), mäntä yläasennossaan (2), omenamurske (3) ja mitta-astia (4).
 
   | Kierroksia | Mehua yhteensä (ml) |
-  | --- | --- |
+  |---|---|
   | 0 | 400 |
   | 5 | 420 |
   | 10 | 450 |

@@ -6,7 +6,7 @@ material: |
   **Properties of granulated sugar**
 
   | Quantity | Value |
-  | --- | --- |
+  |---|---|
   | Mass of one decilitre | 80 g |
   | Molar mass | 342.3 g/mol |
   | Melting point | 462 K |

@@ -6,7 +6,7 @@ material: |
   **Egenskaper hos strösocker**
 
   | Storhet | Värde |
-  | --- | --- |
+  |---|---|
   | Massan av en deciliter | 80 g |
   | Molmassa | 342,3 g/mol |
   | Smältpunkt | 462 K |

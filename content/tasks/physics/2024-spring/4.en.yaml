@@ -40,7 +40,7 @@ explanation: |
   Only the air touches the arrow in flight. So there are two forces, and the correct diagram is **C**.
 
   | Force | Name | Exerted by |
-  | --- | --- | --- |
+  |---|---|---|
   | $F_4$ | **gravity** | the Earth |
   | $F_2$ | **air resistance** | the air |
 
@@ -52,7 +52,7 @@ explanation: |
   The thrower is no longer touching the stone. The ice acts on it in two ways: it supports the stone and slows its sliding. Air resistance on the slow, heavy stone can be left out. The correct diagram is **A**.
 
   | Force | Name | Exerted by |
-  | --- | --- | --- |
+  |---|---|---|
   | $F_3$ | **friction** | the ice |
   | $F_5$ | **normal force** | the ice |
   | $F_6$ | **gravity** | the Earth |
@@ -65,7 +65,7 @@ explanation: |
   The strap and the water touch the buoy. So this time there really is a force pulling forwards. The water both supports the buoy and resists its motion. The correct diagram is **C**.
 
   | Force | Name | Exerted by |
-  | --- | --- | --- |
+  |---|---|---|
   | $F_1$ | **tension** | the strap |
   | $F_3$ | **water resistance** | the water |
   | $F_4$ | **upthrust** | the water |

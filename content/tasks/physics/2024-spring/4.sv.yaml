@@ -40,7 +40,7 @@ explanation: |
   Bara luften rör vid den flygande pilen. Krafterna är alltså två, och rätt figur är **C**.
 
   | Kraft | Namn | Orsakas av |
-  | --- | --- | --- |
+  |---|---|---|
   | $F_4$ | **tyngdkraft** | jorden |
   | $F_2$ | **luftmotstånd** | luften |
 
@@ -52,7 +52,7 @@ explanation: |
   Spelaren rör inte längre stenen. Isen påverkar den på två sätt: den bär upp stenen och bromsar glidningen. Luftmotståndet på den långsamma och tunga stenen kan lämnas bort. Rätt figur är **A**.
 
   | Kraft | Namn | Orsakas av |
-  | --- | --- | --- |
+  |---|---|---|
   | $F_3$ | **friktion** | isen |
   | $F_5$ | **stödkraft** | isen |
   | $F_6$ | **tyngdkraft** | jorden |
@@ -65,7 +65,7 @@ explanation: |
   Remmen och vattnet rör vid bojen. Den här gången finns det alltså verkligen en kraft som drar framåt. Vattnet både bär upp bojen och motverkar dess rörelse. Rätt figur är **C**.
 
   | Kraft | Namn | Orsakas av |
-  | --- | --- | --- |
+  |---|---|---|
   | $F_1$ | **spännkraft** | remmen |
   | $F_3$ | **vattenmotstånd** | vattnet |
   | $F_4$ | **lyftkraft** | vattnet |

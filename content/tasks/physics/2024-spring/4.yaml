@@ -46,7 +46,7 @@ explanation: |
   Lentävää nuolta koskettaa vain ilma. Voimia on siis kaksi, ja oikea kuvio on **C**.
 
   | Voima | Nimi | Aiheuttaja |
-  | --- | --- | --- |
+  |---|---|---|
   | $F_4$ | **painovoima** | Maa |
   | $F_2$ | **ilmanvastus** | ilma |
 
@@ -58,7 +58,7 @@ explanation: |
   Heittäjä ei enää koske kiveen. Jää vaikuttaa siihen kahdella tavalla: se kannattelee kiveä ja jarruttaa liukumista. Hitaan ja raskaan kiven ilmanvastuksen voi jättää pois. Oikea kuvio on **A**.
 
   | Voima | Nimi | Aiheuttaja |
-  | --- | --- | --- |
+  |---|---|---|
   | $F_3$ | **kitka** | jää |
   | $F_5$ | **tukivoima** | jää |
   | $F_6$ | **painovoima** | Maa |
@@ -71,7 +71,7 @@ explanation: |
   Poijua koskettavat hihna ja vesi. Tällä kertaa eteenpäin vetävä voima on siis todella olemassa. Vesi sekä kannattelee poijua että vastustaa sen liikettä. Oikea kuvio on **C**.
 
   | Voima | Nimi | Aiheuttaja |
-  | --- | --- | --- |
+  |---|---|---|
   | $F_1$ | **jännitysvoima** | hihna |
   | $F_3$ | **veden vastus** | vesi |
   | $F_4$ | **noste** | vesi |

@@ -8,7 +8,7 @@ material: |
   **Electrical power (kW) on different days**
 
   | $t$ (min) | 1 Aug | 2 Aug | 3 Aug | 4 Aug |
-  | --- | --- | --- | --- | --- |
+  |---|---|---|---|---|
   | 300 | 0.0 | 0.0 | 0.0 | 0.0 |
   | 360 | 0.1 | 0.1 | 0.1 | 0.0 |
   | 420 | 0.2 | 0.1 | 0.2 | 0.1 |
@@ -78,7 +78,7 @@ explanation: |
   Pick the greatest power from each row of the table. At the same time it is worth converting the minutes to hours, so that you see the time of day and get the energy directly in kilowatt-hours.
 
   | $t$ (h) | $P$ (kW) | $t$ (h) | $P$ (kW) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 5 | 0.0 | 15 | 3.5 |
   | 6 | 0.1 | 15.5 | 3.5 |
   | 7 | 0.2 | 16 | 3.5 |
@@ -102,7 +102,7 @@ explanation: |
   For an evenly spaced section there is a short cut: add up the powers, taking only half of the first and the last, and multiply the sum by the time interval $\Delta t$. For example, for the hours 14–17 the sum is 1.55 + 2.5 + 3.5 + 3.5 + 3.5 + 3.5 + 1.55 = 19.6 kilowatts.
 
   | Hours | Sum (kW) | $\Delta t$ (h) | $E$ (kWh) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 5–14 | 9.85 | 1 | 9.85 |
   | 14–17 | 19.6 | 0.5 | 9.80 |
   | 17–22 | 6.25 | 1 | 6.25 |

@@ -8,7 +8,7 @@ material: |
   **Elektrisk effekt (kW) under olika dagar**
 
   | $t$ (min) | 1.8. | 2.8. | 3.8. | 4.8. |
-  | --- | --- | --- | --- | --- |
+  |---|---|---|---|---|
   | 300 | 0,0 | 0,0 | 0,0 | 0,0 |
   | 360 | 0,1 | 0,1 | 0,1 | 0,0 |
   | 420 | 0,2 | 0,1 | 0,2 | 0,1 |
@@ -78,7 +78,7 @@ explanation: |
   Plocka ut den största effekten på varje rad i tabellen. Samtidigt lönar det sig att omvandla minuterna till timmar, så ser du klockslaget och får energin direkt i kilowattimmar.
 
   | $t$ (h) | $P$ (kW) | $t$ (h) | $P$ (kW) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 5 | 0,0 | 15 | 3,5 |
   | 6 | 0,1 | 15,5 | 3,5 |
   | 7 | 0,2 | 16 | 3,5 |
@@ -102,7 +102,7 @@ explanation: |
   För ett avsnitt med jämna mellanrum finns en genväg: addera effekterna så att du tar bara hälften av den första och den sista, och multiplicera summan med tidsintervallet $\Delta t$. Till exempel för klockan 14–17 är summan 1,55 + 2,5 + 3,5 + 3,5 + 3,5 + 3,5 + 1,55 = 19,6 kilowatt.
 
   | Klockan | Summa (kW) | $\Delta t$ (h) | $E$ (kWh) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 5–14 | 9,85 | 1 | 9,85 |
   | 14–17 | 19,6 | 0,5 | 9,80 |
   | 17–22 | 6,25 | 1 | 6,25 |

@@ -11,7 +11,7 @@ material: |
   **Sähköteho (kW) eri päivinä**
 
   | $t$ (min) | 1.8. | 2.8. | 3.8. | 4.8. |
-  | --- | --- | --- | --- | --- |
+  |---|---|---|---|---|
   | 300 | 0,0 | 0,0 | 0,0 | 0,0 |
   | 360 | 0,1 | 0,1 | 0,1 | 0,0 |
   | 420 | 0,2 | 0,1 | 0,2 | 0,1 |
@@ -93,7 +93,7 @@ explanation: |
   Poimi taulukon jokaiselta riviltä suurin teho. Samalla kannattaa muuttaa minuutit tunneiksi, jolloin näet kellonajan ja saat energian suoraan kilowattitunteina.
 
   | $t$ (h) | $P$ (kW) | $t$ (h) | $P$ (kW) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 5 | 0,0 | 15 | 3,5 |
   | 6 | 0,1 | 15,5 | 3,5 |
   | 7 | 0,2 | 16 | 3,5 |
@@ -117,7 +117,7 @@ explanation: |
   Tasavälisellä osuudella tähän on oikotie: laske tehot yhteen niin, että otat ensimmäisestä ja viimeisestä vain puolet, ja kerro summa aikavälillä $\Delta t$. Esimerkiksi kello 14–17 summa on 1,55 + 2,5 + 3,5 + 3,5 + 3,5 + 3,5 + 1,55 = 19,6 kilowattia.
 
   | Kello | Summa (kW) | $\Delta t$ (h) | $E$ (kWh) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 5–14 | 9,85 | 1 | 9,85 |
   | 14–17 | 19,6 | 0,5 | 9,80 |
   | 17–22 | 6,25 | 1 | 6,25 |

@@ -8,7 +8,7 @@ material: |
   The table continues in the right-hand columns.
 
   | $t$ (s) | $s$ (m) | $t$ (s) | $s$ (m) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0.4 | 0.002 | 1.5 | 0.760 |
   | 0.5 | 0.005 | 1.6 | 0.802 |
   | 0.6 | 0.024 | 1.7 | 0.830 |
@@ -74,7 +74,7 @@ explanation: |
   ![A red parabola passes through the data points up to 1.4 s. From 1.5 s onwards the points lie below it. The interval 1.4–1.5 s is highlighted.](2-parabola.svg)
 
   | $t$ (s) | Parabola (m) | Measured (m) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1.2 | 0.43 | 0.429 |
   | 1.4 | 0.68 | 0.679 |
   | 1.5 | 0.82 | 0.760 |

@@ -8,7 +8,7 @@ material: |
   Tabellen fortsätter i kolumnerna till höger.
 
   | $t$ (s) | $s$ (m) | $t$ (s) | $s$ (m) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0,4 | 0,002 | 1,5 | 0,760 |
   | 0,5 | 0,005 | 1,6 | 0,802 |
   | 0,6 | 0,024 | 1,7 | 0,830 |
@@ -74,7 +74,7 @@ explanation: |
   ![En röd parabel går genom mätpunkterna fram till 1,4 s. Från och med 1,5 s ligger punkterna under den. Intervallet 1,4–1,5 s är markerat.](2-parabola.svg)
 
   | $t$ (s) | Parabel (m) | Uppmätt (m) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1,2 | 0,43 | 0,429 |
   | 1,4 | 0,68 | 0,679 |
   | 1,5 | 0,82 | 0,760 |

@@ -11,7 +11,7 @@ material: |
   Taulukko jatkuu oikeanpuoleisissa sarakkeissa.
 
   | $t$ (s) | $s$ (m) | $t$ (s) | $s$ (m) |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 0,4 | 0,002 | 1,5 | 0,760 |
   | 0,5 | 0,005 | 1,6 | 0,802 |
   | 0,6 | 0,024 | 1,7 | 0,830 |
@@ -87,7 +87,7 @@ explanation: |
   ![Punainen paraabeli kulkee mittauspisteiden kautta hetkeen 1,4 s asti. Hetkestä 1,5 s alkaen pisteet jäävät sen alapuolelle. Väli 1,4–1,5 s on korostettu.](2-parabola.svg)
 
   | $t$ (s) | Paraabeli (m) | Mitattu (m) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1,2 | 0,43 | 0,429 |
   | 1,4 | 0,68 | 0,679 |
   | 1,5 | 0,82 | 0,760 |

@@ -8,7 +8,7 @@ material: |
   The figure shows the bedrock (1), the heat pump (2) and the hot-water tank (3). The black arrows show the directions in which the liquids circulate.
 
   | Property of water | Value |
-  | --- | --- |
+  |---|---|
   | Specific heat capacity | 4.19 kJ/(kg · K) |
   | Density | 1.00 kg/l |
 parts:

@@ -8,7 +8,7 @@ material: |
   I figuren är berggrunden (1), värmepumpen (2) och varmvattenbehållaren (3) markerade. De svarta pilarna visar i vilka riktningar vätskorna cirkulerar.
 
   | Egenskap hos vatten | Värde |
-  | --- | --- |
+  |---|---|
   | Specifik värmekapacitet | 4,19 kJ/(kg · K) |
   | Densitet | 1,00 kg/l |
 parts:

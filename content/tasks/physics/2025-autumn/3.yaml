@@ -11,7 +11,7 @@ material: |
   Kuvaan on merkitty kallioperä (1), lämpöpumppu (2) ja kuumavesisäiliö (3). Mustat nuolet näyttävät nesteiden kiertosuunnat.
 
   | Veden ominaisuus | Arvo |
-  | --- | --- |
+  |---|---|
   | Ominaislämpökapasiteetti | 4,19 kJ/(kg · K) |
   | Tiheys | 1,00 kg/l |
 parts:

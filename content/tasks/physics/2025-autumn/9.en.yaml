@@ -8,7 +8,7 @@ material: |
   ![A fish seen from the side. The elongated swim bladder, number 1, is in the middle of the body, on the dorsal side.](9-fish.svg)
 
   | Quantity | Value |
-  | --- | --- |
+  |---|---|
   | Volume of the swim bladder (1) | 0.079 dm³ |
   | Volume of the whole fish | 0.623 dm³ |
   | Air pressure at the surface | 101.3 kPa |

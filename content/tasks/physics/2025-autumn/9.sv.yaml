@@ -8,7 +8,7 @@ material: |
   ![En fisk sedd från sidan. Den avlånga simblåsan, nummer 1, ligger mitt i kroppen på ryggsidan.](9-fish.svg)
 
   | Storhet | Värde |
-  | --- | --- |
+  |---|---|
   | Simblåsans (1) volym | 0,079 dm³ |
   | Hela fiskens volym | 0,623 dm³ |
   | Lufttrycket vid ytan | 101,3 kPa |

@@ -86,7 +86,7 @@ explanation: |
   Kertaluvun saat jakamalla mitatun taajuuden perustaajuudella.
 
   | $f$ (Hz) | $f/f_1$ | $n$ |
-  | --- | --- | --- |
+  |---|---|---|
   | 806 | 4,01 | 4 |
   | 1 608 | 8,01 | 8 |
   | 2 400 | 11,95 | 12 |
@@ -101,7 +101,7 @@ explanation: |
   $$L' = \frac{nv}{2f_n}$$
 
   | $f_n$ (Hz) | $n$ | $L'$ (cm) |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 176 | 6 | 87,50 |
   | 2 354 | 12 | 87,43 |
   | 3 527 | 18 | 87,52 |

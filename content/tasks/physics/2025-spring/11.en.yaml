@@ -12,7 +12,7 @@ material: |
   ![In figure a, the moon orbits the asteroid and is moving upwards at speed v, and the probe comes towards it from above. In figure b, the moon is stationary and the probe approaches it from above at speed vD. The figures are not to scale.](11-setup.svg)
 
   | Quantity | Value |
-  | --- | --- |
+  |---|---|
   | Mass of the asteroid $M_\text{a}$ | $5.6 \cdot 10^{11}\ \text{kg}$ |
   | Mass of the moon $M_\text{k}$ | $4.3 \cdot 10^{9}\ \text{kg}$ |
   | Orbital period before the collision $T_0$ | 11 h 55 min |

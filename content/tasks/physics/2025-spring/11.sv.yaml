@@ -12,7 +12,7 @@ material: |
   ![I figur a kretsar månen kring asteroiden och rör sig uppåt med hastigheten v, och sonden kommer emot den uppifrån. I figur b står månen stilla och sonden närmar sig den uppifrån med hastigheten vD. Figurerna är inte skalenliga.](11-setup.svg)
 
   | Storhet | Värde |
-  | --- | --- |
+  |---|---|
   | Asteroidens massa $M_\text{a}$ | $5{,}6 \cdot 10^{11}\ \text{kg}$ |
   | Månens massa $M_\text{k}$ | $4{,}3 \cdot 10^{9}\ \text{kg}$ |
   | Omloppstid före kollisionen $T_0$ | 11 h 55 min |

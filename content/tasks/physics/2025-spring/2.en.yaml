@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: The exam's table of measurements has been replaced by a short illustrative table that gives the same charging current. The graph can be drawn on paper, and the accepted range for a line fitted by hand is wider than in the exam.
 material: |
   | Time (min) | Charge level (%) |
-  | --- | --- |
+  |---|---|
   | 0 | 8 |
   | 25 | 20 |
   | 45 | 29 |
@@ -43,7 +43,7 @@ explanation: |
   A charge level of 100% is 3 090 mAh, so one per cent is 30.90 mAh. Multiply each percentage by this.
 
   | Time (min) | Charge state (mAh) |
-  | --- | --- |
+  |---|---|
   | 0 | 247 |
   | 25 | 618 |
   | 45 | 896 |

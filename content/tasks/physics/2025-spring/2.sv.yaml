@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: Provets mättabell har ersatts med en kort illustrativ tabell som ger samma laddningsström. Grafen kan ritas på papper, och för en linje som anpassats för hand är det godkända intervallet vidare än i provet.
 material: |
   | Tid (min) | Laddningsgrad (%) |
-  | --- | --- |
+  |---|---|
   | 0 | 8 |
   | 25 | 20 |
   | 45 | 29 |
@@ -43,7 +43,7 @@ explanation: |
   Laddningsgraden 100 % är 3 090 mAh, så en procent är 30,90 mAh. Multiplicera varje procenttal med detta.
 
   | Tid (min) | Laddningstillstånd (mAh) |
-  | --- | --- |
+  |---|---|
   | 0 | 247 |
   | 25 | 618 |
   | 45 | 896 |

@@ -8,7 +8,7 @@ material: |
   ![Circuit diagram. The power supply, the ammeter and the lamp in the water container are in series, and the voltmeter is in parallel with the lamp. The meters read 2.14 A and 12.00 V. The sensor T is in the water.](3-circuit.svg)
 
   | Time (s) | Temperature (°C) |
-  | --- | --- |
+  |---|---|
   | 0 | 20.41 |
   | 15 | 20.40 |
   | 30 | 20.42 |

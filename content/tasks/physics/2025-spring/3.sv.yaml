@@ -8,7 +8,7 @@ material: |
   ![Kopplingsschema. Strömkällan, amperemetern och lampan i vattenkärlet är kopplade i serie, och voltmetern är kopplad parallellt med lampan. Mätarna visar 2,14 A och 12,00 V. I vattnet finns givaren T.](3-circuit.svg)
 
   | Tid (s) | Temperatur (°C) |
-  | --- | --- |
+  |---|---|
   | 0 | 20,41 |
   | 15 | 20,40 |
   | 30 | 20,42 |

@@ -11,7 +11,7 @@ material: |
   ![Kytkentäkaavio. Virtalähde, virtamittari ja vesiastiassa oleva lamppu ovat sarjassa, ja jännitemittari on lampun rinnalla. Mittarien lukemat ovat 2,14 A ja 12,00 V. Vedessä on anturi T.](3-circuit.svg)
 
   | Aika (s) | Lämpötila (°C) |
-  | --- | --- |
+  |---|---|
   | 0 | 20,41 |
   | 15 | 20,40 |
   | 30 | 20,42 |

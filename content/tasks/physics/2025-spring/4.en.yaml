@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: The table has been compiled from the values given in the exam. The velocity graph is the app's own drawing, based on a model and not on the exam's measurement.
 material: |
   | Quantity | Value |
-  | --- | --- |
+  |---|---|
   | Volume of the balloon | 5.3 dm³ |
   | Mass of the empty balloon | 3.8 g |
   | Density of helium | 0.178 kg/m³ |

@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: Tabellen är sammanställd av provets utgångsvärden. Hastighetsgrafen är appens egen figur och bygger på en modell, inte på provets mätning.
 material: |
   | Storhet | Värde |
-  | --- | --- |
+  |---|---|
   | Ballongens volym | 5,3 dm³ |
   | Den tomma ballongens massa | 3,8 g |
   | Heliumets densitet | 0,178 kg/m³ |

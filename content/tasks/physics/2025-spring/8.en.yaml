@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: The exam's table of masses has been replaced by a table compiled for the app. The masses needed for the solution are the same as in the exam. The other rows, the atomic numbers and the constants stand in for the book of tables.
 material: |
   | Isotope | Atomic number | Atomic mass (u) |
-  | --- | --- | --- |
+  |---|---|---|
   | He-4 | 2 | 4.002603 |
   | Pb-214 | 82 | 213.999804 |
   | Po-214 | 84 | 213.995201 |
@@ -14,7 +14,7 @@ material: |
   | Ra-226 | 88 | 226.025408 |
 
   | Particle | Mass (u) |
-  | --- | --- |
+  |---|---|
   | Electron | 0.000549 |
   | Alpha particle | 4.001506 |
 

@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: Provets masstabell har ersatts med en tabell som sammanställts för appen. De massor som behövs i lösningen är desamma som i provet. De övriga raderna, ordningstalen och konstanterna ersätter tabellboken.
 material: |
   | Isotop | Ordningstal | Atommassa (u) |
-  | --- | --- | --- |
+  |---|---|---|
   | He-4 | 2 | 4,002603 |
   | Pb-214 | 82 | 213,999804 |
   | Po-214 | 84 | 213,995201 |
@@ -14,7 +14,7 @@ material: |
   | Ra-226 | 88 | 226,025408 |
 
   | Partikel | Massa (u) |
-  | --- | --- |
+  |---|---|
   | Elektron | 0,000549 |
   | Alfapartikel | 4,001506 |
 

@@ -7,7 +7,7 @@ prompt: |
 substitutionNote: Kokeen massataulukon tilalla on sovelluksen kokoama taulukko. Ratkaisuun tarvittavat massat ovat samat kuin kokeessa. Muut rivit, järjestysluvut ja vakiot korvaavat taulukkokirjan.
 material: |
   | Isotooppi | Järjestysluku | Atomimassa (u) |
-  | --- | --- | --- |
+  |---|---|---|
   | He-4 | 2 | 4,002603 |
   | Pb-214 | 82 | 213,999804 |
   | Po-214 | 84 | 213,995201 |
@@ -17,7 +17,7 @@ material: |
   | Ra-226 | 88 | 226,025408 |
 
   | Hiukkanen | Massa (u) |
-  | --- | --- |
+  |---|---|
   | Elektroni | 0,000549 |
   | Alfahiukkanen | 4,001506 |
 

@@ -8,7 +8,7 @@ material: |
   In the table, $t$ is the time in days since the can was opened. Columns A–D give the bounce heights of the four balls in metres.
 
   | t (d) | A | B | C | D |
-  | --- | --- | --- | --- | --- |
+  |---|---|---|---|---|
   | 0 | 1.425 | 1.432 | 1.404 | 1.442 |
   | 10 | 1.449 | 1.454 | 1.431 | 1.458 |
   | 20 | 1.462 | 1.466 | 1.448 | 1.468 |
@@ -51,7 +51,7 @@ explanation: |
   The other rows are calculated in the same way. In a spreadsheet the average function does the same job when it is copied to every row.
 
   | t (d) | h (m) |
-  | --- | --- |
+  |---|---|
   | 0 | 1.426 |
   | 10 | 1.448 |
   | 20 | 1.461 |

@@ -8,7 +8,7 @@ material: |
   I tabellen är $t$ tiden i dygn sedan burken öppnades. Kolumnerna A–D anger de fyra bollarnas studshöjder i meter.
 
   | t (d) | A | B | C | D |
-  | --- | --- | --- | --- | --- |
+  |---|---|---|---|---|
   | 0 | 1,425 | 1,432 | 1,404 | 1,442 |
   | 10 | 1,449 | 1,454 | 1,431 | 1,458 |
   | 20 | 1,462 | 1,466 | 1,448 | 1,468 |
@@ -51,7 +51,7 @@ explanation: |
   De övriga raderna beräknas på samma sätt. I ett kalkylprogram gör du samma sak med medelvärdesfunktionen, som kopieras till varje rad.
 
   | t (d) | h (m) |
-  | --- | --- |
+  |---|---|
   | 0 | 1,426 |
   | 10 | 1,448 |
   | 20 | 1,461 |

@@ -12,7 +12,7 @@ material: |
   Taulukossa $t$ on purkin avaamisesta kulunut aika vuorokausina. Sarakkeissa A–D ovat neljän pallon ponnahduskorkeudet metreinä.
 
   | t (d) | A | B | C | D |
-  | --- | --- | --- | --- | --- |
+  |---|---|---|---|---|
   | 0 | 1,425 | 1,432 | 1,404 | 1,442 |
   | 10 | 1,449 | 1,454 | 1,431 | 1,458 |
   | 20 | 1,462 | 1,466 | 1,448 | 1,468 |
@@ -64,7 +64,7 @@ explanation: |
   Muut rivit lasketaan samoin. Taulukkolaskennassa saman tekee keskiarvofunktio, joka kopioidaan joka riville.
 
   | t (d) | h (m) |
-  | --- | --- |
+  |---|---|
   | 0 | 1,426 |
   | 10 | 1,448 |
   | 20 | 1,461 |

@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: The starting values come from a summary of the exam, and the constants needed have been collected in a table. The division of the points between the parts is the app's own.
 material: |
   | Constant | Value |
-  | --- | --- |
+  |---|---|
   | Elementary charge | $1.6022 \cdot 10^{-19}\ \text{C}$ |
   | Atomic mass unit | $1.6605 \cdot 10^{-27}\ \text{kg}$ |
 parts:

@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: Utgångsvärdena kommer från ett sammandrag av provet, och de konstanter som behövs har samlats i en tabell. Fördelningen av poängen mellan deluppgifterna är appens egen.
 material: |
   | Konstant | Värde |
-  | --- | --- |
+  |---|---|
   | Elementarladdning | $1{,}6022 \cdot 10^{-19}\ \text{C}$ |
   | Atommassenhet | $1{,}6605 \cdot 10^{-27}\ \text{kg}$ |
 parts:

@@ -8,7 +8,7 @@ prompt: |
 substitutionNote: Lähtöarvot ovat kokeesta tehdystä tiivistelmästä, ja tarvittavat vakiot on koottu taulukkoon. Pisteiden jako kohtien kesken on sovelluksen oma.
 material: |
   | Vakio | Arvo |
-  | --- | --- |
+  |---|---|
   | Alkeisvaraus | $1{,}6022 \cdot 10^{-19}\ \text{C}$ |
   | Atomimassayksikkö | $1{,}6605 \cdot 10^{-27}\ \text{kg}$ |
 parts:

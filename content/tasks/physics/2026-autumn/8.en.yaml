@@ -10,7 +10,7 @@ material: |
   **Isotopes of gold.** The atomic number of gold is 79. EC stands for electron capture.
 
   | Isotope | Natural abundance | Decay |
-  | --- | --- | --- |
+  |---|---|---|
   | Au-195 | 0% | EC |
   | Au-196 | 0% | EC, β⁻ |
   | Au-197 | 100% | stable |
@@ -20,7 +20,7 @@ material: |
   **Measurement results.** The contribution of background radiation has already been subtracted.
 
   | Start of interval t (h) | Photons detected n |
-  | --- | --- |
+  |---|---|
   | 0.00 | 6 608 |
   | 4.00 | 6 307 |
   | 8.00 | 6 091 |
@@ -76,7 +76,7 @@ explanation: |
   $$\ln n = \ln C - \lambda t$$
 
   | t (h) | ln n |
-  | --- | --- |
+  |---|---|
   | 0 | 8.796 |
   | 4 | 8.749 |
   | 8 | 8.715 |

@@ -10,7 +10,7 @@ material: |
   **Isotoper av guld.** Guldets ordningstal är 79. EC betyder elektroninfångning.
 
   | Isotop | Andel i naturen | Sönderfall |
-  | --- | --- | --- |
+  |---|---|---|
   | Au-195 | 0 % | EC |
   | Au-196 | 0 % | EC, β⁻ |
   | Au-197 | 100 % | stabil |
@@ -20,7 +20,7 @@ material: |
   **Mätresultat.** Bakgrundsstrålningens andel har redan dragits av.
 
   | Intervallets början t (h) | Registrerade fotoner n |
-  | --- | --- |
+  |---|---|
   | 0,00 | 6 608 |
   | 4,00 | 6 307 |
   | 8,00 | 6 091 |
@@ -76,7 +76,7 @@ explanation: |
   $$\ln n = \ln C - \lambda t$$
 
   | t (h) | ln n |
-  | --- | --- |
+  |---|---|
   | 0 | 8,796 |
   | 4 | 8,749 |
   | 8 | 8,715 |

@@ -14,7 +14,7 @@ material: |
   **Kullan isotooppeja.** Kullan järjestysluku on 79. EC tarkoittaa elektronisieppausta.
 
   | Isotooppi | Osuus luonnossa | Hajoaminen |
-  | --- | --- | --- |
+  |---|---|---|
   | Au-195 | 0 % | EC |
   | Au-196 | 0 % | EC, β⁻ |
   | Au-197 | 100 % | pysyvä |
@@ -24,7 +24,7 @@ material: |
   **Mittaustulokset.** Taustasäteilyn osuus on jo vähennetty.
 
   | Jakson alku t (h) | Havaitut fotonit n |
-  | --- | --- |
+  |---|---|
   | 0,00 | 6 608 |
   | 4,00 | 6 307 |
   | 8,00 | 6 091 |
@@ -91,7 +91,7 @@ explanation: |
   $$\ln n = \ln C - \lambda t$$
 
   | t (h) | ln n |
-  | --- | --- |
+  |---|---|
   | 0 | 8,796 |
   | 4 | 8,749 |
   | 8 | 8,715 |

@@ -16,7 +16,7 @@ material: |
   The molar mass of water is 18.0 g/mol, and its specific latent heat of vaporisation at 11 °C is 2 480 kJ/kg. The molar gas constant is 8.314 J/(mol·K).
 
   | Temperature (°C) | Saturated vapour pressure (kPa) |
-  | --- | --- |
+  |---|---|
   | 5 | 0.87 |
   | 11 | 1.32 |
   | 15 | 1.71 |

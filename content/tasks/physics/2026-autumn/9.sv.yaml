@@ -16,7 +16,7 @@ material: |
   Vattnets molmassa är 18,0 g/mol, och dess specifika ångbildningsvärme vid 11 °C är 2 480 kJ/kg. Den molära gaskonstanten är 8,314 J/(mol·K).
 
   | Temperatur (°C) | Den mättade ångans tryck (kPa) |
-  | --- | --- |
+  |---|---|
   | 5 | 0,87 |
   | 11 | 1,32 |
   | 15 | 1,71 |

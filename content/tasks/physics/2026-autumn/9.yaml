@@ -20,7 +20,7 @@ material: |
   Veden moolimassa on 18,0 g/mol, ja sen ominaishöyrystymislämpö 11 °C:ssa on 2 480 kJ/kg. Moolinen kaasuvakio on 8,314 J/(mol·K).
 
   | Lämpötila (°C) | Kylläisen höyryn paine (kPa) |
-  | --- | --- |
+  |---|---|
   | 5 | 0,87 |
   | 11 | 1,32 |
   | 15 | 1,71 |

@@ -16,7 +16,7 @@ material: |
   **Number of photons in the whole spectrum**
 
   | Time (s) | No sample | Sample | Sample and 1.0 mm of lead |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 | 17 | 26 | 23 |
   | 5 | 94 | 112 | 109 |
   | 100 | 1 968 | 2 579 | 2 121 |
@@ -25,7 +25,7 @@ material: |
   **Number of photons in three energy intervals**, for a measurement time of 1 000 s
 
   | Setting | 120–130 keV | 240–250 keV | 340–350 keV |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | No sample | 490 | 415 | 352 |
   | Sample | 4 450 | 1 070 | 1 863 |
   | Sample and 1.0 mm of lead | 578 | 738 | 1 428 |

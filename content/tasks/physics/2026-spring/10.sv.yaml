@@ -16,7 +16,7 @@ material: |
   **Antalet fotoner i hela spektret**
 
   | Tid (s) | Inget preparat | Preparat | Preparat och 1,0 mm bly |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 | 17 | 26 | 23 |
   | 5 | 94 | 112 | 109 |
   | 100 | 1 968 | 2 579 | 2 121 |
@@ -25,7 +25,7 @@ material: |
   **Antalet fotoner i tre energiintervall**, när mättiden är 1 000 s
 
   | Inställning | 120–130 keV | 240–250 keV | 340–350 keV |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | Inget preparat | 490 | 415 | 352 |
   | Preparat | 4 450 | 1 070 | 1 863 |
   | Preparat och 1,0 mm bly | 578 | 738 | 1 428 |

@@ -19,7 +19,7 @@ material: |
   **Fotonien lukumäärä koko spektrissä**
 
   | Aika (s) | Ei näytettä | Näyte | Näyte ja 1,0 mm lyijyä |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1 | 17 | 26 | 23 |
   | 5 | 94 | 112 | 109 |
   | 100 | 1 968 | 2 579 | 2 121 |
@@ -28,7 +28,7 @@ material: |
   **Fotonien lukumäärä kolmella energiavälillä**, kun mittausaika on 1 000 s
 
   | Asetus | 120–130 keV | 240–250 keV | 340–350 keV |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | Ei näytettä | 490 | 415 | 352 |
   | Näyte | 4 450 | 1 070 | 1 863 |
   | Näyte ja 1,0 mm lyijyä | 578 | 738 | 1 428 |

@@ -12,7 +12,7 @@ material: |
   ![A phase diagram with temperature on the horizontal axis and pressure on the logarithmic vertical axis. Three curves meet at the point K (−57 °C, 5.2 bar). The curve between the regions ℓ and g runs through the points (0 °C, 35 bar) and (20 °C, 57 bar) to the point C (31 °C, 74 bar).](3-phase-diagram.svg)
 
   | Tabulated data | Value |
-  | --- | --- |
+  |---|---|
   | Molar gas constant | 8.314 J/(mol·K) |
   | 1 atm | 101 325 Pa |
   | Atomic mass of carbon | 12.0 u |

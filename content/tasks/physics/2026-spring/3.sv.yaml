@@ -12,7 +12,7 @@ material: |
   ![Ett fasdiagram med temperaturen på den vågräta axeln och trycket på den logaritmiska lodräta axeln. Tre kurvor möts i punkten K (−57 °C; 5,2 bar). Kurvan mellan områdena ℓ och g går via punkterna (0 °C; 35 bar) och (20 °C; 57 bar) till punkten C (31 °C; 74 bar).](3-phase-diagram.svg)
 
   | Tabelluppgift | Värde |
-  | --- | --- |
+  |---|---|
   | Molära gaskonstanten | 8,314 J/(mol·K) |
   | 1 atm | 101 325 Pa |
   | Kolets atommassa | 12,0 u |

@@ -15,7 +15,7 @@ material: |
   ![Faasikaavio, jossa vaaka-akselilla on lämpötila ja logaritmisella pystyakselilla paine. Kolme käyrää kohtaa pisteessä K (−57 °C; 5,2 bar). Alueiden ℓ ja g välinen käyrä kulkee pisteiden (0 °C; 35 bar) ja (20 °C; 57 bar) kautta pisteeseen C (31 °C; 74 bar).](3-phase-diagram.svg)
 
   | Taulukkotieto | Arvo |
-  | --- | --- |
+  |---|---|
   | Moolinen kaasuvakio | 8,314 J/(mol·K) |
   | 1 atm | 101 325 Pa |
   | Hiilen atomimassa | 12,0 u |

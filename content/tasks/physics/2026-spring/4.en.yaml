@@ -12,7 +12,7 @@ material: |
   **Composition of dry air**
 
   | Gas | Share by volume | Molar mass (g/mol) |
-  | --- | --- | --- |
+  |---|---|---|
   | Nitrogen | 78% | 28.0 |
   | Oxygen | 21% | 32.0 |
   | Argon | 1% | 39.9 |

@@ -12,7 +12,7 @@ material: |
   **Den torra luftens sammansättning**
 
   | Gas | Andel av volymen | Molmassa (g/mol) |
-  | --- | --- | --- |
+  |---|---|---|
   | Kväve | 78 % | 28,0 |
   | Syre | 21 % | 32,0 |
   | Argon | 1 % | 39,9 |

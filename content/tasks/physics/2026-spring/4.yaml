@@ -15,7 +15,7 @@ material: |
   **Kuivan ilman koostumus**
 
   | Kaasu | Osuus tilavuudesta | Moolimassa (g/mol) |
-  | --- | --- | --- |
+  |---|---|---|
   | Typpi | 78 % | 28,0 |
   | Happi | 21 % | 32,0 |
   | Argon | 1 % | 39,9 |

@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: The exam's measurement data have been replaced by a short illustrative table. Its figures are not the observatory's readings, but the steepest change matches the exam's material. The text was written for the app, and the app's own diagram replaces the map.
 material: |
   | $t$ (min) | $B$ (nT) |
-  | --- | --- |
+  |---|---|
   | 1 100 | 43 952 |
   | 1 113 | 43 961 |
   | 1 126 | 43 955 |

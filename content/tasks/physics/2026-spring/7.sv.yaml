@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: Provets mätdata har ersatts med en kort illustrativ tabell. Talen i den är inte observatoriets mätvärden, men den brantaste förändringen motsvarar provets material. Texten är skriven för appen, och kartan ersätts av en egen schematisk bild.
 material: |
   | $t$ (min) | $B$ (nT) |
-  | --- | --- |
+  |---|---|
   | 1 100 | 43 952 |
   | 1 113 | 43 961 |
   | 1 126 | 43 955 |

@@ -7,7 +7,7 @@ prompt: |
 substitutionNote: Kokeen mittausaineiston tilalla on lyhyt havainnollistava taulukko. Sen luvut eivät ole observatorion lukemia, mutta jyrkin muutos vastaa kokeen aineistoa. Teksti on kirjoitettu sovellusta varten, ja kartan korvaa oma kaaviokuva.
 material: |
   | $t$ (min) | $B$ (nT) |
-  | --- | --- |
+  |---|---|
   | 1 100 | 43 952 |
   | 1 113 | 43 961 |
   | 1 126 | 43 955 |

@@ -12,7 +12,7 @@ parts:
       Parts 8.2 and 8.3 concern the sources $L_\text{A}$ and $L_\text{B}$, which have different half-lives. Their activities were measured twice, 7.0 days apart.
 
       | Source | At the start | 7.0 d later |
-      | --- | --- | --- |
+      |---|---|---|
       | $L_\text{A}$ | 4.5 MBq | 4.4 MBq |
       | $L_\text{B}$ | 4.5 MBq | 3.0 kBq |
     text: Determine the half-life of each source.

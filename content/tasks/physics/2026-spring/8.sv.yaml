@@ -12,7 +12,7 @@ parts:
       Deluppgifterna 8.2 och 8.3 gäller källorna $L_\text{A}$ och $L_\text{B}$, som har olika långa halveringstider. Deras aktiviteter mättes två gånger med 7,0 dygns mellanrum.
 
       | Källa | I början | 7,0 d senare |
-      | --- | --- | --- |
+      |---|---|---|
       | $L_\text{A}$ | 4,5 MBq | 4,4 MBq |
       | $L_\text{B}$ | 4,5 MBq | 3,0 kBq |
     text: Bestäm halveringstiden för vardera källan.

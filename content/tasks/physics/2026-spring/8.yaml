@@ -19,7 +19,7 @@ parts:
       Kohdat 8.2 ja 8.3 koskevat lähteitä $L_\text{A}$ ja $L_\text{B}$, joiden puoliintumisajat ovat erisuuret. Niiden aktiivisuudet mitattiin kahdesti 7,0 vuorokauden välein.
 
       | Lähde | Alussa | 7,0 d myöhemmin |
-      | --- | --- | --- |
+      |---|---|---|
       | $L_\text{A}$ | 4,5 MBq | 4,4 MBq |
       | $L_\text{B}$ | 4,5 MBq | 3,0 kBq |
     text: Määritä kummankin lähteen puoliintumisaika.

@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: The table has been compiled from the values given in the exam. The graphs are the app's own drawings, based on an illustrative model, in which the readings for part 9.3 match the exam. The video has been replaced by the app's own description of the lava flows in words.
 material: |
   | Property of basalt | Value |
-  | --- | --- |
+  |---|---|
   | Density | 2 900 kg/m³ |
   | Melting point | 984 °C |
   | Specific heat capacity as a liquid | 1.120 kJ/(kg·K) |

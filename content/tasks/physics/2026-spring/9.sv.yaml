@@ -4,7 +4,7 @@ prompt: |
 substitutionNote: Tabellen är sammanställd av provets utgångsvärden. Graferna är appens egna figurer, som bygger på en illustrativ modell och där avläsningarna i deluppgift 9.3 motsvarar provet. Videon har ersatts med appens egen beskrivning i ord av lavaströmmarna.
 material: |
   | Egenskap hos basalt | Värde |
-  | --- | --- |
+  |---|---|
   | Densitet | 2 900 kg/m³ |
   | Smältpunkt | 984 °C |
   | Specifik värmekapacitet som vätska | 1,120 kJ/(kg·K) |

@@ -7,7 +7,7 @@ prompt: |
 substitutionNote: Taulukko on koottu kokeen lähtöarvoista. Kuvaajat ovat sovelluksen omia, havainnollistavaan malliin perustuvia piirroksia, joissa kohdan 9.3 lukemat vastaavat koetta. Videon tilalla on oma sanallinen kuvaus laavavirroista.
 material: |
   | Basaltin ominaisuus | Arvo |
-  | --- | --- |
+  |---|---|
   | Tiheys | 2 900 kg/m³ |
   | Sulamispiste | 984 °C |
   | Ominaislämpökapasiteetti nesteenä | 1,120 kJ/(kg·K) |

@@ -46,7 +46,7 @@ explanation: |
   In an experiment published in 1974, Elizabeth Loftus and John Palmer showed participants a film of a car crash. One group was asked how fast the cars were going when they *smashed* into each other, and another when they *hit* each other. A third was not asked about speed. The violent verb produced higher estimates of speed. A week later, everyone was asked whether they had seen broken glass, of which there was none in the film. The table shows what proportion of each group of 50 answered yes.
 
   | Verb in the question | Yes answers |
-  | --- | --- |
+  |---|---|
   | *smash* | 32% |
   | *hit* | 14% |
   | no question | 12% |

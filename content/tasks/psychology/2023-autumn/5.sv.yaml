@@ -46,7 +46,7 @@ explanation: |
   I ett experiment som publicerades 1974 visade Elizabeth Loftus och John Palmer deltagarna en film av en krock. En grupp fick en fråga om bilarnas hastighet när de *kraschade* in i varandra och en annan om hastigheten när de *stötte* ihop. Den tredje gruppen fick ingen fråga om hastigheten. Det våldsamma verbet gav högre uppskattningar av hastigheten. En vecka senare fick alla frågan om de hade sett glassplitter, vilket inte fanns i filmen. Tabellen visar hur stor del av varje grupp på 50 personer som svarade jakande.
 
   | Verb i frågan | Ja-svar |
-  | --- | --- |
+  |---|---|
   | krascha (*smash*) | 32 % |
   | stöta (*hit*) | 14 % |
   | ingen fråga | 12 % |

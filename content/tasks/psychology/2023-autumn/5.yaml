@@ -53,7 +53,7 @@ explanation: |
   Elizabeth Loftus ja John Palmer näyttivät vuonna 1974 julkaistussa kokeessa osallistujille filmin kolarista. Yhdeltä ryhmältä kysyttiin autojen nopeutta niiden *rysähtäessä* yhteen ja toiselta niiden *osuessa* toisiinsa. Kolmannelta nopeutta ei kysytty. Raju verbi tuotti suuremmat nopeusarviot. Viikon kuluttua kaikilta kysyttiin, olivatko he nähneet lasinsiruja, joita filmissä ei ollut. Taulukko kertoo, kuinka suuri osa kustakin 50 hengen ryhmästä vastasi myöntävästi.
 
   | Kysymyksen verbi | Kyllä-vastauksia |
-  | --- | --- |
+  |---|---|
   | rysähtää (*smash*) | 32 % |
   | osua (*hit*) | 14 % |
   | ei kysymystä | 12 % |

@@ -59,7 +59,7 @@ explanation: |
   All the participants belonged to a sexual minority. So ask what belonging to an ethnic minority can provide that the white participants lacked. The minority statuses typically differ as follows:
 
   | Comparison | Ethnic | Sexual |
-  | --- | --- | --- |
+  |---|---|---|
   | Awareness | In childhood | Often in youth |
   | Family | Shares the status | Rarely shares it |
   | Community | Already there | Must be sought out |

@@ -59,7 +59,7 @@ explanation: |
   Alla deltagare hörde till en sexuell minoritet. Fråga dig alltså vad tillhörigheten till en etnisk minoritet kan ge som de vita deltagarna saknade. Minoritetspositionerna skiljer sig typiskt åt så här:
 
   | Jämförelse | Etnisk | Sexuell |
-  | --- | --- | --- |
+  |---|---|---|
   | Blir medveten | Som barn | Ofta som ung |
   | Familjen | Delar positionen | Delar den sällan |
   | Gemenskap | Finns redan | Måste sökas själv |

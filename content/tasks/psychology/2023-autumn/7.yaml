@@ -66,7 +66,7 @@ explanation: |
   Kaikki osallistujat kuuluivat seksuaalivähemmistöön. Kysy siis, mitä sellaista etniseen vähemmistöön kuuluminen voi antaa, mikä valkoisilta osallistujilta puuttui. Vähemmistöasemat eroavat tyypillisesti näin:
 
   | Vertailu | Etninen | Seksuaalinen |
-  | --- | --- | --- |
+  |---|---|---|
   | Tiedostetaan | Lapsena | Usein nuorena |
   | Perhe | Jakaa aseman | Harvoin jakaa |
   | Yhteisö | Valmiina | Etsittävä itse |

@@ -16,7 +16,7 @@ material: |
   The table shows the correlation coefficients between the traits and performance. The coefficient can vary in the range −1…+1. On all the measures, a high value means a strong trait or good performance. Associations marked with an asterisk are statistically significant.
 
   | Performance | Conscientiousness | Openness |
-  | --- | --- | --- |
+  |---|---|---|
   | Mother tongue, grade | 0.23\* | 0.15\* |
   | Mother tongue, test | −0.04\* | 0.19\* |
   | Mathematics, grade | 0.18\* | −0.01 |

@@ -16,7 +16,7 @@ material: |
   Tabellen visar korrelationskoefficienterna mellan dragen och prestationerna. Koefficienten kan variera i intervallet −1…+1. I alla mått betyder ett högt värde ett starkt drag eller en god prestation. De samband som är märkta med en asterisk är statistiskt signifikanta.
 
   | Prestation | Samvetsgrannhet | Öppenhet |
-  | --- | --- | --- |
+  |---|---|---|
   | Modersmål, vitsord | 0,23\* | 0,15\* |
   | Modersmål, test | −0,04\* | 0,19\* |
   | Matematik, vitsord | 0,18\* | −0,01 |

@@ -20,7 +20,7 @@ material: |
   Taulukossa ovat piirteiden ja suoritusten väliset korrelaatiokertoimet. Kerroin voi vaihdella välillä −1…+1. Kaikissa mittareissa suuri arvo tarkoittaa voimakasta piirrettä tai hyvää suoritusta. Tähdellä merkityt yhteydet ovat tilastollisesti merkitseviä.
 
   | Suoritus | Tunnollisuus | Avoimuus |
-  | --- | --- | --- |
+  |---|---|---|
   | Äidinkieli, arvosana | 0,23\* | 0,15\* |
   | Äidinkieli, testi | −0,04\* | 0,19\* |
   | Matematiikka, arvosana | 0,18\* | −0,01 |

@@ -58,7 +58,7 @@ explanation: |
   Deep sleep is described correctly. The description of light sleep, however, fits a stage that the text does not mention at all: REM sleep, or dream sleep. The name REM comes from the quick movements of the eyes (*rapid eye movement*).
 
   | Stage | Brain activity | Breathing |
-  | --- | --- | --- |
+  |---|---|---|
   | Light sleep | Slower than when awake | Becomes steadier |
   | Deep sleep | Slowest | Slow and steady |
   | REM sleep | Almost as when awake | Uneven |

@@ -58,7 +58,7 @@ explanation: |
   Djupsömnen är rätt beskriven. Beskrivningen av lätt sömn passar däremot in på ett stadium som texten inte alls nämner: REM-sömnen eller drömsömnen. Namnet REM kommer av de snabba ögonrörelserna (*rapid eye movement*).
 
   | Stadium | Hjärnaktivitet | Andning |
-  | --- | --- | --- |
+  |---|---|---|
   | Lätt sömn | Långsammare än i vaket tillstånd | Blir jämnare |
   | Djupsömn | Långsammast | Långsam och jämn |
   | REM-sömn | Nästan som i vaket tillstånd | Ojämn |

@@ -73,7 +73,7 @@ explanation: |
   Syvä uni on kuvattu oikein. Kevyen unen kuvaus sen sijaan sopii vaiheeseen, jota teksti ei mainitse lainkaan: REM-uneen eli vilkeuneen. Nimi tulee nopeista silmänliikkeistä (*rapid eye movement*).
 
   | Vaihe | Aivotoiminta | Hengitys |
-  | --- | --- | --- |
+  |---|---|---|
   | Kevyt uni | Valvetta hitaampaa | Tasaantuu |
   | Syvä uni | Hitainta | Hidas ja tasainen |
   | REM-uni | Lähes kuin valveilla | Epätasainen |

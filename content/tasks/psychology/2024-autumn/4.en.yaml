@@ -38,7 +38,7 @@ explanation: |
   A poor grade does not discourage everyone. What is decisive is the **attribution**, that is, the cause the student gives to explain the result.
 
   | Explanation | Type of cause | Consequence |
-  | --- | --- | --- |
+  |---|---|---|
   | ‘I have no head for studying.’ | Internal and stable | Trying feels pointless. |
   | ‘I started too late.’ | Internal but changeable | Next time you can act differently. |
 

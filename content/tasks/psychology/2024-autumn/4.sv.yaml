@@ -38,7 +38,7 @@ explanation: |
   Ett dåligt vitsord får inte alla att tappa modet. Det avgörande är **attributionen**, det vill säga vilken orsak den studerande förklarar sitt resultat med.
 
   | Förklaring | Typ av orsak | Följd |
-  | --- | --- | --- |
+  |---|---|---|
   | ”Jag har inget läshuvud.” | Inre och bestående | Det känns lönlöst att försöka. |
   | ”Jag började för sent.” | Inre men föränderlig | Nästa gång kan man göra annorlunda. |
 

@@ -45,7 +45,7 @@ explanation: |
   Huono arvosana ei lannista kaikkia. Ratkaisevaa on **attribuutio** eli se, millä syyllä opiskelija selittää tuloksensa.
 
   | Selitys | Syyn laatu | Seuraus |
-  | --- | --- | --- |
+  |---|---|---|
   | ”Minulla ei ole lukupäätä.” | Sisäinen ja pysyvä | Yrittäminen tuntuu turhalta. |
   | ”Aloitin liian myöhään.” | Sisäinen mutta muuttuva | Ensi kerralla voi toimia toisin. |
 

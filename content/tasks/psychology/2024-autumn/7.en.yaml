@@ -44,7 +44,7 @@ explanation: |
   Anyone can develop similar symptoms. Difficulty in concentrating that is brought on by constant strain and interruptions is known as **ADT** (*attention deficit trait*). It is not a medical diagnosis.
 
   | Comparison | ADHD | ADT |
-  | --- | --- | --- |
+  |---|---|---|
   | Background | Genetic make-up and brain development | Strain and personal habits |
   | Onset | In childhood | At any age |
   | When the strain eases | The tendency remains | The symptoms recede |

@@ -44,7 +44,7 @@ explanation: |
   Vem som helst kan få liknande symtom. Koncentrationssvårigheter som uppstår av ständig belastning och ständiga avbrott kallas **ADT** (*attention deficit trait*). Det är ingen medicinsk diagnos.
 
   | Jämförelse | ADHD | ADT |
-  | --- | --- | --- |
+  |---|---|---|
   | Bakgrund | Arvet och hjärnans utveckling | Belastning och egna vanor |
   | Början | I barndomen | I vilken ålder som helst |
   | När belastningen lättar | Benägenheten finns kvar | Symtomen går över |

@@ -51,7 +51,7 @@ explanation: |
   Samanlaisia oireita voi tulla kenelle tahansa. Jatkuvan kuormituksen ja keskeytysten synnyttämästä keskittymisvaikeudesta käytetään nimeä **ADT** (*attention deficit trait*). Se ei ole lääketieteellinen diagnoosi.
 
   | Vertailu | ADHD | ADT |
-  | --- | --- | --- |
+  |---|---|---|
   | Tausta | Perimä ja aivojen kehitys | Kuormitus ja omat tavat |
   | Alku | Lapsuudessa | Missä iässä tahansa |
   | Kun kuormitus hellittää | Taipumus säilyy | Oireet väistyvät |

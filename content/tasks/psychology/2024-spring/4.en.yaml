@@ -20,7 +20,7 @@ material: |
   The economist Hunt Allcott studied the effect of the reports by analysing field experiments involving a total of about 600 000 households. The homes had been randomly assigned to an experimental group, which received reports, and a control group, which did not. The table shows how much the reports reduced electricity consumption.
 
   | Households | Reduction |
-  | --- | --- |
+  |---|---|
   | All, on average | 2.0% |
   | The tenth that used the most before the experiment | 6.3% |
   | The tenth that used the least before the experiment | 0.3% |

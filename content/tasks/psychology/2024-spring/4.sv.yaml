@@ -20,7 +20,7 @@ material: |
   Ekonomen Hunt Allcott undersökte rapporternas effekt genom att analysera fältexperiment som omfattade sammanlagt cirka 600 000 hushåll. Hemmen hade lottats till en experimentgrupp, som fick rapporter, och en kontrollgrupp, som inte fick några. Tabellen visar hur mycket rapporterna minskade elförbrukningen.
 
   | Hushåll | Minskning |
-  | --- | --- |
+  |---|---|
   | Alla i genomsnitt | 2,0 % |
   | Den tiondel som förbrukade mest före experimentet | 6,3 % |
   | Den tiondel som förbrukade minst före experimentet | 0,3 % |

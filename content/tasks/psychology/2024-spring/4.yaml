@@ -24,7 +24,7 @@ material: |
   Taloustieteilijä Hunt Allcott tutki raporttien vaikutusta analysoimalla kenttäkokeita, joissa oli mukana yhteensä noin 600 000 kotitaloutta. Kodit oli arvottu koeryhmään, joka sai raportteja, ja kontrolliryhmään, joka ei niitä saanut. Taulukko kertoo, kuinka paljon raportit vähensivät sähkönkulutusta.
 
   | Kotitaloudet | Vähennys |
-  | --- | --- |
+  |---|---|
   | Kaikki keskimäärin | 2,0 % |
   | Ennen koetta eniten kuluttanut kymmenesosa | 6,3 % |
   | Ennen koetta vähiten kuluttanut kymmenesosa | 0,3 % |

@@ -25,7 +25,7 @@ explanation: |
   The task has two halves: first you explain the overall concept, then you describe three orientations. Allow about 600 characters for the overall concept and about 400 for each orientation. The descriptions will be wide-ranging and comparable if you cover the same things for each: the goal, the motivation, the way of studying and the consequences.
 
   | Orientation | Goal |
-  | --- | --- |
+  |---|---|
   | Learning | To understand and improve |
   | Achievement | To succeed and compare well with others |
   | Dependence | To win the approval of others |

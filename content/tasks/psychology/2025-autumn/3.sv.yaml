@@ -25,7 +25,7 @@ explanation: |
   Uppgiften har två delar: först förklarar du det överordnade begreppet, sedan beskriver du tre orienteringar. Reservera ungefär 600 tecken för det överordnade begreppet och ungefär 400 för varje orientering. Beskrivningarna blir mångsidiga och jämförbara när du tar upp samma saker för var och en: målet, motivationen, studiesättet och följderna.
 
   | Orientering | Mål |
-  | --- | --- |
+  |---|---|
   | Inlärning | Att förstå och utvecklas |
   | Resultat | Att nå framgång och hävda sig i jämförelser |
   | Beroende | Att få andras godkännande |

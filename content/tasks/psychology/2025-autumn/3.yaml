@@ -33,7 +33,7 @@ explanation: |
   Tehtävä on kaksiosainen: ensin selitetään yläkäsite, sitten kuvaillaan kolme orientaatiota. Varaa yläkäsitteelle noin 600 merkkiä ja kullekin orientaatiolle noin 400. Kuvauksista tulee monipuolisia ja vertailukelpoisia, kun kerrot jokaisesta samat asiat: tavoitteen, motivaation, opiskelutavan ja seuraukset.
 
   | Orientaatio | Tavoite |
-  | --- | --- |
+  |---|---|
   | Oppiminen | Ymmärtää ja kehittyä |
   | Saavutus | Menestyä ja pärjätä vertailussa |
   | Riippuvuus | Saada muiden hyväksyntä |

@@ -24,7 +24,7 @@ explanation: |
   According to dual-process theory, people process information in roughly two ways. Fast thinking is also called System 1 or Type 1 processing, and slow thinking System 2 or Type 2 processing. The distinction was made widely known by the psychologist Daniel Kahneman, who received the Nobel Prize in economics for his research on decision-making. You can experience the difference yourself: the answer to 2 + 2 pops into your mind unbidden, but you have to work for 27 · 14.
 
   | Fast thinking | Slow thinking |
-  | --- | --- |
+  |---|---|
   | Starts by itself | Is voluntary |
   | Runs unconsciously | Runs consciously |
   | Is effortless | Takes effort |

@@ -24,7 +24,7 @@ explanation: |
   Enligt tvåprocessteorin bearbetar människan information grovt taget på två sätt. Det snabba tänkandet kallas också informationsbearbetning i system 1 eller av typ 1 och det långsamma informationsbearbetning i system 2 eller av typ 2. Indelningen gjordes allmänt känd av psykologen Daniel Kahneman, som fick Nobelpriset i ekonomi för sin forskning om beslutsfattande. Du kan själv uppleva skillnaden: svaret på 2 + 2 dyker upp utan att du ber om det, men för att räkna ut 27 · 14 måste du arbeta.
 
   | Snabbt tänkande | Långsamt tänkande |
-  | --- | --- |
+  |---|---|
   | Startar av sig självt | Är viljestyrt |
   | Sker omedvetet | Sker medvetet |
   | Går utan möda | Kräver ansträngning |

@@ -31,7 +31,7 @@ explanation: |
   Kaksoisprosessointiteorian mukaan ihminen käsittelee tietoa karkeasti ottaen kahdella tavalla. Nopeaa ajattelua sanotaan myös systeemin 1 tai tyypin 1 ja hidasta systeemin 2 tai tyypin 2 tiedonkäsittelyksi. Jaon teki laajasti tunnetuksi psykologi Daniel Kahneman, joka sai päätöksentekoa koskevista tutkimuksistaan taloustieteen Nobel-palkinnon. Eron voi kokea itse: laskun 2 + 2 tulos ilmestyy mieleen pyytämättä, mutta laskun 27 · 14 eteen on tehtävä töitä.
 
   | Nopea ajattelu | Hidas ajattelu |
-  | --- | --- |
+  |---|---|
   | Käynnistyy itsestään | On tahdonalaista |
   | Etenee tiedostamatta | Etenee tietoisesti |
   | On vaivatonta | Vaatii ponnistelua |

@@ -74,7 +74,7 @@ explanation: |
   **There is no control group.** Everyone had both therapy and swimming, so the improvement may be due to the therapy alone. The symptoms may also have eased by themselves or with the spring light. The effects could be separated by randomly assigning the participants to groups such as the following.
 
   | Group | Therapy | Winter swimming |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | yes | yes |
   | 2 | yes | no |
   | 3 | only later | yes |

@@ -74,7 +74,7 @@ explanation: |
   **Kontrollgrupp saknas.** Alla fick både terapi och bad, så förbättringen kan vara enbart terapins förtjänst. Symtomen kan också ha lindrats av sig själva eller med vårljuset. Effekterna kunde skiljas åt genom att deltagarna lottas till exempel till följande grupper.
 
   | Grupp | Terapi | Vinterbad |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | ja | ja |
   | 2 | ja | nej |
   | 3 | först senare | ja |

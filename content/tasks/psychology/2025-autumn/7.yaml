@@ -81,7 +81,7 @@ explanation: |
   **Kontrolliryhmä puuttuu.** Kaikki saivat sekä terapiaa että uintia, joten paraneminen voi olla pelkän terapian ansiota. Oireet saattoivat myös lievittyä itsestään tai kevään valon myötä. Vaikutukset saisi erilleen arpomalla osallistujat esimerkiksi seuraaviin ryhmiin.
 
   | Ryhmä | Terapia | Talviuinti |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 | kyllä | kyllä |
   | 2 | kyllä | ei |
   | 3 | vasta myöhemmin | kyllä |

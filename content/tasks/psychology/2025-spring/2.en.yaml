@@ -29,7 +29,7 @@ explanation: |
   The nervous system (1) divides into the central nervous system (2), that is, the brain and spinal cord, and the peripheral nervous system (3). The somatic part (4) of the peripheral nervous system carries sensory information and commands for voluntary movements. The autonomic part (5) regulates the internal organs and glands, and it comprises the sympathetic (S) and parasympathetic (P) nervous systems.
 
   | Target | S | P |
-  | --- | --- | --- |
+  |---|---|---|
   | Heart rate | rises | falls |
   | Digestion | slows | speeds up |
   | Energy | released | stored |

@@ -29,7 +29,7 @@ explanation: |
   Nervsystemet (1) delas in i det centrala nervsystemet (2), det vill säga hjärnan och ryggmärgen, och det perifera nervsystemet (3). Det perifera nervsystemets somatiska del (4) förmedlar sinnesinformation och kommandon för viljestyrda rörelser. Den autonoma delen (5) reglerar inre organ och körtlar, och den består av det sympatiska (S) och det parasympatiska (P) nervsystemet.
 
   | Vad | S | P |
-  | --- | --- | --- |
+  |---|---|---|
   | Puls | stiger | sjunker |
   | Matsmältning | bromsas | stimuleras |
   | Energi | frigörs | lagras |

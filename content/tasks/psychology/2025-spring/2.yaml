@@ -37,7 +37,7 @@ explanation: |
   Hermosto (1) jakautuu keskushermostoon (2) eli aivoihin ja selkäytimeen sekä ääreishermostoon (3). Ääreishermoston somaattinen osa (4) välittää aistitietoa ja tahdonalaisten liikkeiden käskyjä. Autonominen osa (5) säätelee sisäelimiä ja rauhasia, ja siihen kuuluvat sympaattinen (S) ja parasympaattinen (P) hermosto.
 
   | Kohde | S | P |
-  | --- | --- | --- |
+  |---|---|---|
   | Syke | nousee | laskee |
   | Ruoansulatus | hidastuu | vilkastuu |
   | Energia | vapautuu | varastoituu |

@@ -38,7 +38,7 @@ explanation: |
   In Carolyn Rovee-Collier's studies, a young baby's ankle was connected by a ribbon to a toy hanging above the cot, and the baby learned to move the toy by kicking. Older babies learned to start a toy train by pressing a lever. This is **operant conditioning**, in which a rewarding consequence reinforces an action. The sign of remembering was that, after an interval, the baby began to repeat the movement at the mere sight of the toy. The older the baby, the longer the learning was retained.
 
   | Age | Learning retained for about |
-  | --- | --- |
+  |---|---|
   | 2 months | 1–2 days |
   | 3 months | a week |
   | 6 months | 2 weeks |

@@ -38,7 +38,7 @@ explanation: |
   I Carolyn Rovee-Colliers undersökningar knöts ett band från ett litet spädbarns vrist till en leksak som hängde ovanför sängen, och barnet lärde sig att sätta leksaken i rörelse genom att sparka. Äldre spädbarn lärde sig starta ett leksakståg genom att trycka på en spak. Det här är **operant betingning**, där en belönande följd förstärker handlingen. Att barnet mindes syntes på att det efter en paus började upprepa rörelsen redan när det såg leksaken. Ju äldre barnet var, desto längre bevarades det inlärda.
 
   | Ålder | Det inlärda bevarades cirka |
-  | --- | --- |
+  |---|---|
   | 2 mån. | 1–2 dagar |
   | 3 mån. | en vecka |
   | 6 mån. | 2 veckor |

@@ -45,7 +45,7 @@ explanation: |
   Carolyn Rovee-Collierin tutkimuksissa pienen vauvan nilkka yhdistettiin nauhalla sängyn yllä riippuvaan leluun, ja vauva oppi liikuttamaan lelua potkimalla. Isommat vauvat oppivat käynnistämään lelujunan vipua painamalla. Tämä on **välineellistä ehdollistumista**, jossa palkitseva seuraus vahvistaa tekoa. Muistaminen näkyi siitä, että vauva alkoi tauon jälkeen toistaa liikettä jo lelun nähdessään. Opittu säilyi sitä pidempään, mitä vanhempi vauva oli.
 
   | Ikä | Opittu säilyi noin |
-  | --- | --- |
+  |---|---|
   | 2 kk | 1–2 päivää |
   | 3 kk | viikon |
   | 6 kk | 2 viikkoa |

@@ -30,7 +30,7 @@ explanation: |
   The monthly instalment on a loan has two parts. *Interest* is the price paid to the bank for the loan. The *repayment* reduces the debt, so it is a way of saving in your own home. No calculations are needed in the answer, but an example shows how large the differences are. The loan is 200 000 euros, the interest rate is 3% and the monthly instalment stays the same throughout.
 
   | Loan period | Instalment, €/month | Total interest, € |
-  | --- | --- | --- |
+  |---|---|---|
   | A: 25 years | 948 | about 85 000 |
   | B: 50 years | 644 | about 186 000 |
   | C: not repaid | 500 | 300 000 (in 50 years) |

@@ -30,7 +30,7 @@ explanation: |
   Lånets månadsrat har två delar. *Räntan* är det pris man betalar till banken för lånet. *Amorteringen* minskar skulden och är alltså ett sparande i den egna bostaden. Beräkningar behövs inte i svaret, men ett exempel visar hur stora skillnaderna är. Lånet är 200 000 euro, räntan 3 % och månadsraten hela tiden densamma.
 
   | Lånetid | Rat, €/mån. | Räntor totalt, € |
-  | --- | --- | --- |
+  |---|---|---|
   | A: 25 år | 948 | cirka 85 000 |
   | B: 50 år | 644 | cirka 186 000 |
   | C: amorteras inte | 500 | 300 000 (på 50 år) |

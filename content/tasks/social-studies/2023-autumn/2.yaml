@@ -39,7 +39,7 @@ explanation: |
   Lainan kuukausierässä on kaksi osaa. *Korko* on pankille maksettava hinta lainasta. *Lyhennys* pienentää velkaa, joten se on omaan asuntoon säästämistä. Laskuja ei vastauksessa tarvita, mutta esimerkki näyttää erojen suuruuden. Laina on 200 000 euroa, korko 3 % ja kuukausierä koko ajan sama.
 
   | Laina-aika | Erä, €/kk | Korot yhteensä, € |
-  | --- | --- | --- |
+  |---|---|---|
   | A: 25 vuotta | 948 | noin 85 000 |
   | B: 50 vuotta | 644 | noin 186 000 |
   | C: ei lyhennetä | 500 | 300 000 (50 vuodessa) |

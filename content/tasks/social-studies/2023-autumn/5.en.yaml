@@ -45,7 +45,7 @@ explanation: |
   An act is negligent when the offender **does not mean to cause the consequence but acts carelessly** or neglects a duty. It is punished only if the law specifically says so. The same injury can come about in three ways:
 
   | Event | Assessment |
-  | --- | --- |
+  |---|---|
   | A dancer trips and knocks someone over. | Accident, no offence |
   | A partygoer throws a bottle off the balcony without looking down. | Negligence; the offence is negligent bodily injury |
   | A partygoer aims a bottle at a person. | Intent; the offence is assault |

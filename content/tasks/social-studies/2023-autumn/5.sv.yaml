@@ -45,7 +45,7 @@ explanation: |
   Det är fråga om vållande, eller oaktsamhet, när gärningsmannen **inte avser att orsaka följden men handlar vårdslöst** eller försummar sin skyldighet. Det bestraffas bara om lagen särskilt föreskriver det. Samma skada kan uppstå på tre sätt:
 
   | Händelse | Bedömning |
-  | --- | --- |
+  |---|---|
   | En som dansar snubblar och fäller en annan. | Olyckshändelse, inget brott |
   | En festdeltagare kastar en flaska från balkongen utan att titta ned. | Vållande, brottet är vållande av personskada |
   | En festdeltagare siktar på en människa med flaskan. | Uppsåt, brottet är misshandel |

@@ -54,7 +54,7 @@ explanation: |
   Teko on tuottamuksellinen, kun tekijä **ei tarkoita aiheuttaa seurausta mutta toimii huolimattomasti** tai laiminlyö velvollisuutensa. Siitä rangaistaan vain, jos laissa niin erikseen säädetään. Sama vamma voi syntyä kolmella tavalla:
 
   | Tapahtuma | Arvio |
-  | --- | --- |
+  |---|---|
   | Tanssija kompastuu ja kaataa toisen. | Tapaturma, ei rikosta |
   | Juhlija heittää pullon parvekkeelta katsomatta alas. | Tuottamus, rikoksena vammantuottamus |
   | Juhlija tähtää pullolla ihmistä. | Tahallisuus, rikoksena pahoinpitely |

@@ -47,7 +47,7 @@ explanation: |
   **The law:** The notice period depends on who gives notice and how long the tenancy has lasted.
 
   | Who gives notice | Period |
-  | --- | --- |
+  |---|---|
   | A: the tenant | 1 month |
   | B: the landlord, when the tenancy has lasted less than a year | 3 months |
   | C: the landlord, when it has lasted at least a year | 6 months |

@@ -47,7 +47,7 @@ explanation: |
   **Lagen:** Uppsägningstiden beror på vem som säger upp avtalet och hur länge hyresförhållandet har varat.
 
   | Den som säger upp | Tid |
-  | --- | --- |
+  |---|---|
   | A: hyresgästen | 1 mån. |
   | B: hyresvärden, när hyresförhållandet har varat under ett år | 3 mån. |
   | C: hyresvärden, när det har varat minst ett år | 6 mån. |

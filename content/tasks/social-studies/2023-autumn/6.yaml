@@ -59,7 +59,7 @@ explanation: |
   **Laki:** Irtisanomisaika riippuu irtisanojasta ja vuokrasuhteen kestosta.
 
   | Irtisanoja | Aika |
-  | --- | --- |
+  |---|---|
   | A: vuokralainen | 1 kk |
   | B: vuokranantaja, kun vuokrasuhde on kestänyt alle vuoden | 3 kk |
   | C: vuokranantaja, kun se on kestänyt vähintään vuoden | 6 kk |

@@ -6,7 +6,7 @@ material: |
   ### 8.A Annual change in consumer prices in Finland, %
 
   | Group | 2020 | 2021 | 6/2022 |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | **All** | **0.3** | **2.2** | **7.8** |
   | Food | 2 | 1 | 11 |
   | Alcohol and tobacco | 3 | 3 | 3 |
@@ -94,7 +94,7 @@ explanation: |
   The three groups whose prices rose most are *necessities*, which are hard to cut back on. So ask in whose spending they take up a large share and who has no room for manoeuvre. Let us compare two imaginary households: A is a low-income rural family with children and B a city dweller on a good income.
 
   | Share of spending | A | B |
-  | --- | --- | --- |
+  |---|---|---|
   | Food (green) | 20% | 10% |
   | Housing (blue) | 30% | 20% |
   | Transport (red) | 20% | 10% |

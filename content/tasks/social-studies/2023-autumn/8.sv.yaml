@@ -6,7 +6,7 @@ material: |
   ### 8.A Årsförändringen i konsumentpriserna i Finland, %
 
   | Grupp | 2020 | 2021 | 6/2022 |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | **Alla** | **0,3** | **2,2** | **7,8** |
   | Mat | 2 | 1 | 11 |
   | Alkohol och tobak | 3 | 3 | 3 |
@@ -94,7 +94,7 @@ explanation: |
   De tre grupper där priserna steg mest är *nödvändighetsvaror*, som det är svårt att dra in på. Fråga alltså vem som lägger en stor del av sina utgifter på dem och vem som saknar marginaler. Vi jämför två påhittade hushåll: A är en barnfamilj med låga inkomster på landsbygden och B en stadsbo med goda inkomster.
 
   | Andel av utgifterna | A | B |
-  | --- | --- | --- |
+  |---|---|---|
   | Mat (grön) | 20 % | 10 % |
   | Boende (blå) | 30 % | 20 % |
   | Transport (röd) | 20 % | 10 % |

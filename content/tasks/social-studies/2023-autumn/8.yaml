@@ -10,7 +10,7 @@ material: |
   ### 8.A Kuluttajahintojen vuosimuutos Suomessa, %
 
   | Ryhmä | 2020 | 2021 | 6/2022 |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | **Kaikki** | **0,3** | **2,2** | **7,8** |
   | Ruoka | 2 | 1 | 11 |
   | Alkoholi ja tupakka | 3 | 3 | 3 |
@@ -108,7 +108,7 @@ explanation: |
   Kolme eniten kallistunutta ryhmää ovat *välttämättömyyshyödykkeitä*, joista on vaikea tinkiä. Kysy siis, kenen menoissa niiden osuus on suuri ja keneltä puuttuu pelivara. Verrataan kahta kuvitteellista kotitaloutta: A on pienituloinen maaseudun lapsiperhe ja B hyvätuloinen kaupunkilainen.
 
   | Osuus menoista | A | B |
-  | --- | --- | --- |
+  |---|---|---|
   | Ruoka (vihreä) | 20 % | 10 % |
   | Asuminen (sininen) | 30 % | 20 % |
   | Liikenne (punainen) | 20 % | 10 % |

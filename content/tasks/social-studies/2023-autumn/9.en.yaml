@@ -8,7 +8,7 @@ material: |
   ### 9.A The world's migrants, 1970–2020
 
   | Year | Number, millions | Share of population, % |
-  | --- | --- | --- |
+  |---|---|---|
   | 1970 | 84 | 2.3 |
   | 1975 | 90 | 2.2 |
   | 1980 | 102 | 2.3 |

@@ -8,7 +8,7 @@ material: |
   ### 9.A Världens migranter 1970–2020
 
   | År | Antal, milj. | Andel av befolkningen, % |
-  | --- | --- | --- |
+  |---|---|---|
   | 1970 | 84 | 2,3 |
   | 1975 | 90 | 2,2 |
   | 1980 | 102 | 2,3 |

@@ -12,7 +12,7 @@ material: |
   ### 9.A Maailman siirtolaiset 1970–2020
 
   | Vuosi | Määrä, milj. | Osuus väestöstä, % |
-  | --- | --- | --- |
+  |---|---|---|
   | 1970 | 84 | 2,3 |
   | 1975 | 90 | 2,2 |
   | 1980 | 102 | 2,3 |

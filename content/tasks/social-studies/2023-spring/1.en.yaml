@@ -10,7 +10,7 @@ material: |
   The figures are numbers of people at the end of the year. They are based on the Population Information System, in which one mother tongue is recorded for each person.
 
   | Year | Finnish | Swedish | Sámi |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1980 | 4 476 807 | 300 482 | 1 343 |
   | 1990 | 4 675 223 | 296 738 | 1 734 |
   | 2000 | 4 788 497 | 291 657 | 1 734 |
@@ -18,7 +18,7 @@ material: |
   | 2019 | 4 822 690 | 287 954 | 2 004 |
 
   | Year | Other languages | Total population |
-  | --- | --- | --- |
+  |---|---|---|
   | 1980 | 9 146 | 4 787 778 |
   | 1990 | 24 783 | 4 998 478 |
   | 2000 | 99 227 | 5 181 115 |
@@ -61,7 +61,7 @@ explanation: |
   Alongside the numbers, work out the shares by dividing the size of each group by the population in the same year.
 
   | Mother tongue | 1980 | 2019 |
-  | --- | --- | --- |
+  |---|---|---|
   | Finnish | 93.5% | 87.3% |
   | Swedish | 6.3% | 5.2% |
   | Sámi | 0.03% | 0.04% |

@@ -10,7 +10,7 @@ material: |
   Siffrorna anger antalet personer vid årets slut. De bygger på befolkningsdatasystemet, där ett enda modersmål är registrerat för varje person.
 
   | År | Finska | Svenska | Samiska |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1980 | 4 476 807 | 300 482 | 1 343 |
   | 1990 | 4 675 223 | 296 738 | 1 734 |
   | 2000 | 4 788 497 | 291 657 | 1 734 |
@@ -18,7 +18,7 @@ material: |
   | 2019 | 4 822 690 | 287 954 | 2 004 |
 
   | År | Övriga språk | Hela befolkningen |
-  | --- | --- | --- |
+  |---|---|---|
   | 1980 | 9 146 | 4 787 778 |
   | 1990 | 24 783 | 4 998 478 |
   | 2000 | 99 227 | 5 181 115 |
@@ -61,7 +61,7 @@ explanation: |
   Räkna ut andelarna vid sidan av antalen genom att dividera gruppens storlek med folkmängden samma år.
 
   | Modersmål | 1980 | 2019 |
-  | --- | --- | --- |
+  |---|---|---|
   | Finska | 93,5 % | 87,3 % |
   | Svenska | 6,3 % | 5,2 % |
   | Samiska | 0,03 % | 0,04 % |

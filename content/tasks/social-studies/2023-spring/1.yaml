@@ -14,7 +14,7 @@ material: |
   Luvut ovat henkilömääriä vuoden lopussa. Ne perustuvat väestötietojärjestelmään, johon jokaiselle on merkitty yksi äidinkieli.
 
   | Vuosi | Suomi | Ruotsi | Saame |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | 1980 | 4 476 807 | 300 482 | 1 343 |
   | 1990 | 4 675 223 | 296 738 | 1 734 |
   | 2000 | 4 788 497 | 291 657 | 1 734 |
@@ -22,7 +22,7 @@ material: |
   | 2019 | 4 822 690 | 287 954 | 2 004 |
 
   | Vuosi | Muut kielet | Koko väestö |
-  | --- | --- | --- |
+  |---|---|---|
   | 1980 | 9 146 | 4 787 778 |
   | 1990 | 24 783 | 4 998 478 |
   | 2000 | 99 227 | 5 181 115 |
@@ -71,7 +71,7 @@ explanation: |
   Laske määrien rinnalle osuudet jakamalla ryhmän koko saman vuoden väkiluvulla.
 
   | Äidinkieli | 1980 | 2019 |
-  | --- | --- | --- |
+  |---|---|---|
   | Suomi | 93,5 % | 87,3 % |
   | Ruotsi | 6,3 % | 5,2 % |
   | Saame | 0,03 % | 0,04 % |

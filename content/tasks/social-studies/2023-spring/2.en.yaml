@@ -39,7 +39,7 @@ explanation: |
   An invented example shows the difference. The waterproofers work a total of 600 hours a month. Wages and fixed costs come to 25 000 euros, and supplies cost 200 euros per job.
 
   | Case | Jobs | Price | Revenue |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | A | 40 | €900 | €36 000 |
   | B | 40 | €1 000 | €40 000 |
   | C | 50 | €900 | €45 000 |

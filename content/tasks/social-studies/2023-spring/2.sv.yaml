@@ -39,7 +39,7 @@ explanation: |
   Ett påhittat exempel visar skillnaden. Vattenisolerarna arbetar sammanlagt 600 timmar i månaden. Lönerna och de fasta kostnaderna är 25 000 euro, och materialet kostar 200 euro per objekt.
 
   | Situation | Objekt | Pris | Inkomster |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | A | 40 | 900 € | 36 000 € |
   | B | 40 | 1 000 € | 40 000 € |
   | C | 50 | 900 € | 45 000 € |

@@ -50,7 +50,7 @@ explanation: |
   Keksitty esimerkki näyttää eron. Vesieristäjät tekevät kuukaudessa yhteensä 600 tuntia töitä. Palkat ja kiinteät kulut ovat 25 000 euroa, ja tarvikkeet maksavat 200 euroa kohdetta kohti.
 
   | Tilanne | Kohteita | Hinta | Tulot |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | A | 40 | 900 € | 36 000 € |
   | B | 40 | 1 000 € | 40 000 € |
   | C | 50 | 900 € | 45 000 € |

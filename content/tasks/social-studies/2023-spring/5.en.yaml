@@ -41,7 +41,7 @@ explanation: |
   The district court can order the defendant to undergo a **forensic psychiatric examination**. Doctors assess the defendant's condition, but it is the court that decides on criminal responsibility. There are three possibilities.
 
   | Offender | Consequence |
-  | --- | --- |
+  |---|---|
   | Criminally responsible | Punished in the ordinary way. |
   | Of diminished responsibility | Punished, but the sentence may be reduced. |
   | Criminally irresponsible | Not punished, but may be committed for treatment. |

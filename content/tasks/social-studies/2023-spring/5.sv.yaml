@@ -41,7 +41,7 @@ explanation: |
   Tingsrätten kan förordna att den åtalade ska genomgå en **sinnesundersökning**. Läkare bedömer hens tillstånd, men det är domstolen som avgör tillräkneligheten. Det finns tre alternativ.
 
   | Gärningsperson | Följd |
-  | --- | --- |
+  |---|---|
   | Tillräknelig | Straffas på vanligt sätt. |
   | Nedsatt tillräknelig | Straffas, men straffet kan lindras. |
   | Otillräknelig | Straffas inte, men kan förordnas till vård. |

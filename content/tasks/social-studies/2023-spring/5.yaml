@@ -51,7 +51,7 @@ explanation: |
   Käräjäoikeus voi määrätä syytetyn **mielentilatutkimukseen**. Lääkärit arvioivat hänen tilansa, mutta syyntakeisuuden ratkaisee tuomioistuin. Vaihtoehtoja on kolme.
 
   | Tekijä | Seuraus |
-  | --- | --- |
+  |---|---|
   | Syyntakeinen | Rangaistaan tavalliseen tapaan. |
   | Alentuneesti syyntakeinen | Rangaistaan, mutta rangaistusta voidaan lieventää. |
   | Syyntakeeton | Ei rangaista, mutta voidaan määrätä hoitoon. |

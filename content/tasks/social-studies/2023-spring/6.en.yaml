@@ -41,7 +41,7 @@ explanation: |
   First, each spouse's debts are deducted from their assets. The resulting net assets are added together, and each is entitled to half of the sum. Take spouses A and B as an example.
 
   | Item | A | B |
-  | --- | --- | --- |
+  |---|---|---|
   | Assets | €220 000 | €70 000 |
   | Debts | €60 000 | €30 000 |
   | Net | €160 000 | €40 000 |

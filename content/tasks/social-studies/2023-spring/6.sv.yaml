@@ -41,7 +41,7 @@ explanation: |
   Från vardera makens tillgångar dras först hens skulder av. De nettoförmögenheter som man då får läggs ihop, och hälften av summan tillkommer vardera. Ta makarna A och B som exempel.
 
   | Post | A | B |
-  | --- | --- | --- |
+  |---|---|---|
   | Tillgångar | 220 000 € | 70 000 € |
   | Skulder | 60 000 € | 30 000 € |
   | Netto | 160 000 € | 40 000 € |

@@ -50,7 +50,7 @@ explanation: |
   Kummankin varoista vähennetään ensin hänen velkansa. Näin saadut netto-omaisuudet lasketaan yhteen, ja kummallekin kuuluu summasta puolet. Otetaan esimerkiksi puolisot A ja B.
 
   | Erä | A | B |
-  | --- | --- | --- |
+  |---|---|---|
   | Varat | 220 000 € | 70 000 € |
   | Velat | 60 000 € | 30 000 € |
   | Netto | 160 000 € | 40 000 € |

@@ -70,7 +70,7 @@ explanation: |
   First add up the democracies (A + B) and the authoritarian countries (C + D). The share of the world's population is in brackets. Because of rounding, the shares may add up to 99 or 101.
 
   | Year | A + B | C + D |
-  | --- | --- | --- |
+  |---|---|---|
   | 1972 | 35 (35%) | 139 (65%) |
   | 1990 | 63 (42%) | 113 (58%) |
   | 2000 | 85 (53%) | 93 (46%) |

@@ -70,7 +70,7 @@ explanation: |
   Räkna först ihop demokratierna (A + B) och de auktoritära länderna (C + D). Inom parentes står andelen av världens befolkning. På grund av avrundningar kan summan av andelarna vara 99 eller 101.
 
   | År | A + B | C + D |
-  | --- | --- | --- |
+  |---|---|---|
   | 1972 | 35 (35 %) | 139 (65 %) |
   | 1990 | 63 (42 %) | 113 (58 %) |
   | 2000 | 85 (53 %) | 93 (46 %) |

@@ -85,7 +85,7 @@ explanation: |
   Laske ensin demokratiat (A + B) ja autoritaariset maat (C + D) yhteen. Suluissa on osuus maailman väestöstä. Pyöristysten vuoksi osuuksien summa voi olla 99 tai 101.
 
   | Vuosi | A + B | C + D |
-  | --- | --- | --- |
+  |---|---|---|
   | 1972 | 35 (35 %) | 139 (65 %) |
   | 1990 | 63 (42 %) | 113 (58 %) |
   | 2000 | 85 (53 %) | 93 (46 %) |

@@ -103,7 +103,7 @@ explanation: |
   The most important message is **continuity**. Merkel had just stepped down after 16 years, and the aim was to show the other member states that the cooperation does not depend on individuals. Unity was also being displayed to the outside world, at a time when Britain had left and Russia was massing troops on Ukraine's border.
 
   | Year | Gesture | Message |
-  | --- | --- | --- |
+  |---|---|---|
   | 1963 | Embrace | We are no longer enemies. |
   | 1984 | Hand in hand | We remember together. |
   | 2021 | Fist bump | We lead the EU together. |

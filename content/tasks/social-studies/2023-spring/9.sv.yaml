@@ -103,7 +103,7 @@ explanation: |
   Det viktigaste budskapet är **kontinuitet**. Merkel hade just stigit åt sidan efter 16 år, och man ville visa de andra medlemsländerna att samarbetet inte hänger på personer. Enigheten visades också utåt, när Storbritannien hade lämnat unionen och Ryssland samlade trupper vid Ukrainas gräns.
 
   | År | Gest | Budskap |
-  | --- | --- | --- |
+  |---|---|---|
   | 1963 | Omfamning | Vi är inte längre fiender. |
   | 1984 | Hand i hand | Vi minns tillsammans. |
   | 2021 | Näve mot näve | Vi leder EU tillsammans. |

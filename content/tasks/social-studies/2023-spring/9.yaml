@@ -117,7 +117,7 @@ explanation: |
   Tärkein viesti on **jatkuvuus**. Merkel oli juuri väistynyt 16 vuoden jälkeen, ja muille jäsenmaille haluttiin osoittaa, ettei yhteistyö riipu henkilöistä. Yhtenäisyyttä näytettiin myös ulospäin, kun Britannia oli lähtenyt ja Venäjä kokosi joukkoja Ukrainan rajalle.
 
   | Vuosi | Ele | Viesti |
-  | --- | --- | --- |
+  |---|---|---|
   | 1963 | Halaus | Emme ole enää vihollisia. |
   | 1984 | Käsi kädessä | Muistamme yhdessä. |
   | 2021 | Nyrkit vastakkain | Johdamme EU:ta yhdessä. |

@@ -10,7 +10,7 @@ material: |
   **Population in 2021 and change from the previous year**
 
   | Municipality | Population | Change |
-  | --- | --- | --- |
+  |---|---|---|
   | Eteläsalmi | 22 000 | +2.0% |
   | Itäsalmi | 4 600 | −2.1% |
   | Länsisalmi | 19 500 | +1.1% |
@@ -19,7 +19,7 @@ material: |
   **Age groups as a share of residents in 2021**
 
   | Municipality | Under 15 | Over 64 |
-  | --- | --- | --- |
+  |---|---|---|
   | Eteläsalmi | 21% | 16% |
   | Itäsalmi | 10% | 40% |
   | Länsisalmi | 19% | 20% |
@@ -28,7 +28,7 @@ material: |
   **Job self-sufficiency in 2020**
 
   | Municipality | Self-sufficiency |
-  | --- | --- |
+  |---|---|
   | Eteläsalmi | 70% |
   | Itäsalmi | 72% |
   | Länsisalmi | 92% |

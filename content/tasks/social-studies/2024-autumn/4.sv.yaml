@@ -10,7 +10,7 @@ material: |
   **Folkmängd 2021 och förändring från föregående år**
 
   | Kommun | Folkmängd | Förändring |
-  | --- | --- | --- |
+  |---|---|---|
   | Eteläsalmi | 22 000 | +2,0 % |
   | Itäsalmi | 4 600 | −2,1 % |
   | Länsisalmi | 19 500 | +1,1 % |
@@ -19,7 +19,7 @@ material: |
   **Åldersgruppernas andelar av invånarna 2021**
 
   | Kommun | Under 15 år | Över 64 år |
-  | --- | --- | --- |
+  |---|---|---|
   | Eteläsalmi | 21 % | 16 % |
   | Itäsalmi | 10 % | 40 % |
   | Länsisalmi | 19 % | 20 % |
@@ -28,7 +28,7 @@ material: |
   **Självförsörjningsgrad i fråga om arbetsplatser 2020**
 
   | Kommun | Självförsörjning |
-  | --- | --- |
+  |---|---|
   | Eteläsalmi | 70 % |
   | Itäsalmi | 72 % |
   | Länsisalmi | 92 % |

@@ -14,7 +14,7 @@ material: |
   **Väkiluku 2021 ja sen muutos edellisestä vuodesta**
 
   | Kunta | Väkiluku | Muutos |
-  | --- | --- | --- |
+  |---|---|---|
   | Eteläsalmi | 22 000 | +2,0 % |
   | Itäsalmi | 4 600 | −2,1 % |
   | Länsisalmi | 19 500 | +1,1 % |
@@ -23,7 +23,7 @@ material: |
   **Ikäryhmien osuudet asukkaista 2021**
 
   | Kunta | Alle 15 v | Yli 64 v |
-  | --- | --- | --- |
+  |---|---|---|
   | Eteläsalmi | 21 % | 16 % |
   | Itäsalmi | 10 % | 40 % |
   | Länsisalmi | 19 % | 20 % |
@@ -32,7 +32,7 @@ material: |
   **Työpaikkaomavaraisuus 2020**
 
   | Kunta | Omavaraisuus |
-  | --- | --- |
+  |---|---|
   | Eteläsalmi | 70 % |
   | Itäsalmi | 72 % |
   | Länsisalmi | 92 % |

@@ -47,7 +47,7 @@ explanation: |
   4. **The distribution of the estate.** Under the *Code of Inheritance*, Matias's two children inherit equal shares. The amount to be distributed is Matias's half of the flat, that is, 120 000 euros, or 180 000 euros if Hulda decides to make the equalisation payment. Hulda does not inherit, because Matias has direct descendants. Hulda's child from her earlier marriage does not inherit, because that child is not Matias's descendant.
 
   | Recipient | No equalisation | Equalisation paid |
-  | --- | --- | --- |
+  |---|---|---|
   | Hulda | €240 000 | €180 000 |
   | Child 1 | €60 000 | €90 000 |
   | Child 2 | €60 000 | €90 000 |

@@ -47,7 +47,7 @@ explanation: |
   4. **Arvskifte.** Enligt *ärvdabalken* ärvs Matias av sina två barn till lika stora delar. Det som ska skiftas är Matias hälft av bostaden, alltså 120 000 euro, eller 180 000 euro om Hulda beslutar att betala utjämningen. Hulda ärver inte, eftersom Matias har bröstarvingar. Huldas barn från det tidigare äktenskapet ärver inte, eftersom barnet inte är avkomling till Matias.
 
   | Mottagare | Ingen utjämning | Utjämning betalas |
-  | --- | --- | --- |
+  |---|---|---|
   | Hulda | 240 000 € | 180 000 € |
   | Barn 1 | 60 000 € | 90 000 € |
   | Barn 2 | 60 000 € | 90 000 € |

@@ -58,7 +58,7 @@ explanation: |
   4. **Perinnönjako.** *Perintökaaren* mukaan Matiaksen kaksi lasta perivät yhtä suuret osat. Jaettavana on Matiaksen puolikas asunnosta eli 120 000 euroa, tai 180 000 euroa, jos Hulda päättää maksaa tasingon. Hulda ei peri, koska Matiaksella on rintaperillisiä. Huldan aiemmasta liitosta syntynyt lapsi ei peri, koska hän ei ole Matiaksen jälkeläinen.
 
   | Saaja | Ei tasinkoa | Tasinko maksetaan |
-  | --- | --- | --- |
+  |---|---|---|
   | Hulda | 240 000 € | 180 000 € |
   | Lapsi 1 | 60 000 € | 90 000 € |
   | Lapsi 2 | 60 000 € | 90 000 € |

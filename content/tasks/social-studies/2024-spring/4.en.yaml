@@ -43,7 +43,7 @@ explanation: |
   It is fairest to compare the cohorts at the same age. They turned 36 in 2011, 2016 and 2021.
 
   | Born | Women at 36 | Men at 36 |
-  | --- | --- | --- |
+  |---|---|---|
   | 1975 | 55% | 37% |
   | 1980 | 54% | 36% |
   | 1985 | 52% | 34% |

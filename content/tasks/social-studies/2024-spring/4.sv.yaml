@@ -43,7 +43,7 @@ explanation: |
   Mest rättvist är det att jämföra årskullarna vid samma ålder. De fyllde 36 år 2011, 2016 och 2021.
 
   | Födda | Kvinnor vid 36 år | Män vid 36 år |
-  | --- | --- | --- |
+  |---|---|---|
   | 1975 | 55 % | 37 % |
   | 1980 | 54 % | 36 % |
   | 1985 | 52 % | 34 % |

@@ -53,7 +53,7 @@ explanation: |
   Reiluinta on verrata ikäluokkia samanikäisinä. Ne täyttivät 36 vuotta vuosina 2011, 2016 ja 2021.
 
   | Syntynyt | Naiset 36-vuotiaina | Miehet 36-vuotiaina |
-  | --- | --- | --- |
+  |---|---|---|
   | 1975 | 55 % | 37 % |
   | 1980 | 54 % | 36 % |
   | 1985 | 52 % | 34 % |

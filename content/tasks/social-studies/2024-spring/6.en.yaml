@@ -55,7 +55,7 @@ explanation: |
   **During the notice period** the employment continues as usual: work is done and wages are paid. The employee has time to look for a new job and the employer for a new worker. Unless the employment contract or collective agreement provides otherwise, the employer observes the following periods.
 
   | Length of employment | Notice period |
-  | --- | --- |
+  |---|---|
   | up to 1 year | 14 days |
   | over 1, up to 4 years | 1 month |
   | over 4, up to 8 years | 2 months |

@@ -55,7 +55,7 @@ explanation: |
   **Under uppsägningstiden** fortsätter anställningen som vanligt: arbetet utförs och lönen betalas. Arbetstagaren hinner söka ett nytt jobb och arbetsgivaren en ny anställd. Om inget annat har överenskommits i arbetsavtalet eller kollektivavtalet iakttar arbetsgivaren följande tider.
 
   | Anställningens längd | Uppsägningstid |
-  | --- | --- |
+  |---|---|
   | högst 1 år | 14 dagar |
   | över 1 år, högst 4 år | 1 mån. |
   | över 4 år, högst 8 år | 2 mån. |

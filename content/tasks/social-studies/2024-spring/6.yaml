@@ -65,7 +65,7 @@ explanation: |
   **Irtisanomisaikana** työsuhde jatkuu tavalliseen tapaan: työtä tehdään ja palkka maksetaan. Työntekijä ehtii etsiä uutta paikkaa ja työnantaja uutta tekijää. Jos työ- tai työehtosopimuksessa ei sovita muuta, työnantaja noudattaa seuraavia aikoja.
 
   | Työsuhteen kesto | Irtisanomisaika |
-  | --- | --- |
+  |---|---|
   | enintään 1 v | 14 päivää |
   | yli 1 v, enintään 4 v | 1 kk |
   | yli 4 v, enintään 8 v | 2 kk |

@@ -18,7 +18,7 @@ material: |
   *The figures are illustrative. Agriculture, forestry and fishing are not included. Staff includes the entrepreneurs themselves and is counted in person-years: two half-time workers equal one full-time worker.*
 
   | Size, people | Businesses | Staff |
-  | --- | --- | --- |
+  |---|---|---|
   | 0–4 | 405 000 | 190 000 |
   | 5–9 | 19 000 | 125 000 |
   | 10–49 | 16 000 | 320 000 |
@@ -26,7 +26,7 @@ material: |
   | **Total** | **443 000** | **930 000** |
 
   | Sector | Businesses | Staff |
-  | --- | --- | --- |
+  |---|---|---|
   | Industry | 26 000 | 170 000 |
   | Construction | 55 000 | 140 000 |
   | Trade | 47 000 | 140 000 |

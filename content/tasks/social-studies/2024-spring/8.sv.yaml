@@ -18,7 +18,7 @@ material: |
   *Siffrorna är illustrativa. Jordbruk, skogsbruk och fiske ingår inte. Till personalen hör också företagarna, och den är räknad i årsverken: två halvtidsanställda motsvarar en heltidsanställd.*
 
   | Storlek, personer | Företag | Personal |
-  | --- | --- | --- |
+  |---|---|---|
   | 0–4 | 405 000 | 190 000 |
   | 5–9 | 19 000 | 125 000 |
   | 10–49 | 16 000 | 320 000 |
@@ -26,7 +26,7 @@ material: |
   | **Totalt** | **443 000** | **930 000** |
 
   | Bransch | Företag | Personal |
-  | --- | --- | --- |
+  |---|---|---|
   | Industri | 26 000 | 170 000 |
   | Byggande | 55 000 | 140 000 |
   | Handel | 47 000 | 140 000 |

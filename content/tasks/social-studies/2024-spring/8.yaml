@@ -22,7 +22,7 @@ material: |
   *Luvut ovat havainnollistavia. Maa-, metsä- ja kalatalous eivät ole mukana. Henkilöstöön kuuluvat myös yrittäjät, ja se on laskettu henkilötyövuosina: kaksi puolipäiväistä vastaa yhtä kokoaikaista.*
 
   | Koko, henkeä | Yrityksiä | Henkilöstö |
-  | --- | --- | --- |
+  |---|---|---|
   | 0–4 | 405 000 | 190 000 |
   | 5–9 | 19 000 | 125 000 |
   | 10–49 | 16 000 | 320 000 |
@@ -30,7 +30,7 @@ material: |
   | **Yhteensä** | **443 000** | **930 000** |
 
   | Toimiala | Yrityksiä | Henkilöstö |
-  | --- | --- | --- |
+  |---|---|---|
   | Teollisuus | 26 000 | 170 000 |
   | Rakentaminen | 55 000 | 140 000 |
   | Kauppa | 47 000 | 140 000 |

@@ -29,7 +29,7 @@ explanation: |
   According to the doctrine of the Enlightenment philosopher Montesquieu, power must be divided between different bodies so that no one can use it arbitrarily. In the Finnish Constitution, *legislative power* belongs to Parliament, *executive, or governmental, power* to the president and the Finnish Government, that is, the cabinet, and *judicial power* to independent courts. The Constitution also defines the president’s powers. The president makes most decisions at a session of the Finnish Government, on the basis of its proposal.
 
   | Type of power | The president’s share |
-  | --- | --- |
+  |---|---|
   | Executive | foreign policy, supreme command, appointments |
   | Legislative | confirming acts, decrees |
   | Judicial | pardons |

@@ -29,7 +29,7 @@ explanation: |
   Enligt upplysningsfilosofen Montesquieus lära ska makten delas mellan olika organ, så att ingen kan utöva den godtyckligt. I Finlands grundlag tillkommer *den lagstiftande makten* riksdagen, *den verkställande makten, alltså regeringsmakten,* presidenten och statsrådet, det vill säga regeringen, och *den dömande makten* oberoende domstolar. Grundlagen fastställer också presidentens befogenheter. De flesta av sina beslut fattar presidenten i statsrådet utifrån dess förslag till avgörande.
 
   | Typ av makt | Presidentens andel |
-  | --- | --- |
+  |---|---|
   | Verkställande | utrikespolitik, överbefäl, utnämningar |
   | Lagstiftande | stadfästande av lagar, förordningar |
   | Dömande | benådningar |

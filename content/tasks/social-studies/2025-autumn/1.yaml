@@ -43,7 +43,7 @@ explanation: |
   Valistusfilosofi Montesquieun opin mukaan valta on jaettava eri elimille, jotta kukaan ei voi käyttää sitä mielivaltaisesti. Suomen perustuslaissa *lainsäädäntövalta* kuuluu eduskunnalle, *toimeenpano- eli hallitusvalta* presidentille ja valtioneuvostolle eli hallitukselle ja *tuomiovalta* riippumattomille tuomioistuimille. Perustuslaki määrittelee myös presidentin valtaoikeudet. Useimmat päätöksensä hän tekee valtioneuvostossa sen ratkaisuehdotuksesta.
 
   | Vallan laji | Presidentin osuus |
-  | --- | --- |
+  |---|---|
   | Toimeenpano | ulkopolitiikka, ylipäällikkyys, nimitykset |
   | Lainsäädäntö | lakien vahvistaminen, asetukset |
   | Tuomiovalta | armahdukset |

@@ -28,7 +28,7 @@ explanation: |
   VAT is an *indirect tax*: a business adds it to the price and remits it to the state. The increase in the task came into force at the start of 2025. After the exam, at the start of 2026, the rate fell to 13.5 per cent.
 
   | Court booking | VAT 10% | VAT 14% |
-  | --- | --- | --- |
+  |---|---|---|
   | Price before tax | €50 | €50 |
   | Tax | €5 | €7 |
   | Customer pays | €55 | €57 |

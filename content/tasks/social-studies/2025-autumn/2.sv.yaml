@@ -28,7 +28,7 @@ explanation: |
   Mervärdesskatten är en *indirekt skatt*: företaget lägger den till priset och redovisar den till staten. Höjningen i uppgiften trädde i kraft i början av 2025. Efter provet, i början av 2026, sänktes skattesatsen till 13,5 procent.
 
   | Speltur | Moms 10 % | Moms 14 % |
-  | --- | --- | --- |
+  |---|---|---|
   | Pris utan skatt | 50 € | 50 € |
   | Skatt | 5 € | 7 € |
   | Kunden betalar | 55 € | 57 € |

@@ -39,7 +39,7 @@ explanation: |
   Arvonlisävero on *välillinen vero*: yritys lisää sen hintaan ja tilittää sen valtiolle. Tehtävän korotus tuli voimaan vuoden 2025 alussa. Kokeen jälkeen, vuoden 2026 alussa, verokanta laski 13,5 prosenttiin.
 
   | Pelivuoro | Alv 10 % | Alv 14 % |
-  | --- | --- | --- |
+  |---|---|---|
   | Veroton hinta | 50 € | 50 € |
   | Vero | 5 € | 7 € |
   | Asiakas maksaa | 55 € | 57 € |

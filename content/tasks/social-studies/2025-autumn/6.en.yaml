@@ -64,7 +64,7 @@ explanation: |
   ### Summary
 
   | Directly by law | Marriage | Cohabitation |
-  | --- | --- | --- |
+  |---|---|---|
   | Maintenance of partner | yes | no |
   | Presumption of paternity | yes | no |
   | Marital right | yes | no |

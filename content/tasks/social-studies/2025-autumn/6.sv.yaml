@@ -64,7 +64,7 @@ explanation: |
   ### Sammanfattning
 
   | Direkt enligt lag | Äktenskap | Samboskap |
-  | --- | --- | --- |
+  |---|---|---|
   | Underhåll till partnern | ja | nej |
   | Presumtion om faderskap | ja | nej |
   | Giftorätt | ja | nej |

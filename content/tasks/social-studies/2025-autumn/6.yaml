@@ -76,7 +76,7 @@ explanation: |
   ### Yhteenveto
 
   | Suoraan lain nojalla | Avioliitto | Avoliitto |
-  | --- | --- | --- |
+  |---|---|---|
   | Puolison elatus | kyllä | ei |
   | Isyysolettama | kyllä | ei |
   | Avio-oikeus | kyllä | ei |

@@ -17,7 +17,7 @@ material: |
   *An illustrative survey result, with figures made up for this task. The table shows how many respondents believe they have seen false or misleading information on the topic in the course of a week. More than one topic can be chosen.*
 
   | Topic | Share |
-  | --- | --- |
+  |---|---|
   | Coronavirus | 22% |
   | Climate change | 20% |
   | The war in Ukraine | 20% |

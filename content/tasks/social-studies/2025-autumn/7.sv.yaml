@@ -17,7 +17,7 @@ material: |
   *Ett illustrativt enkätresultat vars siffror har tagits fram för den här uppgiften. Tabellen visar hur många av de svarande som anser att de under en vecka har sett felaktig eller vilseledande information om ämnet. Man kan välja flera ämnen.*
 
   | Ämne | Andel |
-  | --- | --- |
+  |---|---|
   | Coronaviruset | 22 % |
   | Klimatförändringen | 20 % |
   | Kriget i Ukraina | 20 % |

@@ -21,7 +21,7 @@ material: |
   *Havainnollistava kyselytulos, jonka luvut on laadittu tätä tehtävää varten. Taulukko kertoo, kuinka moni vastaaja on omasta mielestään nähnyt aiheesta väärää tai harhaanjohtavaa tietoa viikon aikana. Aiheita voi valita useita.*
 
   | Aihe | Osuus |
-  | --- | --- |
+  |---|---|
   | Koronavirus | 22 % |
   | Ilmastonmuutos | 20 % |
   | Ukrainan sota | 20 % |

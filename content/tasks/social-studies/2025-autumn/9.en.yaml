@@ -15,7 +15,7 @@ material: |
   **−** the situation has worsened
 
   | Goal | Challenges | Trend |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 No poverty | achieved | + |
   | 2 Zero hunger, sustainable food | major | 0 |
   | 3 Health and wellbeing | some | + |

@@ -15,7 +15,7 @@ material: |
   **−** läget har försämrats
 
   | Mål | Utmaningar | Trend |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 Ingen fattigdom | uppnått | + |
   | 2 Ingen hunger, hållbar kost | stora | 0 |
   | 3 Hälsa och välbefinnande | vissa | + |

@@ -19,7 +19,7 @@ material: |
   **−** tilanne heikentynyt
 
   | Tavoite | Haasteet | Suunta |
-  | --- | --- | --- |
+  |---|---|---|
   | 1 Ei köyhyyttä | saavutettu | + |
   | 2 Ei nälkää, kestävä ravinto | suuria | 0 |
   | 3 Terveys ja hyvinvointi | joitakin | + |

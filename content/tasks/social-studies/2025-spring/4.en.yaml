@@ -45,7 +45,7 @@ explanation: |
   When public spending exceeds revenue, there is a *deficit*, which is covered by borrowing. It can be reduced in three ways: by cutting spending, by raising taxes or by getting the economy and employment to grow. The *overall tax ratio* means the ratio of taxes and compulsory social insurance contributions to gross domestic product. In Finland it is over 40 per cent, which is high by international standards.
 
   | Question | Government | Kyllönen |
-  | --- | --- | --- |
+  |---|---|---|
   | Level of taxes | Must not rise | Should be raised |
   | Fixing the deficit | Savings and growth | Taxes too |
   | Taxes and work | Cuts give an incentive | No harm has been seen |

@@ -45,7 +45,7 @@ explanation: |
   När de offentliga utgifterna är större än inkomsterna uppstår ett *underskott*, som täcks med lån. Det kan minskas på tre sätt: genom att skära i utgifterna, höja skatterna eller få ekonomin och sysselsättningen att växa. Med *den totala skattegraden* avses skatterna och de obligatoriska socialförsäkringsavgifterna i förhållande till bruttonationalprodukten. I Finland är den över 40 procent, alltså hög i internationell jämförelse.
 
   | Fråga | Regeringen | Kyllönen |
-  | --- | --- | --- |
+  |---|---|---|
   | Skattenivån | Får inte stiga | Borde höjas |
   | Hur underskottet rättas till | Besparingar och tillväxt | Också skatter |
   | Skatter och arbete | Lättnader sporrar | Ingen skada har synts |

@@ -54,7 +54,7 @@ explanation: |
   Kun julkiset menot ovat tuloja suuremmat, syntyy *alijäämä*, joka katetaan velalla. Sitä voi pienentää kolmella tavalla: leikkaamalla menoja, korottamalla veroja tai saamalla talouden ja työllisyyden kasvuun. *Kokonaisveroaste* tarkoittaa verojen ja pakollisten sosiaalivakuutusmaksujen suhdetta bruttokansantuotteeseen. Suomessa se on yli 40 prosenttia eli kansainvälisesti korkea.
 
   | Kysymys | Hallitus | Kyllönen |
-  | --- | --- | --- |
+  |---|---|---|
   | Verojen taso | Ei saa nousta | Pitäisi nostaa |
   | Alijäämän korjaus | Säästöt ja kasvu | Myös verot |
   | Verot ja työ | Kevennys kannustaa | Haittaa ei ole näkynyt |

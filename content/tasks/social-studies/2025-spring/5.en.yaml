@@ -44,7 +44,7 @@ explanation: |
   **Working hours.** For both, regular working hours are usually at most 8 hours a day and 40 hours a week. Overtime requires consent, and Pyry may do at most 80 hours of it a year.
 
   | Limit | Pyry | Lumi |
-  | --- | --- | --- |
+  |---|---|---|
   | Maximum hours with overtime | 9 h a day, 48 h a week | 48 h a week on average |
   | Shifts | 6:00–22:00 | Night work on the law's terms |
   | Minimum daily rest | 12 h | 11 h |

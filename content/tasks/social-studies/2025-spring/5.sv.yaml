@@ -44,7 +44,7 @@ explanation: |
   **Arbetstiden.** Den ordinarie arbetstiden är för båda i allmänhet högst 8 timmar per dag och 40 timmar per vecka. Övertidsarbete kräver samtycke, och Pyry får arbeta högst 80 timmar övertid per år.
 
   | Gräns | Pyry | Lumi |
-  | --- | --- | --- |
+  |---|---|---|
   | Arbetstid med övertid högst | 9 h per dag, 48 h per vecka | I genomsnitt 48 h per vecka |
   | Arbetsskift | Kl. 6–22 | Nattarbete på lagens villkor |
   | Vila per dygn minst | 12 h | 11 h |

@@ -53,7 +53,7 @@ explanation: |
   **Työaika.** Säännöllinen työaika on kummallakin yleensä enintään 8 tuntia päivässä ja 40 tuntia viikossa. Ylityö vaatii suostumuksen, ja Pyry saa tehdä sitä enintään 80 tuntia vuodessa.
 
   | Raja | Pyry | Lumi |
-  | --- | --- | --- |
+  |---|---|---|
   | Työaika ylitöineen enintään | 9 h päivässä, 48 h viikossa | Keskimäärin 48 h viikossa |
   | Työvuorot | Klo 6–22 | Yötyö lain ehdoin |
   | Lepo päivittäin vähintään | 12 h | 11 h |

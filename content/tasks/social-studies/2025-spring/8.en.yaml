@@ -20,7 +20,7 @@ material: |
   *A consumer survey by a fictional association of Finnish textile and fashion companies. Respondents could choose several options. The figures are illustrative percentages.*
 
   | Criterion | All | Women | Men |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | Fit | 80 | 84 | 76 |
   | Price | 72 | 73 | 71 |
   | Quality | 64 | 63 | 65 |

@@ -20,7 +20,7 @@ material: |
   *En konsumentenkät av en påhittad organisation för finländska textil- och modeföretag. De svarande fick välja flera alternativ. Siffrorna är illustrativa procentandelar.*
 
   | Grund | Alla | Kvinnor | Män |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | Passform | 80 | 84 | 76 |
   | Pris | 72 | 73 | 71 |
   | Kvalitet | 64 | 63 | 65 |

@@ -24,7 +24,7 @@ material: |
   *Kuvitteellisen suomalaisten tekstiili- ja muotiyritysten järjestön kuluttajakysely. Vastaaja sai valita useita vaihtoehtoja. Luvut ovat havainnollistavia prosenttiosuuksia.*
 
   | Peruste | Kaikki | Naiset | Miehet |
-  | --- | --- | --- | --- |
+  |---|---|---|---|
   | Istuvuus | 80 | 84 | 76 |
   | Hinta | 72 | 73 | 71 |
   | Laatu | 64 | 63 | 65 |

@@ -3,7 +3,7 @@ prompt: |
   In 2021–2024, Parliament dealt with interpellations as follows:
 
   | Year | Interpellations |
-  | --- | --- |
+  |---|---|
   | 2021 | 5 |
   | 2022 | 7 |
   | 2023 | 2 |

@@ -3,7 +3,7 @@ prompt: |
   Åren 2021–2024 behandlade riksdagen interpellationer enligt följande:
 
   | År | Interpellationer |
-  | --- | --- |
+  |---|---|
   | 2021 | 5 |
   | 2022 | 7 |
   | 2023 | 2 |

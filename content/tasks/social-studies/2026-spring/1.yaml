@@ -6,7 +6,7 @@ prompt: |
   Eduskunta käsitteli vuosina 2021–2024 välikysymyksiä seuraavasti:
 
   | Vuosi | Välikysymyksiä |
-  | --- | --- |
+  |---|---|
   | 2021 | 5 |
   | 2022 | 7 |
   | 2023 | 2 |

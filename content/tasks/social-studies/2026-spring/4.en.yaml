@@ -53,7 +53,7 @@ explanation: |
   **Kaislaranta opposes the cuts because they hit people who have no other protection. Vuolteenaho defends them because the assistance is meant to be temporary and a last resort.**
 
   | Question | 4.A | 4.B |
-  | --- | --- | --- |
+  |---|---|---|
   | Why do people stay on it? | other benefits are not enough | they do not apply for jobs and benefits |
   | What helps? | treatment and social work | obligations |
   | Is money saved? | the bill is only postponed | yes, and it is necessary |

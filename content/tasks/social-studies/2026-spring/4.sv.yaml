@@ -53,7 +53,7 @@ explanation: |
   **Kaislaranta motsätter sig nedskärningarna, eftersom de drabbar människor som inte har något annat skydd. Vuolteenaho försvarar dem, eftersom stödet är avsett att vara tillfälligt och beviljas i sista hand.**
 
   | Fråga | 4.A | 4.B |
-  | --- | --- | --- |
+  |---|---|---|
   | Varför blir man kvar på stödet? | andra förmåner räcker inte | man söker inte arbete och förmåner |
   | Vad hjälper? | vård och socialt arbete | skyldigheter |
   | Sparar man pengar? | räkningen skjuts bara upp | ja, och det behövs |

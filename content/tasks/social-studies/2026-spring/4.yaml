@@ -65,7 +65,7 @@ explanation: |
   **Kaislaranta vastustaa leikkauksia, koska ne osuvat ihmisiin, joilla ei ole muuta turvaa. Vuolteenaho puolustaa niitä, koska tuki on tarkoitettu väliaikaiseksi ja viimesijaiseksi.**
 
   | Kysymys | 4.A | 4.B |
-  | --- | --- | --- |
+  |---|---|---|
   | Miksi tuelle jäädään? | muut etuudet eivät riitä | työtä ja etuuksia ei haeta |
   | Mikä auttaa? | hoito ja sosiaalityö | velvoitteet |
   | Syntyykö säästöä? | lasku vain siirtyy | kyllä, ja se on tarpeen |

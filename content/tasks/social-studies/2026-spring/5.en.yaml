@@ -65,7 +65,7 @@ explanation: |
   ### The differences in brief
 
   | Purchase | Tax | Seller's liability |
-  | --- | --- | --- |
+  |---|---|---|
   | Second-hand flat | 1.5% | 2 years |
   | New flat | 1.5% | 10 years |
   | Real property | 3% | 5 years |

@@ -65,7 +65,7 @@ explanation: |
   ### Skillnaderna i korthet
 
   | Objekt | Skatt | Säljarens ansvar |
-  | --- | --- | --- |
+  |---|---|---|
   | Begagnad lägenhet | 1,5 % | 2 år |
   | Ny lägenhet | 1,5 % | 10 år |
   | Fastighet | 3 % | 5 år |

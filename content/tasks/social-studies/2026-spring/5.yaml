@@ -76,7 +76,7 @@ explanation: |
   ### Erot tiivistettyinä
 
   | Kohde | Vero | Myyjän vastuu |
-  | --- | --- | --- |
+  |---|---|---|
   | Käytetty osake | 1,5 % | 2 vuotta |
   | Uusi osake | 1,5 % | 10 vuotta |
   | Kiinteistö | 3 % | 5 vuotta |

@@ -14,7 +14,7 @@ material: |
   ### 7.B Voters by main activity
 
   | Group | All | In advance |
-  | --- | --- | --- |
+  |---|---|---|
   | Employed | 77% | 39% |
   | Unemployed | 56% | 31% |
   | Students | 64% | 34% |

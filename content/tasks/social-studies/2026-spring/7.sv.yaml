@@ -14,7 +14,7 @@ material: |
   ### 7.B Andel som röstade, efter huvudsaklig verksamhet
 
   | Grupp | Alla | På förhand |
-  | --- | --- | --- |
+  |---|---|---|
   | Sysselsatta | 77 % | 39 % |
   | Arbetslösa | 56 % | 31 % |
   | Studerande | 64 % | 34 % |

@@ -18,7 +18,7 @@ material: |
   ### 7.B Äänestäneet pääasiallisen toiminnan mukaan
 
   | Ryhmä | Kaikki | Ennakkoon |
-  | --- | --- | --- |
+  |---|---|---|
   | Työlliset | 77 % | 39 % |
   | Työttömät | 56 % | 31 % |
   | Opiskelijat | 64 % | 34 % |
