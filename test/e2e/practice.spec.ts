@@ -40,7 +40,7 @@ test.describe('an open task', () => {
   test('ticked and partly given rows add up into the stepper', async ({ app, page }) => {
     await app.pressButtons('Show explanation');
     await page.getByRole('checkbox').nth(0).click();
-    await app.pressButtons('Decrease: Points for this row');
+    await app.pressButtons('Decrease: Row points');
     await page.getByRole('checkbox').nth(1).click();
     await expect(app.getField('Whole task')).toHaveValue('6');
   });

@@ -54,7 +54,11 @@ export function AppModal({ label, placement, onClose, children }: AppModalProps)
           styles.panel,
           styles[`${placement}Panel`],
           frame,
-          { marginTop: insets.top + spacing.lg, backgroundColor: palette.card },
+          {
+            marginTop: insets.top + spacing.lg,
+            backgroundColor: palette.card,
+            borderColor: palette.border,
+          },
         ]}
       >
         {children}
@@ -69,6 +73,6 @@ const styles = StyleSheet.create({
   centerModal: { justifyContent: 'center' },
   bottomModal: { justifyContent: 'flex-end' },
   panel: { flexShrink: 1, overflow: 'hidden' },
-  centerPanel: { borderRadius: radii.sheet },
+  centerPanel: { borderWidth: 1, borderRadius: radii.sheet },
   bottomPanel: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
 });

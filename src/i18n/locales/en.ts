@@ -17,8 +17,8 @@ export const en: Translations = {
     percentage: '{{value}}%',
     minutes: '{{value}}\u00A0min',
     hours: '{{value}}\u00A0h',
-    days_one: '{{count}}\u00A0day',
-    days_other: '{{count}}\u00A0days',
+    days_one: '{{count}}\u00A0d',
+    days_other: '{{count}}\u00A0d',
     today: 'today',
     tomorrow: 'tomorrow',
     tasks_one: '{{count}} task',
@@ -175,7 +175,7 @@ export const en: Translations = {
     original: 'The board’s original',
     ownSplit: 'This split of the points into rows is the app’s own.',
     rubricHint: 'Tick what your answer contains.',
-    rowPoints: 'Points for this row',
+    rowPoints: 'Row points',
     partPoints: 'Points {{number}}',
     wholeTask: 'Whole task',
     scoreAnswer: 'Score your answer',
@@ -367,6 +367,9 @@ export const en: Translations = {
     topicsTitle: 'Module names',
     topicsBody:
       'Finnish National Agency for Education, core curriculum for upper secondary education 2019.',
+    mapsTitle: 'Maps and statistics',
+    mapsBody:
+      'Map outlines: Natural Earth (public domain). Democracy ratings: V-Dem Institute, through Our World in Data (CC BY-SA 4.0; the figures drawn from them have the same licence). Populations: World Bank (CC BY 4.0).',
     graphicsTitle: 'Icons and formulas',
     graphicsBody:
       'Icons: Lucide (ISC). Formulas are typeset with MathJax (Apache 2.0) in New Computer Modern.',

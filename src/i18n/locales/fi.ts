@@ -367,6 +367,9 @@ export const fi = {
       'Data: Opiskeluakatemia (opiskeluakatemia.fi/avoin-data), CC BY 4.0. Syksyn 2023 ja kevään 2024 rajoille ei ollut toista lähdettä.',
     topicsTitle: 'Moduulien nimet',
     topicsBody: 'Opetushallitus, lukion opetussuunnitelman perusteet 2019.',
+    mapsTitle: 'Kartat ja tilastot',
+    mapsBody:
+      'Karttojen ääriviivat: Natural Earth (tekijänoikeudesta vapaa). Demokratia-arviot: V-Dem-instituutti Our World in Data -palvelun kautta (CC BY-SA 4.0; niistä piirretyillä kuvilla on sama lisenssi). Väkiluvut: Maailmanpankki (CC BY 4.0).',
     graphicsTitle: 'Kuvakkeet ja kaavat',
     graphicsBody:
       'Kuvakkeet: Lucide (ISC). Kaavat on ladottu MathJaxilla (Apache 2.0) New Computer Modern -kirjasimella.',

@@ -176,7 +176,7 @@ export const sv: Translations = {
     original: 'Originalet hos nämnden',
     ownSplit: 'Fördelningen av poängen på rader är appens egen.',
     rubricHint: 'Kryssa för det som ditt svar uppfyller.',
-    rowPoints: 'Radens poäng',
+    rowPoints: 'Radpoäng',
     partPoints: 'Poäng {{number}}',
     wholeTask: 'Hela uppgiften',
     scoreAnswer: 'Poängsätt svaret',
@@ -368,6 +368,9 @@ export const sv: Translations = {
       'Data: Opiskeluakatemia (opiskeluakatemia.fi/avoin-data), CC BY 4.0. För hösten 2023 och våren 2024 fanns ingen andra källa.',
     topicsTitle: 'Modulernas namn',
     topicsBody: 'Utbildningsstyrelsen, grunderna för gymnasiets läroplan 2019.',
+    mapsTitle: 'Kartor och statistik',
+    mapsBody:
+      'Kartornas konturer: Natural Earth (fri från upphovsrätt). Demokratibedömningar: V-Dem-institutet via Our World in Data (CC BY-SA 4.0; bilderna som bygger på dem har samma licens). Folkmängder: Världsbanken (CC BY 4.0).',
     graphicsTitle: 'Ikoner och formler',
     graphicsBody:
       'Ikoner: Lucide (ISC). Formlerna är satta med MathJax (Apache 2.0) i New Computer Modern.',

@@ -17,6 +17,7 @@ const SOURCES = [
   { name: 'boundaries', addresses: ['github.com/miko-kortelainen/koulutus-info'] },
   { name: 'comparison', addresses: ['opiskeluakatemia.fi/avoin-data'] },
   { name: 'topics', addresses: ['www.oph.fi'] },
+  { name: 'maps', addresses: ['www.naturalearthdata.com', 'www.v-dem.net', 'data.worldbank.org'] },
   { name: 'graphics', addresses: ['lucide.dev', 'www.mathjax.org'] },
   { name: 'font', addresses: ['github.com/ateliertriay/bricolage'] },
 ] as const;
