@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { parse as parseCsv, type Info } from 'csv-parse/sync';
 import { isScalar, LineCounter, parseDocument, visit } from 'yaml';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { ContentError, getErrorMessage, mapCollectingErrors, parseWithSchema, throwIfAny, withLocation } from './errors';
 
 /** Returns UTF-8 text without a byte order mark, in NFC, with LF line ends. */

@@ -30,13 +30,14 @@ function getOuterWidth(image: FormulaImage): number {
 function FormulaSvg({ image, scale }: { image: FormulaImage; scale: number }): ReactElement {
   const { taskLoader } = useEnvironment();
   const color = usePalette().text;
-  const width = getOuterWidth(image);
-  const height = image.ascent + image.depth;
+  // Phones truncate the size to whole points. The extra height goes on top to keep the baseline.
+  const width = Math.ceil(getOuterWidth(image) * scale);
+  const height = Math.ceil((image.ascent + image.depth) * scale);
   return (
     <Svg
-      width={width * scale}
-      height={height * scale}
-      viewBox={`${-OVERHANG} ${-image.ascent} ${width} ${height}`}
+      width={width}
+      height={height}
+      viewBox={[-OVERHANG, image.depth - height / scale, width / scale, height / scale].join(' ')}
     >
       <Path d={taskLoader.expandGlyphs(image.path)} fill={color} stroke={color} strokeWidth={8} />
     </Svg>
@@ -67,7 +68,7 @@ export function InlineFormula({ source }: { source: string }): ReactElement[] {
 export function BlockFormula({ source }: { source: string }): ReactElement[] {
   const formula = useRichTextResources().formulas[source];
   const preferredScale = useFormulaScale();
-  const maxWidth = useCardContentWidth();
+  const maxWidth = Math.floor(useCardContentWidth()) - 1;
   return (formula?.images ?? []).map((image, index) => (
     <SideScroller key={index}>
       <View accessible role="img" aria-label={formula?.spokenText} style={styles.block}>

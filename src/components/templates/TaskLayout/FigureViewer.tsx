@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { PixelRatio, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useColumnWidth } from '../../../hooks/useColumnWidth';
 import { useLocale } from '../../../i18n/useLocale';
@@ -14,11 +14,16 @@ import type { DescribedFigure } from '../../organisms/RichText/contexts';
 import { FigureImage } from '../../organisms/RichText/Figure';
 
 const ZOOM = { min: 100, max: 300, step: 50 };
+/** Android draws an SVG into one bitmap, and crashes on a bitmap over 100 MB. */
+const MAX_PIXEL_COUNT = 20_000_000;
 
 export function FigureViewer({ figure, description }: DescribedFigure): ReactElement {
   const { t } = useLocale();
   const [zoom, setZoom] = useState(ZOOM.min);
-  const width = (useColumnWidth() * zoom) / 100;
+  const columnWidth = useColumnWidth();
+  const width = (columnWidth * zoom) / 100;
+  const maxWidth = Math.sqrt((MAX_PIXEL_COUNT * figure.width) / figure.height) / PixelRatio.get();
+  const maxZoom = Math.min(ZOOM.max, (100 * maxWidth) / columnWidth);
   const { height } = useSafeAreaFrame();
   return (
     <>
@@ -46,7 +51,7 @@ export function FigureViewer({ figure, description }: DescribedFigure): ReactEle
           label={t('task.zoomIn')}
           variant="filled"
           isRepeatable
-          onPress={zoom < ZOOM.max ? () => setZoom(zoom + ZOOM.step) : undefined}
+          onPress={zoom + ZOOM.step <= maxZoom ? () => setZoom(zoom + ZOOM.step) : undefined}
         />
       </View>
     </>

@@ -92,7 +92,7 @@ export function AnswerBox({ part, label, isLocked }: AnswerBoxProps): ReactEleme
           styles.input,
           isOpen && styles.multiline,
           isFocused && styles.focused,
-          isLocked && styles.locked,
+          isLocked ? styles.locked : styles.editable,
         ]}
       />
       {wasRefused && (
@@ -122,7 +122,9 @@ const useStyles = createThemedStyles(palette => ({
     color: palette.text,
   },
   // A bounded box scrolls its own caret into view, so a long essay stays above the keyboard.
-  multiline: { minHeight: 96, maxHeight: 240, textAlignVertical: 'top' },
+  // A locked box is not bounded: Android cannot scroll a read-only one.
+  editable: { maxHeight: 240 },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
   focused: { borderColor: palette.primary },
   locked: { borderColor: palette.border, backgroundColor: palette.fill },
 }));
