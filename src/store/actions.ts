@@ -9,6 +9,8 @@ export interface RatedDraft {
   draft: Draft;
   /** The latest attempt at the task before `attempt`. */
   previousAttempt?: Attempt;
+  /** An unfinished review of the task, which `attempt` makes obsolete. */
+  reviewDraft?: Draft;
 }
 
 export const taskRated = createAction<RatedDraft>('taskRated');

@@ -82,6 +82,16 @@ test.describe('an open task', () => {
     );
   });
 
+  test('a score for work done on paper can be continued from Home', async ({ app }) => {
+    await app.pressButtons(
+      'Show explanation',
+      'Increase: Whole task',
+      'Back',
+      /^Continue your task/,
+    );
+    await expect(app.getField('Whole task')).toHaveValue('1');
+  });
+
   test('a peek without an answer can be closed again', async ({ app }) => {
     await app.pressButtons('Show explanation', 'Hide the solution and answer');
     await expect(app.getField('Answer 4.1')).toBeEditable();
@@ -115,6 +125,15 @@ test('once four parts of a choose-four task are answered, the others lock', asyn
     await app.getField(`Answer ${number}`).fill('answer');
   }
   await expect(app.getField('Answer 2.4')).not.toBeEditable();
+});
+
+test('undo is no longer offered on the next day', async ({ app, page }) => {
+  await page.clock.install({ time: '2027-01-08T12:00:00+02:00' });
+  await app.open('/task/physics-2025-spring-4');
+  await app.scoreAndRate(9, 'OK');
+  await app.getButton('Undo').waitFor();
+  await page.clock.fastForward('24:00:00');
+  await expect(app.getButton('Undo')).toBeHidden();
 });
 
 test('a long text opens with one tap from its last question', async ({ app, page }) => {

@@ -66,10 +66,11 @@ test.describe('during a run', () => {
     await expect(page.getByRole('dialog')).toHaveCount(0);
   });
 
-  test("its task's explanation is out of reach in practice", async ({ app }) => {
+  test('its task is locked in practice', async ({ app }) => {
     await app.waitUntilStored('"running"');
     await app.open('/task/english-2026-spring-11', SMALL_PACK);
     await expect(app.getButton('Show explanation')).toBeDisabled();
+    await expect(app.getField('Answer 11.1')).not.toBeEditable();
   });
 
   test('deleting it leaves no result and allows a new one', async ({ app }) => {

@@ -76,6 +76,11 @@ describe('several ratings in one study day', () => {
     expect(rateCard(rateCard(card, 'easy'), 'easy')).toEqual(card);
   });
 
+  test('setting the clock back a day gives no second growth', () => {
+    const card = rateCard(undefined, 'easy');
+    expect(rateCard(card, 'easy', new Date(NOON.getTime() - DAY_MS))).toEqual(card);
+  });
+
   test('a card lapses once at most', () => {
     const card = ['ok', 'hard', 'easy', 'hard'].reduce(
       (previous, rating) => rateCard(previous, rating),

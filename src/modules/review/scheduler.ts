@@ -58,8 +58,12 @@ export function scheduleCard(
   now: Date,
 ): ReviewCard {
   const rating = isBelowHalf(score) ? 'hard' : chosenRating;
+  // Tomorrow counts as today: a flight west or a clock set back must not give a second growth.
+  const wasRatedToday = [now, getStudyDayStart(now, 1)].some(
+    day => card?.ratedOn === getStudyDay(day),
+  );
   // On the 25-hour day of the autumn clock change, a card can fall due on the day it was rated.
-  if (card?.ratedOn === getStudyDay(now) && !isDue(card, now)) {
+  if (card && wasRatedToday && !isDue(card, now)) {
     const hasLapsedToday = card.intervalDays === LAPSE_INTERVAL_DAYS;
     if (rating !== 'hard' || hasLapsedToday) {
       return card;

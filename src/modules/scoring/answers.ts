@@ -27,8 +27,11 @@ export function isPartAnswered(part: Part, answers: Answers): boolean {
   );
 }
 
+/** True if there is neither an answer nor a score, which may be for work done on paper. */
 export function isBlank(answers: Answers): boolean {
   return (
+    answers.manualPoints === undefined &&
+    Object.values(answers.marks).every(mark => mark.points === 0) &&
     Object.values(answers.texts).every(text => !text.trim()) &&
     Object.values(answers.choiceIds).every(ids => ids.length === 0)
   );

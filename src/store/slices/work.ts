@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Draft, Mark, Run } from '../../modules/records/schemas';
+import { isBelowHalf } from '../../modules/review/scheduler';
 import { exceedsAnswerLength } from '../../modules/scoring/answers';
 import { acceptsAnswers, hasExpired } from '../../modules/simulation/timing';
 import { progressReset, ratingUndone, simulationFinished, taskRated } from '../actions';
@@ -77,6 +78,14 @@ function deleteRunDrafts(work: WorkState, runId: string): void {
   }
 }
 
+/** Called when the task is rescheduled, so that its next review starts blank. */
+function deleteReviewDraft(work: WorkState, taskId: string): void {
+  const draft = findDraft(work, { taskId, scope: 'review' });
+  if (draft) {
+    delete work.drafts[draft.id];
+  }
+}
+
 const initialState: WorkState = { drafts: {}, runs: {} };
 
 export const workSlice = createSlice({
@@ -135,12 +144,20 @@ export const workSlice = createSlice({
     builder
       .addCase(taskRated, (work, { payload }) => {
         delete work.drafts[payload.draft.id];
+        deleteReviewDraft(work, payload.attempt.taskId);
       })
       .addCase(ratingUndone, (work, { payload }) => {
-        work.drafts[payload.draft.id] = payload.draft;
+        for (const draft of [payload.draft, payload.reviewDraft].filter(
+          entry => entry !== undefined,
+        )) {
+          work.drafts[draft.id] = draft;
+        }
       })
       .addCase(simulationFinished, (work, { payload }) => {
         deleteRunDrafts(work, payload.simulation.id);
+        payload.attempts
+          .filter(isBelowHalf)
+          .forEach(({ taskId }) => deleteReviewDraft(work, taskId));
         delete work.runs[payload.simulation.id];
       })
       .addCase(progressReset, () => initialState);

@@ -27,6 +27,19 @@ test('a review starts blank', () => {
   expect(app.getDraftText({ scope: 'review' })).toBeUndefined();
 });
 
+test('rating a task in practice leaves its next review blank', () => {
+  app.typeAnswer('unfinished review', { scope: 'review' });
+  app.practiseTask();
+  expect(app.getDraftText({ scope: 'review' })).toBeUndefined();
+});
+
+test('undo brings back the unfinished review that the rating replaced', () => {
+  app.typeAnswer('unfinished review', { scope: 'review' });
+  app.practiseTask();
+  app.dispatch(undoRating());
+  expect(app.getDraftText({ scope: 'review' })).toBe('unfinished review');
+});
+
 test('an unscored task cannot be rated', () => {
   app.dispatch(editDraft(KEY, { kind: 'reveal' }));
   expect(app.dispatch(rateTask(createEssayTask(TASK_ID), 'practice', 'ok'))).toBe(false);

@@ -39,7 +39,8 @@ export function rateTask(task: Task, scope: string, rating: Rating): AppThunk<bo
       createdAt: now.toISOString(),
       card: scheduleCard(previousAttempt?.card, rating, score, now),
     };
-    dispatch(taskRated({ attempt, draft, previousAttempt }));
+    const reviewDraft = selectDraft(getState(), { taskId: task.id, scope: 'review' });
+    dispatch(taskRated({ attempt, draft, previousAttempt, reviewDraft }));
     return true;
   };
 }

@@ -18,6 +18,8 @@ interface TaskLayoutProps {
   scope: string;
   /** Locks the answers and shows the solution. */
   isRevealed: boolean;
+  /** Locks the answers without showing the solution. */
+  isReadOnly?: boolean;
   /** In a run, the topics would hint at the method. */
   hidesTopics?: boolean;
   /** Scrolls with the task, before it. */
@@ -32,6 +34,7 @@ export function TaskLayout({
   task,
   scope,
   isRevealed,
+  isReadOnly = false,
   hidesTopics,
   header,
   trailer,
@@ -72,7 +75,8 @@ export function TaskLayout({
               <PartCard
                 key={part.id}
                 part={part}
-                isRevealed={index === 0 ? isRevealed : areAllPartsRevealed}
+                isRevealed={index > 0 && hasAutoScoredParts ? areAllPartsRevealed : isRevealed}
+                isReadOnly={isReadOnly}
               />
             ))}
           </View>

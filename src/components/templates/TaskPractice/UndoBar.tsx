@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useNow } from '../../../hooks/useClock';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { useLocale } from '../../../i18n/useLocale';
 import { getTaskTitle } from '../../../modules/content/Catalog';
+import { countStudyDays } from '../../../modules/review/studyDay';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { undoRating } from '../../../store/thunks/practice';
 import { UndoIcon } from '../../../theme/icons';
@@ -17,16 +19,17 @@ interface UndoBarProps {
   onUndone(taskId: string): void;
 }
 
-/** Confirms the last rating in `scope`, and takes it back on request. */
+/** Confirms today's last rating in `scope`, and takes it back on request. */
 export function UndoBar({ scope, onUndone }: UndoBarProps): ReactElement | null {
   const { t, language, formatDate } = useLocale();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { catalog } = useEnvironment();
+  const now = useNow();
   const rated = useAppSelector(state => state.session.undoableRating);
   const task = rated?.draft.scope === scope ? catalog.findTask(rated.attempt.taskId) : undefined;
   const card = rated?.attempt.card;
-  if (!task || !card) {
+  if (!task || !card || countStudyDays(new Date(rated.attempt.createdAt), now) > 0) {
     return null;
   }
   return (

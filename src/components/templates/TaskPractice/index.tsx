@@ -34,6 +34,7 @@ function LoadedTaskPractice({
       task={task}
       scope={practiceProps.scope}
       isRevealed={isRevealed}
+      isReadOnly={isLocked}
       header={isLocked && <Banner variant="warning" icon={LockIcon} text={t('task.locked')} />}
       trailer={
         !isLocked && (

@@ -21,13 +21,18 @@ import { ChoiceList } from './ChoiceList';
 interface PartCardProps {
   part: Part;
   isRevealed: boolean;
+  isReadOnly: boolean;
 }
 
-export const PartCard = memo(function PartCard({ part, isRevealed }: PartCardProps): ReactElement {
+export const PartCard = memo(function PartCard({
+  part,
+  isRevealed,
+  isReadOnly,
+}: PartCardProps): ReactElement {
   const { t } = useLocale();
   const { task, openMaterial } = useTaskContext();
   const isExcluded = useAnswers(answers => isPartExcluded(task, part, answers));
-  const isLocked = isRevealed || isExcluded;
+  const isLocked = isRevealed || isReadOnly || isExcluded;
   const label = part.number ? t('task.answerTo', { number: part.number }) : t('task.answer');
   const choiceTexts = part.kind === 'choice' ? part.choices.map(choice => choice.text) : [];
 
