@@ -14,7 +14,9 @@ export class AppPage {
   /** Sets the fakes' state for the next page load, as the dev panel does. */
   async presetControls(values) {
     await this.page.addInitScript(json => {
-      localStorage['dev-controls'] ??= json;
+      if (location.href !== 'about:blank') {
+        localStorage['dev-controls'] ??= json;
+      }
     }, JSON.stringify(values));
   }
 
