@@ -1,5 +1,5 @@
 import { normalizeTypedAnswer } from '../../src/modules/scoring/typedAnswer';
-import { sumBy } from '../../src/modules/shared/math';
+import { sumBy } from '../../src/modules/math';
 import type { PartSource, RowSource, TaskSource } from './taskSchema';
 
 /** The field that decides a part's kind, and the other fields that the kind allows. */

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import type { Element } from '@xmldom/xmldom';
 import svgPath from 'svgpath';
 import type { FormulaImage, GlyphTable } from '../../../src/modules/content/types';
-import { clamp } from '../../../src/modules/shared/math';
+import { clamp } from '../../../src/modules/math';
 import { ContentError } from '../errors';
 import { getChildElements, getViewBox } from '../xml';
 

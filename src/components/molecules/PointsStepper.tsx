@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import { useLocale } from '../../i18n/useLocale';
 import { parsePoints, type PointsRange } from '../../modules/scoring/marks';
-import { clamp } from '../../modules/shared/math';
+import { clamp } from '../../modules/math';
 import { MinusIcon, PlusIcon } from '../../theme/icons';
 import { layout, spacing, TOUCH_TARGET } from '../../theme/metrics';
 import { fonts } from '../../theme/typography';

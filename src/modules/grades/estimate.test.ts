@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { catalog } from '../../../test/support/tasks';
 import { GRADES } from '../content/types';
-import { getPercentage } from '../shared/math';
+import { getPercentage } from '../math';
 import { estimateGrade, getGradePosition, getNextGrade } from './estimate';
 
 const E_AT_72 = { maxPoints: 100, minPoints: { L: 90, E: 72, M: 60, C: 45, B: 30, A: 20, I: 0 } };

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { sumBy } from '../shared/math';
+import { sumBy } from '../math';
 import { getTopicLosses } from './topicLosses';
 
 test("a task's lost points are shared equally among its topics, most lost first", () => {

@@ -1,5 +1,5 @@
 import type { TaskScore } from '../records/schemas';
-import { sumBy } from '../shared/math';
+import { sumBy } from '../math';
 
 export interface TopicLoss {
   topicId: string;

@@ -1,7 +1,7 @@
 import type { TaskSummary } from '../content/types';
 import type { Attempt, LatestAttempts } from '../records/schemas';
 import { isMastered } from '../review/scheduler';
-import { getPercentage } from '../shared/math';
+import { getPercentage } from '../math';
 
 export const TASK_STATUSES = ['new', 'attempted', 'mastered'] as const;
 export type TaskStatus = (typeof TASK_STATUSES)[number];

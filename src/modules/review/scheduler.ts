@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { min } from 'date-fns/min';
 import type { Rating, ReviewCard } from '../records/schemas';
-import { clamp } from '../shared/math';
+import { clamp } from '../math';
 import { countStudyDays, getStudyDay, getStudyDayStart } from './studyDay';
 
 const NEW_CARD = { ease: 2.5, intervalDays: 1, lapses: 0 };

@@ -1,5 +1,5 @@
 import type { ChoicePart } from '../content/types';
-import { sumBy } from '../shared/math';
+import { sumBy } from '../math';
 
 export function allowsMultipleChoices(part: ChoicePart): boolean {
   return part.correctChoiceIds.length > 1;

@@ -1,6 +1,6 @@
 import type { Part, RubricRow } from '../content/types';
 import type { Mark } from '../records/schemas';
-import { sumBy } from '../shared/math';
+import { sumBy } from '../math';
 
 /** A typed part has one mark, at `rowIndex` 0. */
 export function getMarkKey(part: Part, rowIndex = 0): string {

@@ -1,5 +1,5 @@
 import type { Part, Task } from '../content/types';
-import { clamp, sumBy } from '../shared/math';
+import { clamp, sumBy } from '../math';
 import { isPartAnswered, isPartExcluded, type Answers } from './answers';
 import { scoreChoicePart } from './choices';
 import { getMarkKey, type PointsRange } from './marks';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { catalog } from '../../../test/support/tasks';
 import { SUBJECT_IDS } from '../content/types';
 import { SIMULATION_LENGTHS } from '../records/schemas';
-import { sumBy } from '../shared/math';
+import { sumBy } from '../math';
 import { drawTasks } from './draw';
 import { getTaskCount, planSimulation } from './plan';
 

@@ -2,7 +2,7 @@ import type { BoundaryTable, TaskSummary } from '../content/types';
 import { estimateGrade } from '../grades/estimate';
 import type { Attempt, FinishedSimulation, LatestAttempts, Run } from '../records/schemas';
 import { isBelowHalf, scheduleCard } from '../review/scheduler';
-import { sumBy } from '../shared/math';
+import { sumBy } from '../math';
 
 export interface ScoredTask {
   task: Pick<TaskSummary, 'id' | 'topicIds' | 'maxPoints'>;

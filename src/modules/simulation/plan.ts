@@ -1,5 +1,5 @@
 import type { Subject, TaskSummary } from '../content/types';
-import { sumBy } from '../shared/math';
+import { sumBy } from '../math';
 
 /** A task may be worth this much more than the real exam's pace allows. */
 const PACE_TOLERANCE = 1.25;

@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { Run } from '../records/schemas';
-import { clamp } from '../shared/math';
+import { clamp } from '../math';
 
 export function getDurationMs(run: Run): number {
   return run.minutes * millisecondsInMinute;

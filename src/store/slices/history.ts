@@ -1,6 +1,6 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import type { Attempt, FinishedSimulation, LatestAttempts } from '../../modules/records/schemas';
-import { sumBy } from '../../modules/shared/math';
+import { sumBy } from '../../modules/math';
 import { progressReset, ratingUndone, simulationFinished, taskRated } from '../actions';
 
 const MAX_SEGMENT_ATTEMPTS = 100;

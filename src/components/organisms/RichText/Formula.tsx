@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useCardContentWidth } from '../../../hooks/useColumnWidth';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import type { FormulaImage } from '../../../modules/content/types';
-import { clamp } from '../../../modules/shared/math';
+import { clamp } from '../../../modules/math';
 import { spacing } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/useTheme';
 import { FONT_SIZES, FontSizeContext, useRichTextResources } from './contexts';

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
 import { useCardContentWidth } from '../../../hooks/useColumnWidth';
 import type { Task } from '../../../modules/content/types';
-import { sumBy } from '../../../modules/shared/math';
+import { sumBy } from '../../../modules/math';
 import { spacing } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/useTheme';
 import { SideScroller } from '../../atoms/SideScroller';

@@ -9,7 +9,7 @@ import { useLocale } from '../../../../i18n/useLocale';
 import { GRADES } from '../../../../modules/content/types';
 import { getGradeSpan, getNextGrade } from '../../../../modules/grades/estimate';
 import type { FinishedSimulation } from '../../../../modules/records/schemas';
-import { getPercentage } from '../../../../modules/shared/math';
+import { getPercentage } from '../../../../modules/math';
 import { brand } from '../../../../theme/colors';
 import { BAR_MAX_FONT_SCALE, layout, spacing } from '../../../../theme/metrics';
 
