@@ -71,7 +71,10 @@ export class TextCompiler {
     });
   }
 
-  async compileOptional(field: string, finnishText?: string): Promise<LocalizedMarkdown | undefined> {
+  async compileOptional(
+    field: string,
+    finnishText?: string,
+  ): Promise<LocalizedMarkdown | undefined> {
     return finnishText === undefined ? undefined : this.compileMarkdown(field, finnishText);
   }
 }

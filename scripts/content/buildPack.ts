@@ -40,7 +40,12 @@ export async function buildPack(options: BuildOptions): Promise<void> {
     const { sourceUrls: _sourceUrls, ...packReference } = reference;
     writePack(
       path.join(outputDirectory, 'pack'),
-      { ...packReference, taskCount: tasks.length, papers: papers.map(({ paper }) => paper), tasks },
+      {
+        ...packReference,
+        taskCount: tasks.length,
+        papers: papers.map(({ paper }) => paper),
+        tasks,
+      },
       Object.fromEntries(
         papers.flatMap(({ paper, files }) =>
           LANGUAGES.map(language => [`${paper.id}.${language}`, files[language]]),

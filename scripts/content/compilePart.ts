@@ -11,7 +11,11 @@ async function compileCriterion(
   return { points, criterion: await texts.compileMarkdown(`${field}.text`, text) };
 }
 
-async function compileRow(source: RowSource, field: string, texts: TextCompiler): Promise<RubricRow> {
+async function compileRow(
+  source: RowSource,
+  field: string,
+  texts: TextCompiler,
+): Promise<RubricRow> {
   const row: RubricRow = await compileCriterion(source, field, texts);
   for (const listName of ['items', 'levels'] as const) {
     const list = source[listName];

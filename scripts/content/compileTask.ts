@@ -6,7 +6,12 @@ import { mapCollectingErrors, throwIfAny, withLocation } from './errors';
 import type { PaperSource } from './paperSources';
 import { readYamlFile } from './sourceFiles';
 import { findTaskFaults } from './taskRules';
-import { taskSchema, translationSchema, type TaskSource, type TranslationSource } from './taskSchema';
+import {
+  taskSchema,
+  translationSchema,
+  type TaskSource,
+  type TranslationSource,
+} from './taskSchema';
 import { TextCompiler } from './TextCompiler';
 import { findStructureFaults, flattenTexts } from './translation';
 
@@ -38,7 +43,10 @@ async function buildTask(
     parts,
     chooseCount: source.choose,
     explanation: await texts.compileMarkdown('explanation', source.explanation),
-    goodAnswerFeatures: await texts.compileMarkdown('goodAnswerFeatures', source.goodAnswerFeatures),
+    goodAnswerFeatures: await texts.compileMarkdown(
+      'goodAnswerFeatures',
+      source.goodAnswerFeatures,
+    ),
     typicalTrap: await texts.compileMarkdown('typicalTrap', source.typicalTrap),
     needsComputer: source.needsComputer,
     ownSplit: source.ownSplit,
@@ -85,7 +93,12 @@ export async function compileTask(
         translations: flattenTexts(translation),
         glyphs: output.glyphs,
       });
-      const task = await buildTask(paperSource, number, applyAcceptedAnswers(source, translation), texts);
+      const task = await buildTask(
+        paperSource,
+        number,
+        applyAcceptedAnswers(source, translation),
+        texts,
+      );
       output.warnings.push(...texts.warnings.map(warning => `${filePath}: ${warning}`));
       return task;
     });

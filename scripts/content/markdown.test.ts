@@ -1,7 +1,11 @@
 import { analyzeMarkdown } from './markdown';
 
 test('splits text into top-level blocks', () => {
-  expect(analyzeMarkdown('### 1.1\nText\n\n- a\n- b').blocks).toEqual(['### 1.1', 'Text', '- a\n- b']);
+  expect(analyzeMarkdown('### 1.1\nText\n\n- a\n- b').blocks).toEqual([
+    '### 1.1',
+    'Text',
+    '- a\n- b',
+  ]);
 });
 
 test('a TeX line that looks like a list item stays in its formula', () => {

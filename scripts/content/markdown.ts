@@ -17,7 +17,8 @@ function joinFormulaLines(markdown: string): string {
 
 function* findInlineFaults(children: Token[], isTableCell: boolean): Generator<string> {
   for (const [index, token] of children.entries()) {
-    const isBlock = token.type === 'image' || (token.type === 'formula' && isBlockFormula(token.content));
+    const isBlock =
+      token.type === 'image' || (token.type === 'formula' && isBlockFormula(token.content));
     if (isBlock && (children.length > 1 || isTableCell)) {
       yield `"${token.content.slice(0, 40)}" must be alone in its paragraph`;
     }
@@ -43,7 +44,10 @@ function hasUnpairedDollar(source: string): boolean {
 function isOrdinalList(tokens: Token[], listIndex: number): boolean {
   const level = tokens[listIndex]?.level ?? 0;
   const following = tokens.slice(listIndex + 1);
-  const list = following.slice(0, following.findIndex(token => token.level === level));
+  const list = following.slice(
+    0,
+    following.findIndex(token => token.level === level),
+  );
   const items = list.filter(token => token.type === 'list_item_open' && token.level === level + 1);
   const text = list.find(token => token.type === 'inline')?.content ?? '';
   return items.length === 1 && /^(\p{Ll}|$)/u.test(text);
@@ -73,9 +77,20 @@ export function analyzeMarkdown(markdown: string): AnalyzedMarkdown {
   const inlineTokens = tokens.flatMap(token => token.children ?? []);
   return {
     blocks: tokens.flatMap(({ level, map }) =>
-      level === 0 && map ? [lines.slice(...map).join('\n').trimEnd()] : [],
+      level === 0 && map
+        ? [
+            lines
+              .slice(...map)
+              .join('\n')
+              .trimEnd(),
+          ]
+        : [],
     ),
-    formulaSources: inlineTokens.filter(token => token.type === 'formula').map(token => token.content),
-    figureNames: inlineTokens.flatMap(token => (token.type === 'image' && token.attrGet('src')) || []),
+    formulaSources: inlineTokens
+      .filter(token => token.type === 'formula')
+      .map(token => token.content),
+    figureNames: inlineTokens.flatMap(
+      token => (token.type === 'image' && token.attrGet('src')) || [],
+    ),
   };
 }

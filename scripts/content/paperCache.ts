@@ -41,7 +41,10 @@ export async function compileWithCache(
   const hash = hashFiles(listFiles(source.directory), seed);
   const cachePath = path.join(cacheDirectory, `${source.paper.id}.json`);
   if (existsSync(cachePath)) {
-    const cached = JSON.parse(readFileSync(cachePath, 'utf8')) as { hash: string; paper: CompiledPaper };
+    const cached = JSON.parse(readFileSync(cachePath, 'utf8')) as {
+      hash: string;
+      paper: CompiledPaper;
+    };
     if (cached.hash === hash) {
       return cached.paper;
     }

@@ -24,13 +24,17 @@ function describePaper(directory: string, reference: Reference): PaperSource {
   const subject = reference.subjects.find(candidate => candidate.id === exam?.subjectId);
   const sourceUrl = reference.sourceUrls[id];
   if (!exam || !subject || !sourceUrl) {
-    throw new ContentError(`${directory}: expected SUBJECT/YEAR-SESSION of a row in exam-dates.csv`);
+    throw new ContentError(
+      `${directory}: expected SUBJECT/YEAR-SESSION of a row in exam-dates.csv`,
+    );
   }
   return {
     paper: { id, subjectId: subject.id, year: exam.year, session: exam.session, sourceUrl },
     directory,
     rules: {
-      topicIds: reference.topics.filter(topic => topic.subjectId === subject.id).map(topic => topic.id),
+      topicIds: reference.topics
+        .filter(topic => topic.subjectId === subject.id)
+        .map(topic => topic.id),
       sections: subject.fullPaper.map(({ section }) => section),
     },
   };
@@ -51,7 +55,9 @@ export function listTaskNumbers(directory: string): string[] {
   throwIfAny(
     fileNames
       .filter(name => !numbers.includes(name.replace(/(\.sv|\.en)?\.yaml$/, '')))
-      .map(name => `${path.join(directory, name)}: expected NUMBER.yaml or its .sv.yaml or .en.yaml`),
+      .map(
+        name => `${path.join(directory, name)}: expected NUMBER.yaml or its .sv.yaml or .en.yaml`,
+      ),
   );
   return numbers.sort((first, second) => Number(first) - Number(second));
 }

@@ -15,11 +15,16 @@ function readCsvText(text) {
 
 test.each([
   ['commas', 'subject,date\nphysics,2027-03-30\n'],
-  ['semicolons, as a Finnish spreadsheet saves it', '\uFEFFSubject;Date;\r\nphysics;2027-03-30;\r\n;;\r\n'],
+  [
+    'semicolons, as a Finnish spreadsheet saves it',
+    '\uFEFFSubject;Date;\r\nphysics;2027-03-30;\r\n;;\r\n',
+  ],
 ])('reads a table with %s', async (_, text) => {
   expect(await readCsvText(text)).toEqual([{ subject: 'physics', date: '2027-03-30' }]);
 });
 
 test('names the line and column of a bad value', async () => {
-  await expect(readCsvText('subject,date\n\nphysics,30.3.2027\n')).rejects.toThrow('line 3: date: ');
+  await expect(readCsvText('subject,date\n\nphysics,30.3.2027\n')).rejects.toThrow(
+    'line 3: date: ',
+  );
 });

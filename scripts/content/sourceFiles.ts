@@ -2,7 +2,14 @@ import { readFileSync } from 'node:fs';
 import { parse as parseCsv, type Info } from 'csv-parse/sync';
 import { isScalar, LineCounter, parseDocument, visit } from 'yaml';
 import type { z } from 'zod';
-import { ContentError, getErrorMessage, mapCollectingErrors, parseWithSchema, throwIfAny, withLocation } from './errors';
+import {
+  ContentError,
+  getErrorMessage,
+  mapCollectingErrors,
+  parseWithSchema,
+  throwIfAny,
+  withLocation,
+} from './errors';
 
 /** Returns UTF-8 text without a byte order mark, in NFC, with LF line ends. */
 export function readTextFile(filePath: string): string {
@@ -57,10 +64,15 @@ function parseCsvRows(text: string): { record: unknown; info: Info }[] {
 }
 
 /** `rowSchema` names the columns in lower case. */
-export function readCsvFile<Schema extends z.ZodType>(filePath: string, rowSchema: Schema): Promise<z.output<Schema>[]> {
+export function readCsvFile<Schema extends z.ZodType>(
+  filePath: string,
+  rowSchema: Schema,
+): Promise<z.output<Schema>[]> {
   const rows = parseCsvRows(readTextFile(filePath));
   if (rows.length === 0) {
     throw new ContentError('the table has no rows');
   }
-  return mapCollectingErrors(rows, ({ record, info }) => withLocation(`line ${info.lines}`, () => parseWithSchema(rowSchema, record)));
+  return mapCollectingErrors(rows, ({ record, info }) =>
+    withLocation(`line ${info.lines}`, () => parseWithSchema(rowSchema, record)),
+  );
 }

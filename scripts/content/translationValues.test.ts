@@ -10,10 +10,15 @@ test.each([
   expect(findValueDifferences(finnishText, translatedText)).toEqual([]);
 });
 
-test.each(['21.10.2023', '0.000404', 'kohta 9.2.1', '1900-luku'])('"%s" does not differ from itself', text => {
-  expect(findValueDifferences(text, text)).toEqual([]);
-});
+test.each(['21.10.2023', '0.000404', 'kohta 9.2.1', '1900-luku'])(
+  '"%s" does not differ from itself',
+  text => {
+    expect(findValueDifferences(text, text)).toEqual([]);
+  },
+);
 
 test('a changed year in a date is a difference', () => {
-  expect(findValueDifferences('6.12.1917', 'on 6 December 1918')).toEqual(['number 1917 of the Finnish is changed or missing']);
+  expect(findValueDifferences('6.12.1917', 'on 6 December 1918')).toEqual([
+    'number 1917 of the Finnish is changed or missing',
+  ]);
 });

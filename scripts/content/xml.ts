@@ -16,7 +16,10 @@ export function getChildElements(element: Element): Element[] {
 
 export function getViewBox(svg: Element): { x: number; y: number; width: number; height: number } {
   const viewBox = svg.getAttribute('viewBox') ?? '';
-  const [x = 0, y = 0, width, height] = viewBox.trim().split(/[\s,]+/).map(Number);
+  const [x = 0, y = 0, width, height] = viewBox
+    .trim()
+    .split(/[\s,]+/)
+    .map(Number);
   if (width === undefined || height === undefined || Number.isNaN(x + y + width + height)) {
     throw new ContentError(`expected viewBox="X Y WIDTH HEIGHT", received "${viewBox}"`);
   }

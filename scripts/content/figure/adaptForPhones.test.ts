@@ -8,7 +8,9 @@ function adaptMarkup(markup) {
 }
 
 test('a path that inherits a marker has curves in place of its arcs', () => {
-  const svg = adaptMarkup('<marker id="m"/><g marker-end="url(#m)"><path d="M0 0A9 9 0 0 1 9 9"/></g>');
+  const svg = adaptMarkup(
+    '<marker id="m"/><g marker-end="url(#m)"><path d="M0 0A9 9 0 0 1 9 9"/></g>',
+  );
   expect(svg.getElementsByTagName('path')[0].getAttribute('d')).toBe('M0 0C4.97 0 9 4.03 9 9');
 });
 

@@ -6,9 +6,17 @@ import { getChildElements } from '../xml';
 
 // A browser draws more than react-native-svg does on a phone, so the preview would hide these.
 const SUPPORTED_ELEMENTS = new Set(
-  'svg g path line polyline polygon rect circle ellipse text tspan defs marker clipPath pattern linearGradient radialGradient stop use'.split(' '),
+  'svg g path line polyline polygon rect circle ellipse text tspan defs marker clipPath pattern linearGradient radialGradient stop use'.split(
+    ' ',
+  ),
 );
-const UNSUPPORTED_ATTRIBUTES = ['class', 'style', 'dominant-baseline', 'paint-order', 'font-family'];
+const UNSUPPORTED_ATTRIBUTES = [
+  'class',
+  'style',
+  'dominant-baseline',
+  'paint-order',
+  'font-family',
+];
 const FIGURE_FONT = 'BricolageGrotesque-Regular';
 const BOLD_FIGURE_FONT = 'BricolageGrotesque-Bold';
 const DECIMAL_COMMA_PATTERN = /(?<![\d,])(\d+),(\d+)(?!\d|,\d)/g;
@@ -46,8 +54,8 @@ function replaceFontWeight(element: Element): void {
 /** Validates the subtree, and drops its comments and indentation. */
 function cleanElement(element: Element, language: Language): void {
   assertDrawable(element);
-replaceFontWeight(element);
-const holdsText = element.tagName === 'text' || element.tagName === 'tspan';
+  replaceFontWeight(element);
+  const holdsText = element.tagName === 'text' || element.tagName === 'tspan';
   for (const node of [...element.childNodes]) {
     if (node instanceof Comment || (node instanceof Text && !holdsText)) {
       element.removeChild(node);
@@ -62,7 +70,9 @@ const holdsText = element.tagName === 'text' || element.tagName === 'tspan';
 function wrapInGroup(svg: Element): void {
   const group = (svg.ownerDocument as Document).createElementNS(svg.namespaceURI, 'g');
   group.setAttribute('font-family', FIGURE_FONT);
-  for (const { name, value } of [...svg.attributes].filter(({ name }) => /^(font|text)-/.test(name))) {
+  for (const { name, value } of [...svg.attributes].filter(({ name }) =>
+    /^(font|text)-/.test(name),
+  )) {
     group.setAttribute(name, value);
   }
   getChildElements(svg).forEach(child => group.appendChild(child));

@@ -24,6 +24,6 @@ export async function readFigure(filePath: string, language: Language): Promise<
   const source = readTextFile(filePath);
   const svg = parseXml(filePath.endsWith('.svg') ? source : await renderPlot(source));
   adaptForPhones(svg, language);
-const { width, height } = getViewBox(svg);
+  const { width, height } = getViewBox(svg);
   return { xml: scopeIds(new XMLSerializer().serializeToString(svg)), width, height };
 }

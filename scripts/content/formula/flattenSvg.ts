@@ -99,7 +99,10 @@ function collectShapes(element: Element, parentTransform: string): Shape[] {
 
 const glyphCache = new Map<string, { id: string; relativeOutline: string }>();
 
-function scaleGlyph(outline: string, scaleTransform: string): { id: string; relativeOutline: string } {
+function scaleGlyph(
+  outline: string,
+  scaleTransform: string,
+): { id: string; relativeOutline: string } {
   const scaled = svgPath(outline).transform(scaleTransform).round(0).rel().toString();
   const relativeOutline = scaled.replace(/^M/, 'm');
   const id = createHash('sha256').update(relativeOutline).digest('base64url').slice(0, 7);

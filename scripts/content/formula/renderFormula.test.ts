@@ -14,13 +14,24 @@ test.each([
   const glyphs = {};
   const [image] = (await renderFormula(source, 'fi', glyphs)).images;
   const points = [];
-  svgPath(image.path.replace(/#([^;]+);/g, (_match, id) => glyphs[id])).iterate((_segment, _index, x, y) => { points.push({ x, y }); });
-  const isOutside = ({ x, y }) => x < -OVERHANG || x > image.width + OVERHANG || y < -image.ascent - OVERHANG || y > image.depth + OVERHANG;
+  svgPath(image.path.replace(/#([^;]+);/g, (_match, id) => glyphs[id])).iterate(
+    (_segment, _index, x, y) => {
+      points.push({ x, y });
+    },
+  );
+  const isOutside = ({ x, y }) =>
+    x < -OVERHANG ||
+    x > image.width + OVERHANG ||
+    y < -image.ascent - OVERHANG ||
+    y > image.depth + OVERHANG;
   expect(points.length).toBeGreaterThan(20);
   expect(points.filter(isOutside)).toEqual([]);
 });
 
-test.each([['$x = 2$', 1], ['$a + b + c + d + e + f + g + h = 10$', 2]])('%s has %i images', async (source, expectedCount) => {
+test.each([
+  ['$x = 2$', 1],
+  ['$a + b + c + d + e + f + g + h = 10$', 2],
+])('%s has %i images', async (source, expectedCount) => {
   expect((await renderFormula(source, 'fi', {})).images).toHaveLength(expectedCount);
 });
 
@@ -31,6 +42,10 @@ test.each([
   expect((await renderFormula('$\\frac{x^2}{\\sqrt{8}}$', language, {})).spokenText).toBe(expected);
 });
 
-test.each([['$\\unknown$', 'invalid TeX'], ['$12 % x$', 'starts a TeX comment'], ['$\\text{漢}$', 'has no glyph']])('refuses %s', async (source, expectedMessage) => {
+test.each([
+  ['$\\unknown$', 'invalid TeX'],
+  ['$12 % x$', 'starts a TeX comment'],
+  ['$\\text{漢}$', 'has no glyph'],
+])('refuses %s', async (source, expectedMessage) => {
   await expect(renderFormula(source, 'fi', {})).rejects.toThrow(expectedMessage);
 });

@@ -14,7 +14,12 @@ import { SVG } from '@mathjax/src/js/output/svg.js';
 import '@mathjax/src/js/util/asyncLoad/node.js';
 import type { Element } from '@xmldom/xmldom';
 import { isBlockFormula } from '../../../src/modules/content/markdownParser';
-import type { Formula, FormulaImage, GlyphTable, Language } from '../../../src/modules/content/types';
+import type {
+  Formula,
+  FormulaImage,
+  GlyphTable,
+  Language,
+} from '../../../src/modules/content/types';
 import { ContentError, getErrorMessage } from '../errors';
 import { getChildElements, getViewBox, parseXml } from '../xml';
 import { flattenSvg } from './flattenSvg';

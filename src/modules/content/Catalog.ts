@@ -52,7 +52,9 @@ export class Catalog {
 
   /** Falls back to the code for a stored result whose topic has left the pack. */
   getTopicName(subjectId: SubjectId, topicId: string, language: Language): string {
-    return this.getTopics(subjectId).find(topic => topic.id === topicId)?.names[language] ?? topicId;
+    return (
+      this.getTopics(subjectId).find(topic => topic.id === topicId)?.names[language] ?? topicId
+    );
   }
 
   /** Newest first. */

@@ -34,7 +34,10 @@ export class TaskLoader {
 
   private async readTask(summary: TaskSummary, language: Language): Promise<Task> {
     const paperId = getPaperId(summary);
-    const [paper, glyphs] = await Promise.all([this.source.loadPaper(paperId, language), this.glyphs ?? this.source.loadGlyphs()]);
+    const [paper, glyphs] = await Promise.all([
+      this.source.loadPaper(paperId, language),
+      this.glyphs ?? this.source.loadGlyphs(),
+    ]);
     const encodedTask = paper[summary.id];
     if (!encodedTask) {
       throw new Error(`Paper "${paperId}" has no task with id "${summary.id}"`);

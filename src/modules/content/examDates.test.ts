@@ -9,7 +9,10 @@ test('an exam is today all that day', () => {
 });
 
 test("after midnight, the next session's exam follows", () => {
-  expect(findPhysicsExam(new Date('2027-03-31T00:01:00+03:00'))).toMatchObject({ date: '2027-09-22', isPreliminary: true });
+  expect(findPhysicsExam(new Date('2027-03-31T00:01:00+03:00'))).toMatchObject({
+    date: '2027-09-22',
+    isPreliminary: true,
+  });
 });
 
 test('after the last date there is no next exam', () => {

@@ -19,5 +19,7 @@ export function findNextExam(
   now: Date,
 ): ExamDate | undefined {
   const today = formatISO(now, { representation: 'date' });
-  return sortByDate(exams.filter(exam => subjectIds.includes(exam.subjectId) && exam.date >= today))[0];
+  return sortByDate(
+    exams.filter(exam => subjectIds.includes(exam.subjectId) && exam.date >= today),
+  )[0];
 }
