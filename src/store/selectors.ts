@@ -10,7 +10,7 @@ import type {
 import { BLANK_ANSWERS, isBlank, type Answers } from '../modules/scoring/answers';
 import type { RootState } from './createStore';
 import type { Segment } from './slices/history';
-import { findDraft, type DraftKey } from './slices/work';
+import { findDraft, isPracticeOrReview, type DraftKey } from './slices/work';
 
 export const selectSubjectIds = (state: RootState): SubjectId[] => state.settings.subjectIds;
 
@@ -68,7 +68,7 @@ export const selectResumableDrafts = createSelector(
   [(state: RootState): Record<string, Draft> => state.work.drafts],
   (drafts): Draft[] =>
     Object.values(drafts)
-      .filter(draft => ['practice', 'review'].includes(draft.scope) && !isBlank(draft))
+      .filter(draft => isPracticeOrReview(draft) && !isBlank(draft))
       .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)),
 );
 

@@ -1,10 +1,15 @@
-import type { Part, RubricRow } from '../content/types';
+import type { Criterion, OpenPart, Part, RubricRow } from '../content/types';
 import type { Mark } from '../records/schemas';
 import { sumBy } from '../math';
 
 /** A typed part has one mark, at `rowIndex` 0. */
 export function getMarkKey(part: Part, rowIndex = 0): string {
   return `${part.id}/${rowIndex}`;
+}
+
+/** Each row of the part's rubric, followed by its items or levels. */
+export function listCriteria(part: OpenPart): Criterion[] {
+  return part.pointsSplit.flatMap(row => [row, ...(row.items ?? row.levels ?? [])]);
 }
 
 /** Ticks or clears one of a row's `items`, or picks or clears one of its `levels`. */

@@ -2,7 +2,7 @@ import type { Part, Task } from '../content/types';
 import { clamp, sumBy } from '../math';
 import { isPartAnswered, isPartExcluded, type Answers } from './answers';
 import { scoreChoicePart } from './choices';
-import { getMarkKey, type PointsRange } from './marks';
+import { getMarkKey, listCriteria, type PointsRange } from './marks';
 import { scoreTypedAnswer } from './typedAnswer';
 
 export function scorePart(part: Part, { texts, choiceIds, marks }: Answers): number {
@@ -66,9 +66,7 @@ function listPointValues(part: Part): number[] {
     case 'typed':
       return part.acceptedAnswers.map(answer => answer.points);
     case 'open':
-      return part.pointsSplit
-        .flatMap(row => [row, ...(row.items ?? row.levels ?? [])])
-        .map(entry => entry.points);
+      return listCriteria(part).map(entry => entry.points);
   }
 }
 

@@ -35,16 +35,19 @@ export function findDraft(work: WorkState, { taskId, scope }: DraftKey): Draft |
     .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt))[0];
 }
 
+export function isPracticeOrReview({ scope }: Draft): boolean {
+  return scope === 'practice' || scope === 'review';
+}
+
 function isEditAllowed(draft: Draft, run: Run | undefined, edit: DraftEdit, now: Date): boolean {
-  const isPracticeOrReview = draft.scope === 'practice' || draft.scope === 'review';
-  const canAnswer = run ? acceptsAnswers(run, now) : isPracticeOrReview && !draft.isRevealed;
+  const canAnswer = run ? acceptsAnswers(run, now) : isPracticeOrReview(draft) && !draft.isRevealed;
   switch (edit.kind) {
     case 'text':
       return canAnswer && !exceedsAnswerLength(edit.text);
     case 'choices':
       return canAnswer;
     case 'reveal':
-      return isPracticeOrReview;
+      return isPracticeOrReview(draft);
     case 'mark':
     case 'points':
       return run ? run.state === 'scoring' : draft.isRevealed;
@@ -147,10 +150,9 @@ export const workSlice = createSlice({
         deleteReviewDraft(work, payload.attempt.taskId);
       })
       .addCase(ratingUndone, (work, { payload }) => {
-        for (const draft of [payload.draft, payload.reviewDraft].filter(
-          entry => entry !== undefined,
-        )) {
-          work.drafts[draft.id] = draft;
+        work.drafts[payload.draft.id] = payload.draft;
+        if (payload.reviewDraft) {
+          work.drafts[payload.reviewDraft.id] = payload.reviewDraft;
         }
       })
       .addCase(simulationFinished, (work, { payload }) => {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useLocale } from '../../../../i18n/useLocale';
 import type { OpenPart, Part, TypedPart } from '../../../../modules/content/types';
 import { isPartExcluded } from '../../../../modules/scoring/answers';
-import { getMarkKey } from '../../../../modules/scoring/marks';
+import { getMarkKey, listCriteria } from '../../../../modules/scoring/marks';
 import {
   getPointStep,
   getSelfScoreRange,
@@ -98,9 +98,7 @@ function TaskTotal(): ReactElement {
 export function PointsSplit(): ReactElement {
   const { t } = useLocale();
   const { task } = useTaskContext();
-  const criteria = task.parts
-    .flatMap(part => (part.kind === 'open' ? part.pointsSplit : []))
-    .flatMap(row => [row, ...(row.items ?? row.levels ?? [])]);
+  const criteria = task.parts.flatMap(part => (part.kind === 'open' ? listCriteria(part) : []));
   return (
     <Card>
       <SectionHeading title={t('solution.pointsSplit')} icon={ListChecksIcon}>
